@@ -1,0 +1,2058 @@
+openapi: 3.0.3
+info:
+  title: Skarbik API
+  version: 1.0.0
+  description: Amounts are integer grosze. Dates are calendar days in Europe/Warsaw.
+paths:
+  /auth/apple:
+    post:
+      operationId: postAppleSignIn
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleCredentialRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/google:
+    post:
+      operationId: postGoogleSignIn
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GoogleCredentialRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/logout:
+    post:
+      operationId: postLogout
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes:
+    get:
+      operationId: getClassList
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SchoolClass'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postClassList
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClassInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Created'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+  /classes/{classId}:
+    patch:
+      operationId: patchClassDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClassUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/child-links:
+    post:
+      operationId: postChildLinkList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChildLinkInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/child-links/{linkId}:
+    delete:
+      operationId: deleteChildLinkDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: linkId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/child-links/{linkId}/approve:
+    post:
+      operationId: postChildLinkApproval
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: linkId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/children:
+    get:
+      operationId: getChildList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Child'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postChildList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChildrenInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/claims:
+    get:
+      operationId: getClaimList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Claim'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postClaimList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClaimInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Created'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/claims/{claimId}/confirm:
+    post:
+      operationId: postClaimConfirmation
+      parameters:
+      - in: path
+        name: claimId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClaimConfirmationRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/claims/{claimId}/reject:
+    post:
+      operationId: postClaimRejection
+      parameters:
+      - in: path
+        name: claimId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/claims/{claimId}/withdraw:
+    post:
+      operationId: postClaimWithdrawal
+      parameters:
+      - in: path
+        name: claimId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/dashboard:
+    get:
+      operationId: getDashboard
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/dues:
+    get:
+      operationId: getDueList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: filter
+        schema:
+          enum:
+          - open
+          - overdue
+          - closed
+          type: string
+          x-spec-enum-id: 798526a88b026270
+          default: open
+          minLength: 1
+      - in: query
+        name: school_year
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DuePage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postDueList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DueInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Created'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/dues/{dueId}:
+    get:
+      operationId: getDueDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: dueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DueDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/invitations:
+    get:
+      operationId: getInvitationList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Invitation'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postInvitationList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Created'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/invitations/{invitationId}:
+    delete:
+      operationId: deleteInvitationDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/payments:
+    post:
+      operationId: postPaymentList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentBatchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/unpaid-installments:
+    get:
+      operationId: getUnpaidInstallmentList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/UnpaidInstallment'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invitations/accept:
+    post:
+      operationId: postInvitationAcceptance
+      tags:
+      - invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JoinInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Created'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+  /invitations/preview:
+    post:
+      operationId: postInvitationPreview
+      tags:
+      - invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationCodeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitationPreview'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: getMe
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: patchMe
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+components:
+  schemas:
+    AppleCredentialRequest:
+      type: object
+      properties:
+        identityToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+        nonce:
+          type: string
+          minLength: 1
+          maxLength: 128
+        authorizationCode:
+          type: string
+          maxLength: 1024
+        displayName:
+          type: string
+          maxLength: 200
+      required:
+      - identityToken
+      - nonce
+    Balance:
+      type: object
+      properties:
+        total:
+          type: integer
+        startingBudget:
+          type: integer
+        inflow:
+          type: integer
+        outflow:
+          type: integer
+      required:
+      - inflow
+      - outflow
+      - startingBudget
+      - total
+    Child:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        transferLabel:
+          type: string
+        active:
+          type: boolean
+        links:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildLink'
+      required:
+      - active
+      - id
+      - links
+      - name
+      - transferLabel
+    ChildInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - name
+    ChildLine:
+      type: object
+      properties:
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        status:
+          enum:
+          - paid
+          - overdue
+          - partial
+          - open
+          type: string
+          x-spec-enum-id: db3cc9a32df096cd
+        amount:
+          type: integer
+        remainingAmount:
+          type: integer
+        claimedAmount:
+          type: integer
+        claimId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amount
+      - childId
+      - childName
+      - claimId
+      - claimedAmount
+      - remainingAmount
+      - status
+    ChildLink:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        membershipId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        approved:
+          type: boolean
+      required:
+      - approved
+      - displayName
+      - id
+      - membershipId
+    ChildLinkInputRequest:
+      type: object
+      properties:
+        childId:
+          type: string
+          format: uuid
+        membershipId:
+          type: string
+          format: uuid
+      required:
+      - childId
+      - membershipId
+    ChildName:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+    ChildrenInputRequest:
+      type: object
+      properties:
+        children:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildInputRequest'
+          maxItems: 60
+          minItems: 1
+      required:
+      - children
+    Claim:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        transferTitle:
+          type: string
+        claimantName:
+          type: string
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClaimedPayment'
+      required:
+      - claimantName
+      - id
+      - payments
+      - transferTitle
+    ClaimConfirmationRequest:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        corrections:
+          type: array
+          items:
+            $ref: '#/components/schemas/CorrectionRequest'
+          maxItems: 60
+    ClaimInputRequest:
+      type: object
+      properties:
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentInputRequest'
+          maxItems: 60
+          minItems: 1
+        date:
+          type: string
+          format: date
+        id:
+          type: string
+          format: uuid
+        transferTitle:
+          type: string
+          maxLength: 140
+      required:
+      - date
+      - payments
+    ClaimedPayment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        amount:
+          type: integer
+        date:
+          type: string
+          format: date
+        installments:
+          type: array
+          items:
+            $ref: '#/components/schemas/InstallmentLabel'
+      required:
+      - amount
+      - childId
+      - childName
+      - date
+      - id
+      - installments
+    ClassInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        school:
+          type: string
+          minLength: 1
+          maxLength: 80
+        label:
+          type: string
+          minLength: 1
+          maxLength: 20
+        schoolYear:
+          type: string
+          minLength: 1
+        startingBudget:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        bankAccount:
+          type: string
+          minLength: 1
+        accountHolder:
+          type: string
+          minLength: 1
+          maxLength: 70
+        children:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildInputRequest'
+          maxItems: 20
+      required:
+      - accountHolder
+      - bankAccount
+      - label
+      - school
+      - schoolYear
+      - startingBudget
+    ClassSettings:
+      type: object
+      properties:
+        parentsSeeExpenses:
+          type: boolean
+        parentsSeeAllPayments:
+          type: boolean
+        teacherCanPost:
+          type: boolean
+      required:
+      - parentsSeeAllPayments
+      - parentsSeeExpenses
+      - teacherCanPost
+    ClassUpdateRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+        school:
+          type: string
+          minLength: 1
+          maxLength: 80
+        label:
+          type: string
+          minLength: 1
+          maxLength: 20
+        startingBudget:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        bankAccount:
+          type: string
+          minLength: 1
+        accountHolder:
+          type: string
+          minLength: 1
+          maxLength: 70
+        parentsSeeExpenses:
+          type: boolean
+        parentsSeeAllPayments:
+          type: boolean
+        teacherCanPost:
+          type: boolean
+      required:
+      - version
+    ClassmateStatus:
+      type: object
+      properties:
+        name:
+          type: string
+        status:
+          enum:
+          - paid
+          - overdue
+          - partial
+          - open
+          type: string
+          x-spec-enum-id: db3cc9a32df096cd
+      required:
+      - name
+      - status
+    CorrectionRequest:
+      type: object
+      properties:
+        paymentId:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+          maximum: 99999999
+          minimum: 1
+      required:
+      - amount
+      - paymentId
+    Created:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+    Dashboard:
+      type: object
+      properties:
+        balance:
+          allOf:
+          - $ref: '#/components/schemas/Balance'
+          nullable: true
+        treasurer:
+          allOf:
+          - $ref: '#/components/schemas/TreasurerOverview'
+          nullable: true
+        familyInstallments:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnpaidInstallment'
+      required:
+      - balance
+      - familyInstallments
+      - treasurer
+    Debt:
+      type: object
+      properties:
+        childId:
+          type: string
+          format: uuid
+        remainingAmount:
+          type: integer
+        claimId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - childId
+      - claimId
+      - remainingAmount
+    DueDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        title:
+          type: string
+        amountPerChild:
+          type: integer
+        deadline:
+          type: string
+          format: date
+        mode:
+          enum:
+          - all
+          - optIn
+          type: string
+          x-spec-enum-id: 45eccfe25a752a5f
+        status:
+          enum:
+          - open
+          - closed
+          type: string
+          x-spec-enum-id: da18659620c74b54
+        installmentCount:
+          type: integer
+        progress:
+          allOf:
+          - $ref: '#/components/schemas/DueProgress'
+          nullable: true
+        version:
+          type: integer
+        installments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Installment'
+        participants:
+          type: array
+          items:
+            $ref: '#/components/schemas/Participant'
+        classmates:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClassmateStatus'
+        familyPayments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+      required:
+      - amountPerChild
+      - classmates
+      - deadline
+      - familyPayments
+      - id
+      - installmentCount
+      - installments
+      - mode
+      - number
+      - participants
+      - progress
+      - status
+      - title
+      - version
+    DueInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        amountPerChild:
+          type: integer
+          maximum: 99999999
+          minimum: 1
+        deadline:
+          type: string
+          format: date
+        installments:
+          type: array
+          items:
+            $ref: '#/components/schemas/InstallmentInputRequest'
+          maxItems: 10
+          minItems: 1
+        id:
+          type: string
+          format: uuid
+        mode:
+          enum:
+          - all
+          - optIn
+          type: string
+          x-spec-enum-id: 45eccfe25a752a5f
+          default: all
+        childIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 60
+        clonedFromId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amountPerChild
+      - deadline
+      - installments
+      - title
+    DuePage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DueSummary'
+      required:
+      - nextCursor
+      - results
+    DueProgress:
+      type: object
+      properties:
+        participantCount:
+          type: integer
+        paidCount:
+          type: integer
+        claimedCount:
+          type: integer
+        overdueCount:
+          type: integer
+        expectedAmount:
+          type: integer
+        collectedAmount:
+          type: integer
+        claimedAmount:
+          type: integer
+      required:
+      - claimedAmount
+      - claimedCount
+      - collectedAmount
+      - expectedAmount
+      - overdueCount
+      - paidCount
+      - participantCount
+    DueSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        title:
+          type: string
+        amountPerChild:
+          type: integer
+        deadline:
+          type: string
+          format: date
+        mode:
+          enum:
+          - all
+          - optIn
+          type: string
+          x-spec-enum-id: 45eccfe25a752a5f
+        status:
+          enum:
+          - open
+          - closed
+          type: string
+          x-spec-enum-id: da18659620c74b54
+        installmentCount:
+          type: integer
+        progress:
+          allOf:
+          - $ref: '#/components/schemas/DueProgress'
+          nullable: true
+        familyLines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildLine'
+      required:
+      - amountPerChild
+      - deadline
+      - familyLines
+      - id
+      - installmentCount
+      - mode
+      - number
+      - progress
+      - status
+      - title
+    Error:
+      type: object
+      required:
+      - code
+      - message
+      - fields
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: string
+    GoogleCredentialRequest:
+      type: object
+      properties:
+        identityToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+      required:
+      - identityToken
+    Installment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        index:
+          type: integer
+        amount:
+          type: integer
+        dueDate:
+          type: string
+          format: date
+      required:
+      - amount
+      - dueDate
+      - id
+      - index
+    InstallmentInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+          maximum: 99999999
+          minimum: 1
+        dueDate:
+          type: string
+          format: date
+      required:
+      - amount
+      - dueDate
+    InstallmentLabel:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        index:
+          type: integer
+        dueDate:
+          type: string
+          format: date
+        dueId:
+          type: string
+          format: uuid
+        dueNumber:
+          type: integer
+        dueTitle:
+          type: string
+        dueStatus:
+          enum:
+          - open
+          - closed
+          type: string
+          x-spec-enum-id: da18659620c74b54
+        installmentCount:
+          type: integer
+      required:
+      - dueDate
+      - dueId
+      - dueNumber
+      - dueStatus
+      - dueTitle
+      - id
+      - index
+      - installmentCount
+    InstallmentLine:
+      type: object
+      properties:
+        installmentId:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+        remainingAmount:
+          type: integer
+        status:
+          enum:
+          - paid
+          - overdue
+          - partial
+          - open
+          type: string
+          x-spec-enum-id: db3cc9a32df096cd
+        claimId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amount
+      - claimId
+      - installmentId
+      - remainingAmount
+      - status
+    Invitation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        role:
+          enum:
+          - treasurer
+          - parent
+          - teacher
+          type: string
+          x-spec-enum-id: a55bfa1825665853
+        childName:
+          type: string
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+        usesLeft:
+          type: integer
+      required:
+      - childName
+      - code
+      - expiresAt
+      - id
+      - role
+      - usesLeft
+    InvitationCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+      required:
+      - code
+    InvitationInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - treasurer
+          - parent
+          - teacher
+          type: string
+          x-spec-enum-id: a55bfa1825665853
+        childId:
+          type: string
+          format: uuid
+          nullable: true
+        validDayCount:
+          type: integer
+          maximum: 60
+          minimum: 1
+      required:
+      - role
+    InvitationPreview:
+      type: object
+      properties:
+        school:
+          type: string
+        label:
+          type: string
+        schoolYear:
+          type: string
+        role:
+          enum:
+          - treasurer
+          - parent
+          - teacher
+          type: string
+          x-spec-enum-id: a55bfa1825665853
+        childName:
+          type: string
+          nullable: true
+        children:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildName'
+      required:
+      - childName
+      - children
+      - label
+      - role
+      - school
+      - schoolYear
+    JoinInputRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+        childIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 60
+      required:
+      - code
+    OwnChild:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        transferLabel:
+          type: string
+      required:
+      - id
+      - name
+      - transferLabel
+    Participant:
+      type: object
+      properties:
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        status:
+          enum:
+          - paid
+          - overdue
+          - partial
+          - open
+          type: string
+          x-spec-enum-id: db3cc9a32df096cd
+        amount:
+          type: integer
+        remainingAmount:
+          type: integer
+        claimedAmount:
+          type: integer
+        claimId:
+          type: string
+          format: uuid
+          nullable: true
+        installments:
+          type: array
+          items:
+            $ref: '#/components/schemas/InstallmentLine'
+      required:
+      - amount
+      - childId
+      - childName
+      - claimId
+      - claimedAmount
+      - installments
+      - remainingAmount
+      - status
+    Payment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        childId:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - transfer
+          - cash
+          type: string
+          x-spec-enum-id: fb14d433def2e892
+        state:
+          enum:
+          - claimed
+          - scheduled
+          - confirmed
+          - rejected
+          - withdrawn
+          - voided
+          type: string
+          x-spec-enum-id: 1b9406c8f27a7588
+        claimId:
+          type: string
+          format: uuid
+          nullable: true
+        isOwn:
+          type: boolean
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+      required:
+      - amount
+      - childId
+      - claimId
+      - date
+      - id
+      - isOwn
+      - method
+      - note
+      - reason
+      - state
+    PaymentBatchRequest:
+      type: object
+      properties:
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentInputRequest'
+          maxItems: 60
+          minItems: 1
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - transfer
+          - cash
+          type: string
+          x-spec-enum-id: fb14d433def2e892
+        note:
+          type: string
+          maxLength: 200
+      required:
+      - date
+      - method
+      - payments
+    PaymentInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        childId:
+          type: string
+          format: uuid
+        installmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        amount:
+          type: integer
+          maximum: 99999999
+          minimum: 1
+      required:
+      - amount
+      - childId
+      - installmentIds
+    Permissions:
+      type: object
+      properties:
+        canSeeDues:
+          type: boolean
+        canSeeExpenses:
+          type: boolean
+        canPost:
+          type: boolean
+      required:
+      - canPost
+      - canSeeDues
+      - canSeeExpenses
+    ProfileUpdateRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 70
+        language:
+          enum:
+          - pl
+          - en
+          type: string
+          x-spec-enum-id: e3530e9ec65ef404
+    ReasonRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - reason
+    Recipient:
+      type: object
+      properties:
+        bankAccount:
+          type: string
+        accountHolder:
+          type: string
+      required:
+      - accountHolder
+      - bankAccount
+    SchoolClass:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        school:
+          type: string
+        label:
+          type: string
+        schoolYear:
+          type: string
+        version:
+          type: integer
+        settings:
+          $ref: '#/components/schemas/ClassSettings'
+        membershipId:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - treasurer
+          - parent
+          - teacher
+          type: string
+          x-spec-enum-id: a55bfa1825665853
+        permissions:
+          $ref: '#/components/schemas/Permissions'
+        startingBudget:
+          type: integer
+          nullable: true
+        recipient:
+          allOf:
+          - $ref: '#/components/schemas/Recipient'
+          nullable: true
+        ownChildren:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnChild'
+        pendingChildCount:
+          type: integer
+      required:
+      - id
+      - label
+      - membershipId
+      - ownChildren
+      - pendingChildCount
+      - permissions
+      - recipient
+      - role
+      - school
+      - schoolYear
+      - settings
+      - startingBudget
+      - version
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    TreasurerOverview:
+      type: object
+      properties:
+        outstandingAmount:
+          type: integer
+        claimCount:
+          type: integer
+        claimedAmount:
+          type: integer
+        pendingLinkCount:
+          type: integer
+        hasDues:
+          type: boolean
+      required:
+      - claimCount
+      - claimedAmount
+      - hasDues
+      - outstandingAmount
+      - pendingLinkCount
+    UnpaidInstallment:
+      type: object
+      properties:
+        installment:
+          $ref: '#/components/schemas/InstallmentLabel'
+        debts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Debt'
+      required:
+      - debts
+      - installment
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        email:
+          type: string
+        authProvider:
+          enum:
+          - apple
+          - google
+          type: string
+          x-spec-enum-id: 760ca6bbaa2d822d
+        language:
+          enum:
+          - pl
+          - en
+          type: string
+          x-spec-enum-id: e3530e9ec65ef404
+      required:
+      - authProvider
+      - displayName
+      - email
+      - id
+      - language
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer

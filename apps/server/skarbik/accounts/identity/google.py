@@ -1,0 +1,44 @@
+from functools import partial
+
+import requests
+from cachecontrol import CacheControl
+from django.conf import settings
+from google.auth.exceptions import GoogleAuthError, TransportError
+from google.auth.transport.requests import Request
+from google.oauth2 import id_token
+
+from skarbik.accounts.identity.types import (
+    CLOCK_SKEW_SECONDS,
+    PROVIDER_TIMEOUT_SECONDS,
+    Credential,
+    Identity,
+    InvalidIdentityTokenError,
+    ProviderUnavailableError,
+)
+from skarbik.accounts.models import AuthProvider
+
+# CacheControl keeps Google's certificates for as long as their response headers allow.
+certificate_request = partial(
+    Request(session=CacheControl(requests.Session())), timeout=PROVIDER_TIMEOUT_SECONDS
+)
+
+
+def verify_google_credential(credential: Credential) -> Identity:
+    try:
+        claims = id_token.verify_oauth2_token(  # type: ignore[no-untyped-call]
+            credential.identity_token,
+            certificate_request,
+            audience=settings.GOOGLE_CLIENT_IDS,
+            clock_skew_in_seconds=CLOCK_SKEW_SECONDS,
+        )
+    except TransportError as error:
+        raise ProviderUnavailableError from error
+    except (GoogleAuthError, ValueError) as error:
+        raise InvalidIdentityTokenError from error
+
+    return Identity(
+        provider=AuthProvider.GOOGLE,
+        subject=claims["sub"],
+        display_name=claims.get("name", ""),
+        verified_email=claims.get("email", "") if claims.get("email_verified") else "",
+    )

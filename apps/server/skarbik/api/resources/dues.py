@@ -1,0 +1,63 @@
+from uuid import UUID
+
+from django.urls import path
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from skarbik.api.idempotency import idempotent
+from skarbik.api.pagination import paginate
+from skarbik.api.resources.due_serializers import (
+    DueDetailSerializer,
+    DueInputSerializer,
+    DuePageSerializer,
+    DueQuerySerializer,
+)
+from skarbik.api.views import (
+    ClassView,
+    CreatedSerializer,
+    parse_input,
+    parse_query,
+    respond_created,
+)
+from skarbik.billing.selectors.due_detail import get_due_detail
+from skarbik.billing.selectors.dues import filter_dues, summarize_dues
+from skarbik.billing.services.dues import create_due
+from skarbik.classes.access import can_see_dues, is_treasurer
+
+
+class DueListView(ClassView):
+    access = {"GET": can_see_dues, "POST": is_treasurer}
+
+    @extend_schema(parameters=[DueQuerySerializer], responses=DuePageSerializer)
+    def get(self, request: Request, class_id: UUID) -> Response:
+        query = parse_query(DueQuerySerializer, request)
+        matching_dues = filter_dues(
+            membership=self.membership,
+            due_filter=query["filter"],
+            school_year=query.get("school_year"),
+        )
+        dues, next_cursor = paginate(matching_dues, request, ordering=("-number",))
+        summaries = summarize_dues(membership=self.membership, dues=dues)
+        return Response(DuePageSerializer({"results": summaries, "next_cursor": next_cursor}).data)
+
+    @extend_schema(request=DueInputSerializer, responses={201: CreatedSerializer})
+    @idempotent
+    def post(self, request: Request, class_id: UUID) -> Response:
+        values = parse_input(DueInputSerializer, request.data)
+        return respond_created(create_due(membership=self.membership, **values).id)
+
+
+class DueDetailView(ClassView):
+    access = {"GET": can_see_dues}
+
+    @extend_schema(responses=DueDetailSerializer)
+    def get(self, request: Request, class_id: UUID, due_id: UUID) -> Response:
+        detail = get_due_detail(membership=self.membership, due_id=due_id)
+        return Response(DueDetailSerializer(detail, context={"membership": self.membership}).data)
+
+
+urlpatterns = [
+    path("classes/<uuid:class_id>/dues", DueListView.as_view()),
+    path("classes/<uuid:class_id>/dues/<uuid:due_id>", DueDetailView.as_view()),
+]

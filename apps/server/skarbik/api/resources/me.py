@@ -1,0 +1,40 @@
+from django.conf import settings
+from django.urls import path
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from skarbik.accounts.models import DISPLAY_NAME_MAX_LENGTH, AuthProvider
+from skarbik.accounts.services import update_profile
+from skarbik.api.fields import LineField
+from skarbik.api.idempotency import idempotent
+from skarbik.api.views import ApiView, Serializer, parse_input, respond_no_content
+
+
+class UserSerializer(Serializer):
+    id = serializers.UUIDField()
+    display_name = serializers.CharField()
+    email = serializers.CharField()
+    auth_provider = serializers.ChoiceField(AuthProvider.choices)
+    language = serializers.ChoiceField(settings.LANGUAGES)
+
+
+class ProfileUpdateSerializer(Serializer):
+    display_name = LineField(max_length=DISPLAY_NAME_MAX_LENGTH, required=False)
+    language = serializers.ChoiceField(settings.LANGUAGES, required=False)
+
+
+class MeView(ApiView):
+    @extend_schema(responses=UserSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(UserSerializer(self.user).data)
+
+    @extend_schema(request=ProfileUpdateSerializer, responses={204: None})
+    @idempotent
+    def patch(self, request: Request) -> Response:
+        update_profile(user=self.user, **parse_input(ProfileUpdateSerializer, request.data))
+        return respond_no_content()
+
+
+urlpatterns = [path("me", MeView.as_view())]

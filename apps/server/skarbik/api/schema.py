@@ -1,0 +1,30 @@
+from typing import Any
+
+from drf_spectacular.openapi import AutoSchema
+
+ERROR_RESPONSE = {
+    "description": "An error",
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/Error"}}},
+}
+
+IDEMPOTENCY_PARAMETER = {
+    "in": "header",
+    "name": "Idempotency-Key",
+    "schema": {"type": "string", "format": "uuid"},
+}
+
+
+class ApiSchema(AutoSchema):
+    """Adds the error response to every operation and the idempotency header to every write."""
+
+    def get_operation_id(self) -> str:
+        return self.method.lower() + type(self.view).__name__.removesuffix("View")
+
+    def get_operation(self, *args: Any, **kwargs: Any) -> dict[str, Any] | None:
+        operation = super().get_operation(*args, **kwargs)
+        if operation is None:
+            return None
+        operation["responses"]["default"] = ERROR_RESPONSE
+        if getattr(getattr(self.view, self.method.lower()), "is_idempotent", False):
+            operation.setdefault("parameters", []).append(IDEMPOTENCY_PARAMETER)
+        return operation

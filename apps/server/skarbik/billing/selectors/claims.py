@@ -1,0 +1,64 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db.models import Count, QuerySet, Sum
+
+from skarbik.billing.models import Charge, Claim, Installment, Payment, PaymentState
+from skarbik.classes.models import Membership
+
+
+@dataclass(frozen=True, kw_only=True)
+class ClaimedPayment:
+    payment: Payment
+    installments: list[Installment]
+
+
+@dataclass(frozen=True, kw_only=True)
+class OpenClaim:
+    claim: Claim
+    payments: list[ClaimedPayment]
+
+
+@dataclass(frozen=True, kw_only=True)
+class ClaimTotals:
+    count: int
+    amount: int
+
+
+def filter_claimed_payments(class_id: UUID) -> QuerySet[Payment]:
+    return Payment.objects.filter(school_class_id=class_id, state=PaymentState.CLAIMED)
+
+
+def list_open_claims(*, membership: Membership) -> list[OpenClaim]:
+    """Return every open claim to a treasurer and their own to anyone else, oldest first."""
+    payments = filter_claimed_payments(membership.school_class_id)
+    if not membership.is_treasurer:
+        payments = payments.filter(
+            created_by_id=membership.user_id, child_id__in=membership.child_ids
+        )
+
+    installments: dict[tuple[UUID | None, UUID], list[Installment]] = {}
+    charges = Charge.objects.filter(open_claim__in=payments.values("claim_id"))
+    for charge in charges.select_related("installment__due").order_by("installment__due_date"):
+        key = (charge.open_claim_id, charge.child_id)
+        installments.setdefault(key, []).append(charge.installment)
+
+    claims: dict[UUID, OpenClaim] = {}
+    payments = payments.select_related("child", "claim__created_by")
+    for payment in payments.order_by("claim__created_at", "child__name"):
+        assert payment.claim is not None
+        claim = claims.setdefault(payment.claim.id, OpenClaim(claim=payment.claim, payments=[]))
+        claim.payments.append(
+            ClaimedPayment(
+                payment=payment,
+                installments=installments.get((payment.claim_id, payment.child_id), []),
+            )
+        )
+    return list(claims.values())
+
+
+def get_claim_totals(class_id: UUID) -> ClaimTotals:
+    totals = filter_claimed_payments(class_id).aggregate(
+        claim_count=Count("claim_id", distinct=True), total_amount=Sum("amount", default=0)
+    )
+    return ClaimTotals(count=totals["claim_count"], amount=totals["total_amount"])

@@ -1,0 +1,33 @@
+from collections.abc import Sequence
+from datetime import date
+
+from django.db import models
+
+from skarbik.billing.models import Charge
+
+
+class ChargeStatus(models.TextChoices):
+    PAID = "paid"
+    OVERDUE = "overdue"
+    PARTIAL = "partial"
+    OPEN = "open"
+
+
+def get_status(charges: Sequence[Charge], *, today: date) -> ChargeStatus:
+    """Return the status of one installment, or of all of a child's installments in a due."""
+    unpaid_charges = [charge for charge in charges if charge.remaining_amount]
+    if not unpaid_charges:
+        return ChargeStatus.PAID
+    if any(charge.installment.due_date < today for charge in unpaid_charges):
+        return ChargeStatus.OVERDUE
+    if any(charge.paid_amount for charge in charges):
+        return ChargeStatus.PARTIAL
+    return ChargeStatus.OPEN
+
+
+def get_public_status(charges: Sequence[Charge], *, deadline: date, today: date) -> ChargeStatus:
+    """Return the status that other families see, which must not reveal an exemption."""
+    is_exempt = not any(charge.amount for charge in charges)
+    if is_exempt and today <= deadline:
+        return ChargeStatus.OPEN
+    return get_status(charges, today=today)

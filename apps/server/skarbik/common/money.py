@@ -1,0 +1,17 @@
+"""Amounts are integer grosze."""
+
+from django.utils.translation import get_language
+
+MAX_AMOUNT = 99_999_999
+
+NO_BREAK_SPACE = "\u00a0"
+
+
+def format_amount(amount: int) -> str:
+    """Format `amount` in the active language: `1,250.00 PLN` or `1 250,00 zł`."""
+    sign = "-" if amount < 0 else ""
+    zlote, grosze = divmod(abs(amount), 100)
+    if get_language() == "en":
+        return f"{sign}{zlote:,}.{grosze:02}{NO_BREAK_SPACE}PLN"
+    grouped_zlote = f"{zlote:,}".replace(",", NO_BREAK_SPACE)
+    return f"{sign}{grouped_zlote},{grosze:02}{NO_BREAK_SPACE}zł"

@@ -1,0 +1,84 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Q
+
+from skarbik.accounts.models import User
+from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.locks import lock_class
+from skarbik.classes.models import AuditEntry, Child, Invitation, Membership, Role
+from skarbik.classes.selectors import (
+    UnknownChildError,
+    get_valid_invitation,
+    list_selectable_children,
+)
+from skarbik.workflows.child_links import save_link
+
+MAX_INSTANT_LINK_COUNT = 2
+
+
+@transaction.atomic
+def join_class(*, user: User, code: str, child_ids: Sequence[UUID] = ()) -> Membership:
+    """Accept an invitation. A member may use one again, to ask for another child."""
+    lock_class(get_valid_invitation(code=code).school_class_id)
+    # Read again under the lock: a concurrent join may have taken the last use.
+    invitation = get_valid_invitation(code=code)
+    picked_children = get_picked_children(invitation, child_ids)
+
+    # The audit log outlives a membership, so leaving and rejoining is not a first join.
+    is_first_join = not AuditEntry.objects.filter(
+        school_class_id=invitation.school_class_id,
+        actor=user,
+        action__in=[AuditAction.MEMBER_JOINED, AuditAction.CLASS_CREATED],
+    ).exists()
+    membership = grant_role(user, invitation)
+
+    if invitation.child:
+        save_link(actor=membership, guardian=membership, child=invitation.child, approved=True)
+    instant_children = list_instant_children(picked_children) if is_first_join else []
+    for child in picked_children:
+        approved = membership.is_treasurer or child in instant_children
+        save_link(actor=membership, guardian=membership, child=child, approved=approved)
+    return membership
+
+
+def get_picked_children(invitation: Invitation, child_ids: Sequence[UUID]) -> list[Child]:
+    children_by_id = {child.id: child for child in list_selectable_children(invitation)}
+    if not set(child_ids) <= children_by_id.keys():
+        raise UnknownChildError(field="child_ids")
+    return [children_by_id[child_id] for child_id in dict.fromkeys(child_ids)]
+
+
+def grant_role(user: User, invitation: Invitation) -> Membership:
+    """Add or promote the user, spending one use. An invitation never demotes a member."""
+    membership, is_created = Membership.objects.get_or_create(
+        school_class_id=invitation.school_class_id, user=user, defaults={"role": invitation.role}
+    )
+    is_promoted = invitation.role == Role.TREASURER and not membership.is_treasurer
+    if not (is_created or is_promoted):
+        return membership
+
+    build_audit_entry(
+        actor=membership,
+        action=AuditAction.MEMBER_JOINED if is_created else AuditAction.ROLE_CHANGED,
+        record_id=membership.id,
+        old_values={"role": membership.role} if is_promoted else None,
+        new_values={"role": invitation.role, "user_id": user.id},
+    ).save(force_insert=True)
+    membership.role = invitation.role
+    membership.save(update_fields=["role"])
+    invitation.uses_left -= 1
+    invitation.save(update_fields=["uses_left"])
+    return membership
+
+
+def list_instant_children(picked_children: Sequence[Child]) -> list[Child]:
+    """Return the picks that link without approval: those with no guardian or private amount."""
+    protected_children = Child.objects.filter(
+        Q(links__approved=True) | Q(participations__private_amount__isnull=False),
+        id__in=[child.id for child in picked_children],
+    )
+    protected_ids = set(protected_children.values_list("id", flat=True))
+    unprotected_children = [child for child in picked_children if child.id not in protected_ids]
+    return unprotected_children[:MAX_INSTANT_LINK_COUNT]
