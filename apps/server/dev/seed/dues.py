@@ -1,0 +1,95 @@
+from collections.abc import Collection, Sequence
+from uuid import uuid4
+
+from dev.seed.dates import get_day
+from dev.seed.people import People
+from skarbik.billing.models import Due, DueMode, Installment, PaymentMethod
+from skarbik.billing.services.claims import create_claim
+from skarbik.billing.services.dues import create_due
+from skarbik.billing.services.payments import PaymentInput, record_payments
+
+
+def add_due(
+    people: People, title: str, schedule: dict[int, int], opted_in: Collection[str] = ()
+) -> Due:
+    """`schedule` maps each installment's day offset to its amount."""
+    return create_due(
+        membership=people.treasurer,
+        id=uuid4(),
+        title=title,
+        amount_per_child=sum(schedule.values()),
+        deadline=get_day(max(schedule)),
+        mode=DueMode.OPT_IN if opted_in else DueMode.ALL,
+        child_ids=[people.children[name].id for name in opted_in],
+        installments=[
+            {"id": uuid4(), "amount": amount, "due_date": get_day(day_offset)}
+            for day_offset, amount in schedule.items()
+        ],
+    )
+
+
+def build_payment(
+    people: People, child_name: str, installment: Installment, amount: int | None = None
+) -> PaymentInput:
+    return {
+        "id": uuid4(),
+        "child_id": people.children[child_name].id,
+        "installment_ids": [installment.id],
+        "amount": amount or installment.amount,
+    }
+
+
+def add_payments(
+    people: People,
+    installment: Installment,
+    child_names: Sequence[str],
+    *,
+    day_offset: int,
+    amount: int | None = None,
+) -> None:
+    """Families with the app pay by transfer, and the others in cash two days later."""
+    names_with_app = [name for name in child_names if name in people.guardians]
+    names_without_app = [name for name in child_names if name not in people.guardians]
+    for method, names, day in [
+        (PaymentMethod.TRANSFER, names_with_app, get_day(day_offset)),
+        (PaymentMethod.CASH, names_without_app, get_day(day_offset + 2)),
+    ]:
+        payments = [build_payment(people, name, installment, amount) for name in names]
+        record_payments(membership=people.treasurer, payments=payments, date=day, method=method)
+
+
+def add_claim(people: People, child_name: str, installment: Installment, *, code: str) -> None:
+    create_claim(
+        membership=people.guardians[child_name],
+        id=uuid4(),
+        payments=[build_payment(people, child_name, installment)],
+        date=get_day(-1),
+        transfer_title=f"{code} {people.children[child_name].transfer_label}",
+    )
+
+
+def seed_dues(people: People) -> None:
+    def list_all_except(*excluded_names: str) -> list[str]:
+        return sorted(people.children.keys() - set(excluded_names))
+
+    fund = add_due(people, "Fundusz klasowy", {-100: 50_00}).installments.get()
+    add_payments(people, fund, list_all_except(), day_offset=-105)
+
+    gifts = add_due(people, "Prezenty klasowe", {-12: 30_00}).installments.get()
+    add_payments(people, gifts, list_all_except("Łucja Górska", "Szymon Dudek"), day_offset=-20)
+
+    absent_names = ["Leon Majewski", "Pola Jaworska", "Szymon Dudek", "Ignacy Król"]
+    theatre = add_due(people, "Teatr Miniatura", {10: 35_00}, list_all_except(*absent_names))
+    ticket = theatre.installments.get()
+    add_payments(people, ticket, list_all_except(*absent_names)[:10], day_offset=-4)
+    add_claim(people, "Julia Wieczorek", ticket, code=f"D{theatre.number}")
+
+    trip = add_due(people, "Zielona szkoła", {-25: 60_00, 5: 60_00})
+    first, second = trip.installments.all()
+    add_payments(people, first, list_all_except("Łucja Górska"), day_offset=-28)
+    owing_names = ["Antoni Bąk", "Jan Dąbrowski", "Łucja Górska", "Zofia Kowalska", "Maja Lis"]
+    owing_names += ["Ola Lis", "Laura Wróbel", "Franciszek Nowak", "Szymon Dudek", "Żaneta Sikora"]
+    add_payments(people, second, list_all_except(*owing_names), day_offset=-6)
+    add_payments(people, second, ["Jan Dąbrowski"], day_offset=-3, amount=20_00)
+    for name in ["Antoni Bąk", "Laura Wróbel"]:
+        add_claim(people, name, second, code=f"D{trip.number} R2")

@@ -1,0 +1,9 @@
+from django.urls import path
+
+from config.urls import handler400, handler404, handler500
+from config.urls import urlpatterns as production_urlpatterns
+from dev.clock import set_clock
+
+__all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
+
+urlpatterns = [*production_urlpatterns, path("dev/clock", set_clock)]
