@@ -15,6 +15,8 @@ REST_FRAMEWORK = {
         # Per address: above what a whole class signing in from one school network needs.
         "sign_in": "300/min",
         "invitation_code": "30/hour",
+        "upload": "300/hour",
+        "mail": "100/day",
     },
 }
 

@@ -19,8 +19,15 @@ INSTALLED_APPS = [
     "skarbik.common",
     "skarbik.accounts",
     "skarbik.classes",
+    "skarbik.files",
     "skarbik.notifications",
     "skarbik.billing",
+    "skarbik.handovers",
+    "skarbik.events",
+    "skarbik.board",
+    "skarbik.expenses",
+    "skarbik.statements",
+    "skarbik.reports",
     "skarbik.workflows",
     "skarbik.api",
 ]
@@ -75,6 +82,14 @@ CELERY_BEAT_SCHEDULE = {
         "task": "skarbik.accounts.tasks.delete_expired_tokens",
         "schedule": 24 * 60 * 60,
     },
+    "delete-orphaned-files": {
+        "task": "skarbik.files.tasks.delete_orphaned_files",
+        "schedule": 60 * 60,
+    },
+    "enqueue-pending-receipts": {
+        "task": "skarbik.handovers.tasks.enqueue_pending_receipts",
+        "schedule": 60,
+    },
 }
 
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
@@ -86,6 +101,22 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
         },
     }
 }
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
+STORAGES: dict[str, dict[str, Any]] = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"}
+}
+if bucket_name := env.str("S3_BUCKET", default=""):
+    # boto3 reads AWS_ACCESS_KEY_ID, AWS_SECRET_ACCESS_KEY and AWS_DEFAULT_REGION itself.
+    STORAGES["default"] = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "bucket_name": bucket_name,
+            "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+            # Larger downloads are spooled to disk instead of memory.
+            "max_memory_size": 1024 * 1024,
+        },
+    }
 
 IDENTITY_VERIFIERS = {
     "apple": "skarbik.accounts.identity.apple.verify_apple_credential",
