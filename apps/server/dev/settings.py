@@ -13,6 +13,12 @@ ROOT_URLCONF = "dev.urls"
 
 IDENTITY_VERIFIERS = dict.fromkeys(IDENTITY_VERIFIERS, "dev.test_logins.verify_test_login")
 
+EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+DEFAULT_FROM_EMAIL = "Skarbik <skarbik@example.com>"
+
+if not PUSH_GATEWAY_URL:
+    PUSH_GATEWAY = "dev.push.RecordingPushGateway"
+
 # The browser preview runs on another origin. A phone needs no CORS.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOW_ALL_ORIGINS = True

@@ -90,6 +90,14 @@ CELERY_BEAT_SCHEDULE = {
         "task": "skarbik.handovers.tasks.enqueue_pending_receipts",
         "schedule": 60,
     },
+    "send-pending-deliveries": {
+        "task": "skarbik.notifications.tasks.send_pending_deliveries",
+        "schedule": 60,
+    },
+    "delete-old-notifications": {
+        "task": "skarbik.notifications.tasks.delete_old_notifications",
+        "schedule": 24 * 60 * 60,
+    },
 }
 
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
@@ -117,6 +125,11 @@ if bucket_name := env.str("S3_BUCKET", default=""):
             "max_memory_size": 1024 * 1024,
         },
     }
+
+PUSH_GATEWAY = "skarbik.notifications.gorush.GorushGateway"
+PUSH_GATEWAY_URL = env.str("PUSH_GATEWAY_URL", default="")
+
+EMAIL_TIMEOUT = 10
 
 IDENTITY_VERIFIERS = {
     "apple": "skarbik.accounts.identity.apple.verify_apple_credential",

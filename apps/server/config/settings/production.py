@@ -2,6 +2,7 @@
 
 from django.core.exceptions import ImproperlyConfigured
 
+from config.sentry import configure_sentry
 from config.settings.base import *
 
 
@@ -24,6 +25,12 @@ APPLE_CLIENT_ID = get_required("APPLE_CLIENT_ID")
 APPLE_TEAM_ID = get_required("APPLE_TEAM_ID")
 APPLE_KEY_ID = get_required("APPLE_KEY_ID")
 APPLE_PRIVATE_KEY = get_required("APPLE_PRIVATE_KEY")
+
+vars().update(env.email_url_config(get_required("EMAIL_URL")))
+DEFAULT_FROM_EMAIL = get_required("EMAIL_SENDER")
+
+if sentry_dsn := env.str("SENTRY_DSN", default=""):
+    configure_sentry(sentry_dsn)
 
 SECURE_SSL_REDIRECT = True
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60

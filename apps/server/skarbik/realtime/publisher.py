@@ -1,5 +1,10 @@
+"""Sends messages to open sockets, after commit. An unreachable channel layer drops them."""
+
+import asyncio
 import logging
+from collections.abc import Collection
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
@@ -7,7 +12,12 @@ from channels.layers import get_channel_layer
 from django.db import transaction
 from redis import RedisError
 
+from skarbik.realtime.groups import get_class_group, get_user_group
+
 logger = logging.getLogger(__name__)
+
+PUBLISH_TIMEOUT_SECONDS = 0.5
+NOTIFICATION_EVENT = "notification:new"
 
 
 class ClassEvent(StrEnum):
@@ -18,16 +28,44 @@ class ClassEvent(StrEnum):
     EVENT_CHANGED = "event:changed"
 
 
-def publish_class_event(class_id: UUID, event: ClassEvent) -> None:
-    """Tell the class's sockets to refetch, after commit. The event carries only `class_id`."""
+class MessageType(StrEnum):
+    CLASS_EVENT = "class.event"
+    NOTIFICATION = "notification"
+    DISCONNECT = "disconnect"
 
-    def send_event() -> None:
+
+def publish_class_event(class_id: UUID, event: ClassEvent) -> None:
+    """Tell the class's sockets to refetch. The event carries only `class_id`."""
+    message = {"type": MessageType.CLASS_EVENT, "event": event, "class_id": str(class_id)}
+    publish_on_commit(get_class_group(class_id), message)
+
+
+def publish_notification(class_id: UUID, user_ids: Collection[UUID]) -> None:
+    """Tell `user_ids` to refetch their notifications, in one message however many they are."""
+    message = {
+        "type": MessageType.NOTIFICATION,
+        "event": NOTIFICATION_EVENT,
+        "class_id": str(class_id),
+        "user_ids": [str(user_id) for user_id in user_ids],
+    }
+    publish_on_commit(get_class_group(class_id), message)
+
+
+def disconnect_user(user_id: UUID) -> None:
+    """Close the user's sockets. A socket that reconnects is authorized again."""
+    publish_on_commit(get_user_group(user_id), {"type": MessageType.DISCONNECT})
+
+
+def publish_on_commit(group: str, message: dict[str, Any]) -> None:
+    # Under ASGI this runs on the server's event loop, and so reuses its Redis connection.
+    @async_to_sync
+    async def publish_message() -> None:
         channel_layer = get_channel_layer()
         assert channel_layer is not None
-        message = {"type": "class.event", "event": event.value, "class_id": str(class_id)}
         try:
-            async_to_sync(channel_layer.group_send)(f"class.{class_id}", message)
+            async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
+                await channel_layer.group_send(group, message)
         except (RedisError, OSError):
-            logger.warning("Channel layer unreachable; event %s was dropped", event)
+            logger.warning("Channel layer unreachable; message to group %s was dropped", group)
 
-    transaction.on_commit(send_event)
+    transaction.on_commit(publish_message)
