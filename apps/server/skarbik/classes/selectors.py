@@ -19,13 +19,20 @@ def get_membership(*, user: User, class_id: UUID) -> Membership:
     return membership
 
 
+def prefetch_child_links(memberships: QuerySet[Membership]) -> QuerySet[Membership]:
+    links = ChildLink.objects.select_related("child").order_by("child__name")
+    return memberships.prefetch_related(Prefetch("child_links", links))
+
+
+def list_members(*, membership: Membership) -> QuerySet[Membership]:
+    members = filter_members(membership.school_class_id).select_related("user")
+    return prefetch_child_links(members).order_by("user__display_name", "created_at")
+
+
 def list_memberships(*, user: User) -> list[Membership]:
     """Return the user's memberships with their classes and child links loaded."""
-    links = ChildLink.objects.select_related("child").order_by("child__name")
     memberships = list(
-        user.memberships.select_related("school_class")
-        .prefetch_related(Prefetch("child_links", links))
-        .order_by("created_at")
+        prefetch_child_links(user.memberships.select_related("school_class")).order_by("created_at")
     )
     for membership in memberships:
         membership.child_ids = [

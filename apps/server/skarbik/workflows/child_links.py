@@ -4,9 +4,10 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 
 from skarbik.classes.audit import AuditAction, build_audit_entry
-from skarbik.classes.locks import lock_class
+from skarbik.classes.locks import lock_class_as_treasurer
 from skarbik.classes.models import Child, ChildLink, Membership
 from skarbik.classes.selectors import filter_members, filter_treasurers, get_active_children
+from skarbik.classes.services.invitations import revoke_child_invitations
 from skarbik.common.errors import InvalidInputError
 from skarbik.common.records import get_or_not_found
 from skarbik.notifications.models import NotificationKind
@@ -52,7 +53,7 @@ def approve_link(link: ChildLink, *, actor: Membership) -> None:
 @transaction.atomic
 def link_child(*, membership: Membership, child_id: UUID, membership_id: UUID) -> None:
     """A treasurer makes the member `membership_id`, who may be themselves, a guardian."""
-    class_id = lock_class(membership.school_class_id).id
+    class_id = lock_class_as_treasurer(membership).id
     [child] = get_active_children(class_id=class_id, child_ids=[child_id], field="child_id")
     guardian = filter_members(class_id).filter(id=membership_id).first()
     if guardian is None:
@@ -79,10 +80,11 @@ def remove_child_link(*, membership: Membership, link_id: UUID) -> None:
             record_id=link.id,
             old_values={"child_id": link.child_id, "user_id": link.membership.user_id},
         ).save(force_insert=True)
+        revoke_child_invitations([link.child_id])
     link.delete()
 
 
 def lock_link(membership: Membership, link_id: UUID) -> ChildLink:
-    school_class = lock_class(membership.school_class_id)
+    school_class = lock_class_as_treasurer(membership)
     links = ChildLink.objects.filter(membership__school_class=school_class)
     return get_or_not_found(links.select_related("membership"), id=link_id)

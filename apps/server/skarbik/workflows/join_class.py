@@ -10,10 +10,12 @@ from skarbik.classes.locks import lock_class
 from skarbik.classes.models import AuditEntry, Child, Invitation, Membership, Role
 from skarbik.classes.selectors import (
     UnknownChildError,
+    filter_members,
     get_valid_invitation,
     list_selectable_children,
 )
 from skarbik.workflows.child_links import save_link
+from skarbik.workflows.members import save_role
 
 MAX_INSTANT_LINK_COUNT = 2
 
@@ -32,6 +34,9 @@ def join_class(*, user: User, code: str, child_ids: Sequence[UUID] = ()) -> Memb
         actor=user,
         action__in=[AuditAction.MEMBER_JOINED, AuditAction.CLASS_CREATED],
     ).exists()
+    if grants_access(invitation, user=user):
+        invitation.uses_left -= 1
+        invitation.save(update_fields=["uses_left"])
     membership = grant_role(user, invitation)
 
     if invitation.child:
@@ -50,26 +55,32 @@ def get_picked_children(invitation: Invitation, child_ids: Sequence[UUID]) -> li
     return [children_by_id[child_id] for child_id in dict.fromkeys(child_ids)]
 
 
+def grants_access(invitation: Invitation, *, user: User) -> bool:
+    """Whether `invitation` gives `user` a membership, a role or a child that they lack."""
+    member = filter_members(invitation.school_class_id).filter(user=user).first()
+    if member is None or is_promotion(invitation, member):
+        return True
+    return invitation.child_id is not None and invitation.child_id not in member.child_ids
+
+
+def is_promotion(invitation: Invitation, member: Membership) -> bool:
+    return invitation.role == Role.TREASURER and not member.is_treasurer
+
+
 def grant_role(user: User, invitation: Invitation) -> Membership:
-    """Add or promote the user, spending one use. An invitation never demotes a member."""
+    """Add or promote the user. An invitation never demotes a member."""
     membership, is_created = Membership.objects.get_or_create(
         school_class_id=invitation.school_class_id, user=user, defaults={"role": invitation.role}
     )
-    is_promoted = invitation.role == Role.TREASURER and not membership.is_treasurer
-    if not (is_created or is_promoted):
-        return membership
-
-    build_audit_entry(
-        actor=membership,
-        action=AuditAction.MEMBER_JOINED if is_created else AuditAction.ROLE_CHANGED,
-        record_id=membership.id,
-        old_values={"role": membership.role} if is_promoted else None,
-        new_values={"role": invitation.role, "user_id": user.id},
-    ).save(force_insert=True)
-    membership.role = invitation.role
-    membership.save(update_fields=["role"])
-    invitation.uses_left -= 1
-    invitation.save(update_fields=["uses_left"])
+    if is_created:
+        build_audit_entry(
+            actor=membership,
+            action=AuditAction.MEMBER_JOINED,
+            record_id=membership.id,
+            new_values={"role": invitation.role, "user_id": user.id},
+        ).save(force_insert=True)
+    elif is_promotion(invitation, membership):
+        save_role(membership, role=invitation.role, actor=membership)
     return membership
 
 

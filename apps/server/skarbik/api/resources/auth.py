@@ -14,6 +14,7 @@ from skarbik.accounts.tokens import issue_token
 from skarbik.api.fields import LineField
 from skarbik.api.resources.me import UserSerializer
 from skarbik.api.views import ApiView, Serializer, parse_input, respond_no_content
+from skarbik.realtime.publisher import disconnect_user
 
 
 class GoogleCredentialSerializer(Serializer):
@@ -62,6 +63,7 @@ class LogoutView(ApiView):
     def post(self, request: Request) -> Response:
         assert isinstance(request.auth, DeviceToken)
         request.auth.delete()
+        disconnect_user(self.user.id)
         return respond_no_content()
 
 

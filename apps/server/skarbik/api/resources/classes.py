@@ -29,6 +29,7 @@ from skarbik.classes.access import can_post, can_see_dues, can_see_expenses, is_
 from skarbik.classes.models import Membership, Role
 from skarbik.classes.selectors import list_memberships
 from skarbik.classes.services.classes import create_class
+from skarbik.workflows.delete_class import delete_class
 from skarbik.workflows.update_class import update_class_and_notify
 
 MAX_INITIAL_CHILD_COUNT = 20
@@ -132,13 +133,19 @@ class ClassListView(ApiView):
 
 
 class ClassDetailView(ClassView):
-    access = {"PATCH": is_treasurer}
+    access = {"PATCH": is_treasurer, "DELETE": is_treasurer}
 
     @extend_schema(request=ClassUpdateSerializer, responses={204: None})
     @idempotent
     def patch(self, request: Request, class_id: UUID) -> Response:
         values = parse_input(ClassUpdateSerializer, request.data)
         update_class_and_notify(membership=self.membership, **values)
+        return respond_no_content()
+
+    @extend_schema(responses={204: None})
+    @idempotent
+    def delete(self, request: Request, class_id: UUID) -> Response:
+        delete_class(membership=self.membership)
         return respond_no_content()
 
 

@@ -6,7 +6,7 @@ from django.db import transaction
 
 from skarbik.accounts.models import User
 from skarbik.classes.audit import AuditAction, build_audit_entry
-from skarbik.classes.locks import lock_class
+from skarbik.classes.locks import lock_class_as_treasurer
 from skarbik.classes.models import Membership, Role, SchoolClass
 from skarbik.classes.services.children import ChildInput, add_children
 from skarbik.common.records import check_ids_unused, check_version
@@ -52,7 +52,7 @@ def create_class(
 @transaction.atomic
 def update_class(*, membership: Membership, version: int, values: dict[str, Any]) -> bool:
     """Set the class fields in `values`, and return whether the bank account changed."""
-    school_class = lock_class(membership.school_class_id)
+    school_class = lock_class_as_treasurer(membership)
     check_version(stored_version=school_class.version, edited_version=version)
     changes = {key: value for key, value in values.items() if getattr(school_class, key) != value}
     if not changes:

@@ -1,10 +1,12 @@
 import secrets
+from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
 
+from skarbik.classes.locks import lock_class_as_treasurer
 from skarbik.classes.models import (
     INVITATION_CODE_LENGTH,
     MAX_CHILD_COUNT,
@@ -43,6 +45,7 @@ def create_invitation(
     child_id: UUID | None = None,
     valid_day_count: int = DEFAULT_VALID_DAY_COUNT,
 ) -> Invitation:
+    lock_class_as_treasurer(membership)
     check_ids_unused(Invitation, [id])
     if child_id:
         get_active_children(
@@ -64,3 +67,13 @@ def revoke_invitation(*, membership: Membership, invitation_id: UUID) -> None:
     invitation = get_or_not_found(membership.school_class.invitations.all(), id=invitation_id)
     invitation.revoked = True
     invitation.save(update_fields=["revoked"])
+
+
+def revoke_treasurer_invitations(class_id: UUID) -> None:
+    """Covers the codes of every treasurer, because a former treasurer could read them all."""
+    Invitation.objects.filter(school_class_id=class_id, role=Role.TREASURER).update(revoked=True)
+
+
+def revoke_child_invitations(child_ids: Collection[UUID]) -> None:
+    """A removed guardian may still hold such a code, and it links without approval."""
+    Invitation.objects.filter(child_id__in=child_ids).update(revoked=True)

@@ -45,10 +45,19 @@ def arrange_code(school):
     return Call(data={"code": make_invitation(school).code})
 
 
+def arrange_member(school):
+    return Call(ids={"membership_id": school.parent.id}, data={"role": "teacher"})
+
+
 ROWS = [
     Row("GET", "classes", 200, 200, 200, outsider=200),
     Row("POST", "classes", 201, 201, 201, arrange_new_class, outsider=201),
     Row("PATCH", CLASS, 204, 403, 403, arrange_class_update),
+    Row("DELETE", CLASS, 204, 403, 403),
+    Row("GET", f"{CLASS}/members", 200, 403, 403),
+    Row("PATCH", f"{CLASS}/members/{{membership_id}}", 204, 403, 403, arrange_member),
+    Row("DELETE", f"{CLASS}/members/{{membership_id}}", 204, 403, 403, arrange_member),
+    Row("POST", f"{CLASS}/leave", 409, 204, 204),
     Row("GET", f"{CLASS}/dashboard", 200, 200, 200),
     Row("POST", f"{CLASS}/child-links", 204, 403, 403, arrange_new_link),
     Row("DELETE", f"{CLASS}/child-links/{{link_id}}", 204, 403, 403, arrange_link),

@@ -1,0 +1,19 @@
+from unittest.mock import Mock
+
+import pytest
+
+from skarbik.classes.models import Role
+from tests.factories import make_member
+
+
+@pytest.fixture
+def second_treasurer(school):
+    return make_member(school.load_class(), role=Role.TREASURER)
+
+
+@pytest.fixture
+def disconnect_user(monkeypatch):
+    mock = Mock()
+    for module in ["members", "delete_class"]:
+        monkeypatch.setattr(f"skarbik.workflows.{module}.disconnect_user", mock)
+    return mock
