@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from django.db.models import Prefetch, QuerySet
+from django.db.models import Prefetch, Q, QuerySet
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
@@ -69,7 +69,10 @@ class UnknownChildError(InvalidInputError):
 
 def filter_valid_invitations() -> QuerySet[Invitation]:
     return Invitation.objects.filter(
-        revoked=False, uses_left__gt=0, expires_at__gt=timezone.now()
+        Q(child=None) | Q(child__active=True),
+        revoked=False,
+        uses_left__gt=0,
+        expires_at__gt=timezone.now(),
     ).select_related("child")
 
 

@@ -48,9 +48,11 @@ class BodyLimitMiddleware:
 
         async def receive_within_limit() -> Message:
             nonlocal received_size
+            if declared_size > limit:
+                raise BodyTooLargeError
             message = await receive()
             received_size += len(message.get("body", b""))
-            if max(declared_size, received_size) > limit:
+            if received_size > limit:
                 raise BodyTooLargeError
             return message
 

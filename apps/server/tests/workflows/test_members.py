@@ -12,7 +12,7 @@ from skarbik.reports.balance import get_balance
 from skarbik.workflows.members import remove_member
 from tests.client import create_client, run_concurrently
 from tests.factories import UserFactory, make_claim, make_due, make_invitation, make_member
-from tests.workflows.requests import accept_invitation, send_leave, send_removal, send_role_change
+from tests.workflows.api_calls import accept_invitation, send_leave, send_removal, send_role_change
 
 
 def test_member_list_has_name_role_and_child_links(school):

@@ -1,5 +1,6 @@
 import logging
 from datetime import timedelta
+from json import JSONDecodeError
 
 import jwt
 import requests
@@ -13,6 +14,7 @@ from skarbik.accounts.identity.types import (
     Identity,
     InvalidIdentityTokenError,
     ProviderUnavailableError,
+    get_verified_email,
 )
 from skarbik.accounts.models import AuthProvider
 
@@ -27,27 +29,26 @@ def verify_apple_credential(credential: Credential) -> Identity:
     try:
         claims = jwt.decode(
             credential.identity_token,
-            key_client.get_signing_key_from_jwt(credential.identity_token).key,
+            key_client.get_signing_key_from_jwt(credential.identity_token),
             algorithms=["RS256"],
             issuer=APPLE_URL,
             audience=settings.APPLE_CLIENT_ID,
             leeway=CLOCK_SKEW_SECONDS,
             options={"require": ["exp", "sub", "nonce"]},
         )
-    except jwt.PyJWKClientConnectionError as error:
+    except (jwt.PyJWKClientConnectionError, ConnectionError, JSONDecodeError) as error:
         raise ProviderUnavailableError from error
     except jwt.PyJWTError as error:
         raise InvalidIdentityTokenError from error
     if claims["nonce"] != credential.nonce:
         raise InvalidIdentityTokenError
 
-    is_email_verified = claims.get("email_verified") in (True, "true")
     return Identity(
         provider=AuthProvider.APPLE,
         subject=claims["sub"],
         # Apple sends the name once, outside the token.
         display_name=credential.display_name,
-        verified_email=claims.get("email", "") if is_email_verified else "",
+        verified_email=get_verified_email(claims),
         apple_refresh_token=fetch_refresh_token(credential.authorization_code),
     )
 
@@ -84,6 +85,5 @@ def sign_client_secret() -> str:
         "iat": now,
         "exp": now + timedelta(minutes=5),
     }
-    return jwt.encode(
-        claims, settings.APPLE_PRIVATE_KEY, "ES256", headers={"kid": settings.APPLE_KEY_ID}
-    )
+    key = jwt.Key.load(settings.APPLE_PRIVATE_KEY, "ES256")
+    return jwt.encode(claims, key, "ES256", headers={"kid": settings.APPLE_KEY_ID})

@@ -1,4 +1,5 @@
 from functools import partial
+from json import JSONDecodeError
 
 import requests
 from cachecontrol import CacheControl
@@ -14,6 +15,7 @@ from skarbik.accounts.identity.types import (
     Identity,
     InvalidIdentityTokenError,
     ProviderUnavailableError,
+    get_verified_email,
 )
 from skarbik.accounts.models import AuthProvider
 
@@ -31,7 +33,7 @@ def verify_google_credential(credential: Credential) -> Identity:
             audience=settings.GOOGLE_CLIENT_IDS,
             clock_skew_in_seconds=CLOCK_SKEW_SECONDS,
         )
-    except TransportError as error:
+    except (TransportError, JSONDecodeError) as error:
         raise ProviderUnavailableError from error
     except (GoogleAuthError, ValueError) as error:
         raise InvalidIdentityTokenError from error
@@ -40,5 +42,5 @@ def verify_google_credential(credential: Credential) -> Identity:
         provider=AuthProvider.GOOGLE,
         subject=claims["sub"],
         display_name=claims.get("name", ""),
-        verified_email=claims.get("email", "") if claims.get("email_verified") else "",
+        verified_email=get_verified_email(claims),
     )

@@ -1,4 +1,6 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
+from typing import Any
 
 from django.utils.translation import gettext as _
 
@@ -26,6 +28,11 @@ class Identity:
     display_name: str
     verified_email: str
     apple_refresh_token: str = ""
+
+
+def get_verified_email(claims: Mapping[str, Any]) -> str:
+    """The `email_verified` claim is a boolean or a string."""
+    return str(claims.get("email", "")) if claims.get("email_verified") in (True, "true") else ""
 
 
 class InvalidIdentityTokenError(UnauthenticatedError):

@@ -5,7 +5,6 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.throttling import ScopedRateThrottle
-from rest_framework.views import APIView
 
 from skarbik.accounts.identity.types import Credential
 from skarbik.accounts.models import AuthProvider, DeviceToken
@@ -32,7 +31,7 @@ class SessionSerializer(Serializer):
     user = UserSerializer()
 
 
-class SignInView(APIView):
+class SignInView(ApiView):
     authentication_classes = []
     permission_classes = []
     throttle_classes = [ScopedRateThrottle]
