@@ -670,6 +670,400 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/expenses:
+    get:
+      operationId: getExpenseList
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - trip
+          - gift
+          - supplies
+          - event
+          - other
+          type: string
+          x-spec-enum-id: 6b08244f1bc66a50
+          minLength: 1
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 60
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpensePage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postExpenseList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExpenseInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Created'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/expenses/{expenseId}:
+    get:
+      operationId: getExpenseDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: expenseId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpenseDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: patchExpenseDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: expenseId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExpenseUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/expenses/{expenseId}/void:
+    post:
+      operationId: postExpenseVoid
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: expenseId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/handovers:
+    get:
+      operationId: getHandoverList
+      parameters:
+      - in: query
+        name: child_id
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: due_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: state
+        schema:
+          enum:
+          - scheduled
+          - confirmed
+          - cancelled
+          type: string
+          x-spec-enum-id: 38931bd402a2a3e8
+          minLength: 1
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HandoverPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postHandoverList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HandoverInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Created'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/handovers/{handoverId}:
+    get:
+      operationId: getHandoverDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: handoverId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Handover'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/handovers/{handoverId}/cancel:
+    post:
+      operationId: postHandoverCancel
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: handoverId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/handovers/{handoverId}/confirm:
+    post:
+      operationId: postHandoverConfirm
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: handoverId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/invitations:
     get:
       operationId: getInvitationList
@@ -963,6 +1357,70 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /files:
+    post:
+      operationId: postFileList
+      tags:
+      - files
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/FileUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /files/{fileKey}:
+    get:
+      operationId: getFileDetail
+      parameters:
+      - in: path
+        name: fileKey
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: variant
+        schema:
+          enum:
+          - original
+          - thumbnail
+          type: string
+          x-spec-enum-id: 836ff71eb882f304
+          default: original
+          minLength: 1
+      tags:
+      - files
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /invitations/accept:
     post:
       operationId: postInvitationAcceptance
@@ -1089,6 +1547,31 @@ components:
       required:
       - identityToken
       - nonce
+    Attachment:
+      type: object
+      properties:
+        fileKey:
+          type: string
+          format: uuid
+        name:
+          type: string
+        mime:
+          enum:
+          - image/jpeg
+          - image/png
+          - application/pdf
+          type: string
+          x-spec-enum-id: d23cb398054bffac
+        sizeBytes:
+          type: integer
+        hasThumbnail:
+          type: boolean
+      required:
+      - fileKey
+      - hasThumbnail
+      - mime
+      - name
+      - sizeBytes
     Balance:
       type: object
       properties:
@@ -1672,6 +2155,273 @@ components:
           type: object
           additionalProperties:
             type: string
+    Expense:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        amount:
+          type: integer
+        date:
+          type: string
+          format: date
+        category:
+          enum:
+          - trip
+          - gift
+          - supplies
+          - event
+          - other
+          type: string
+          x-spec-enum-id: 6b08244f1bc66a50
+        event:
+          allOf:
+          - $ref: '#/components/schemas/ExpenseEvent'
+          nullable: true
+        voided:
+          type: boolean
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+      required:
+      - amount
+      - attachments
+      - category
+      - date
+      - event
+      - id
+      - title
+      - voided
+    ExpenseCategoryTotal:
+      type: object
+      properties:
+        category:
+          enum:
+          - trip
+          - gift
+          - supplies
+          - event
+          - other
+          type: string
+          x-spec-enum-id: 6b08244f1bc66a50
+        amount:
+          type: integer
+      required:
+      - amount
+      - category
+    ExpenseDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        amount:
+          type: integer
+        date:
+          type: string
+          format: date
+        category:
+          enum:
+          - trip
+          - gift
+          - supplies
+          - event
+          - other
+          type: string
+          x-spec-enum-id: 6b08244f1bc66a50
+        event:
+          allOf:
+          - $ref: '#/components/schemas/ExpenseEvent'
+          nullable: true
+        voided:
+          type: boolean
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        note:
+          type: string
+        voidReason:
+          type: string
+        version:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        createdByName:
+          type: string
+      required:
+      - amount
+      - attachments
+      - category
+      - createdAt
+      - createdByName
+      - date
+      - event
+      - id
+      - note
+      - title
+      - version
+      - voidReason
+      - voided
+    ExpenseEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+      required:
+      - id
+      - title
+    ExpenseInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        category:
+          enum:
+          - trip
+          - gift
+          - supplies
+          - event
+          - other
+          type: string
+          x-spec-enum-id: 6b08244f1bc66a50
+        note:
+          type: string
+          maxLength: 200
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+        fileKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+        id:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+          maximum: 99999999
+          minimum: 1
+        date:
+          type: string
+          format: date
+      required:
+      - amount
+      - category
+      - date
+      - title
+    ExpenseMonthTotal:
+      type: object
+      properties:
+        month:
+          type: string
+          format: date
+          description: The first day of the month.
+        amount:
+          type: integer
+      required:
+      - amount
+      - month
+    ExpensePage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Expense'
+        summary:
+          allOf:
+          - $ref: '#/components/schemas/ExpenseSummary'
+          nullable: true
+          description: Null after the first page.
+      required:
+      - nextCursor
+      - results
+      - summary
+    ExpenseSummary:
+      type: object
+      properties:
+        balance:
+          type: integer
+        spentAmount:
+          type: integer
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExpenseCategoryTotal'
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExpenseMonthTotal'
+      required:
+      - balance
+      - categories
+      - months
+      - spentAmount
+    ExpenseUpdateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        category:
+          enum:
+          - trip
+          - gift
+          - supplies
+          - event
+          - other
+          type: string
+          x-spec-enum-id: 6b08244f1bc66a50
+        note:
+          type: string
+          maxLength: 200
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+        fileKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+        version:
+          type: integer
+      required:
+      - version
+    FileUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        classId:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - classId
+      - file
     GoogleCredentialRequest:
       type: object
       properties:
@@ -1681,6 +2431,132 @@ components:
           maxLength: 8192
       required:
       - identityToken
+    Handover:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - scheduled
+          - confirmed
+          - cancelled
+          type: string
+          x-spec-enum-id: 38931bd402a2a3e8
+        amount:
+          type: integer
+        date:
+          type: string
+          format: date
+        giverName:
+          type: string
+        receiverName:
+          type: string
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/HandoverPayment'
+        receiptNumber:
+          type: string
+          nullable: true
+        receiptState:
+          enum:
+          - none
+          - preparing
+          - ready
+          type: string
+          x-spec-enum-id: e75a1db8bec56d90
+        receiptFile:
+          allOf:
+          - $ref: '#/components/schemas/Attachment'
+          nullable: true
+      required:
+      - amount
+      - date
+      - giverName
+      - id
+      - payments
+      - receiptFile
+      - receiptNumber
+      - receiptState
+      - receiverName
+      - state
+    HandoverInputRequest:
+      type: object
+      properties:
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentInputRequest'
+          maxItems: 60
+          minItems: 1
+        date:
+          type: string
+          format: date
+        id:
+          type: string
+          format: uuid
+        giverMembershipId:
+          type: string
+          format: uuid
+          nullable: true
+        giverName:
+          type: string
+          maxLength: 70
+        receiverMembershipId:
+          type: string
+          format: uuid
+      required:
+      - date
+      - payments
+    HandoverPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Handover'
+      required:
+      - nextCursor
+      - results
+    HandoverPayment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        amount:
+          type: integer
+        state:
+          enum:
+          - claimed
+          - scheduled
+          - confirmed
+          - rejected
+          - withdrawn
+          - voided
+          type: string
+          x-spec-enum-id: 1b9406c8f27a7588
+        installments:
+          type: array
+          items:
+            $ref: '#/components/schemas/InstallmentLabel'
+      required:
+      - amount
+      - childId
+      - childName
+      - id
+      - installments
+      - state
     Installment:
       type: object
       properties:

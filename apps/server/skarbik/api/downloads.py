@@ -1,0 +1,31 @@
+"""Streams stored files. Under ASGI, Django's `FileResponse` reads a whole file into memory."""
+
+from collections.abc import AsyncIterator
+
+from asgiref.sync import sync_to_async
+from django.db import connections
+from django.db.models.fields.files import FieldFile
+from django.http import StreamingHttpResponse
+from django.utils.http import content_disposition_header
+
+CHUNK_SIZE = 256 * 1024
+CACHE_MAX_AGE_SECONDS = 5 * 60
+
+
+async def read_chunks(file: FieldFile) -> AsyncIterator[bytes]:
+    with file:
+        # A slow download must not keep the request's connection out of the pool.
+        await sync_to_async(connections.close_all)()
+        while chunk := await sync_to_async(file.read)(CHUNK_SIZE):
+            yield chunk
+
+
+def stream_file(file: FieldFile, *, mime: str, name: str) -> StreamingHttpResponse:
+    headers = {
+        "Content-Length": file.size,
+        "Content-Disposition": content_disposition_header(as_attachment=True, filename=name),
+        "Cache-Control": f"private, max-age={CACHE_MAX_AGE_SECONDS}",
+        "Vary": "Authorization",
+    }
+    # Opened before the status is sent, so that a storage failure answers 500.
+    return StreamingHttpResponse(read_chunks(file.open()), content_type=mime, headers=headers)
