@@ -670,6 +670,44 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/dues/{dueId}/remind:
+    post:
+      operationId: postDueReminder
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: dueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReminderResult'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/expenses:
     get:
       operationId: getExpenseList
@@ -1164,6 +1202,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/invitations/{invitationId}/mail:
+    post:
+      operationId: postInvitationMail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationMailRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/leave:
     post:
       operationId: postLeaveClass
@@ -1525,6 +1603,179 @@ paths:
         schema:
           type: string
           format: uuid
+  /me/notification-preferences:
+    get:
+      operationId: getNotificationPreference
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/NotificationPreference'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: patchNotificationPreference
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationPreferenceUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+  /me/push-token:
+    put:
+      operationId: putPushToken
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+  /notifications:
+    get:
+      operationId: getNotificationList
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{notificationId}/read:
+    post:
+      operationId: postMarkRead
+      parameters:
+      - in: path
+        name: notificationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read-all:
+    post:
+      operationId: postMarkAllRead
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+  /notifications/unread-count:
+    get:
+      operationId: getUnreadCount
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AppleCredentialRequest:
@@ -2716,6 +2967,16 @@ components:
           minimum: 1
       required:
       - role
+    InvitationMailRequest:
+      type: object
+      properties:
+        address:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - address
     InvitationPreview:
       type: object
       properties:
@@ -2823,6 +3084,116 @@ components:
           x-spec-enum-id: a55bfa1825665853
       required:
       - role
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - due_created
+          - claim_received
+          - claim_confirmed
+          - claim_rejected
+          - child_linked
+          - child_link_requested
+          - child_link_approved
+          - bank_account_changed
+          - deadline_approaching
+          - payment_reminder
+          - announcement_posted
+          - event_created
+          - event_changed
+          - event_cancelled
+          - sign_up_received
+          - sign_up_confirmed
+          - sign_up_declined
+          type: string
+          x-spec-enum-id: cd3b98f0c002a29f
+        classId:
+          type: string
+          format: uuid
+        classLabel:
+          type: string
+        recordId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - body
+      - classId
+      - classLabel
+      - createdAt
+      - id
+      - kind
+      - readAt
+      - recordId
+      - title
+    NotificationPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        unreadCount:
+          type: integer
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - nextCursor
+      - results
+      - unreadCount
+    NotificationPreference:
+      type: object
+      properties:
+        group:
+          enum:
+          - dues
+          - payments
+          - events
+          - board
+          - members
+          type: string
+          x-spec-enum-id: a552d707ac36db93
+        push:
+          type: boolean
+        mail:
+          type: boolean
+      required:
+      - group
+      - mail
+      - push
+    NotificationPreferenceUpdateRequest:
+      type: object
+      properties:
+        group:
+          enum:
+          - dues
+          - payments
+          - events
+          - board
+          - members
+          type: string
+          x-spec-enum-id: a552d707ac36db93
+        push:
+          type: boolean
+        mail:
+          type: boolean
+      required:
+      - group
     OwnChild:
       type: object
       properties:
@@ -3004,6 +3375,22 @@ components:
           - en
           type: string
           x-spec-enum-id: e3530e9ec65ef404
+    PushTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 512
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+          x-spec-enum-id: f16174730ad20249
+      required:
+      - platform
+      - token
     ReasonRequest:
       type: object
       properties:
@@ -3023,6 +3410,13 @@ components:
       required:
       - accountHolder
       - bankAccount
+    ReminderResult:
+      type: object
+      properties:
+        remindedCount:
+          type: integer
+      required:
+      - remindedCount
     SchoolClass:
       type: object
       properties:
@@ -3119,6 +3513,13 @@ components:
       required:
       - debts
       - installment
+    UnreadCount:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
     User:
       type: object
       properties:

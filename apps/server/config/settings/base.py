@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from celery.schedules import crontab
 
 from config.settings.api import *
 
@@ -22,6 +23,7 @@ INSTALLED_APPS = [
     "skarbik.files",
     "skarbik.notifications",
     "skarbik.billing",
+    "skarbik.reminders",
     "skarbik.handovers",
     "skarbik.events",
     "skarbik.board",
@@ -93,6 +95,11 @@ CELERY_BEAT_SCHEDULE = {
     "send-pending-deliveries": {
         "task": "skarbik.notifications.tasks.send_pending_deliveries",
         "schedule": 60,
+    },
+    "send-deadline-reminders": {
+        "task": "skarbik.reminders.tasks.send_deadline_reminders",
+        # Daytime only, so that no phone rings at midnight.
+        "schedule": crontab(minute=0, hour="9-20"),
     },
     "delete-old-notifications": {
         "task": "skarbik.notifications.tasks.delete_old_notifications",
