@@ -7,7 +7,9 @@ from skarbik.billing.models.dues import (
     DueStatus,
     Installment,
 )
+from skarbik.billing.models.incomes import Income
 from skarbik.billing.models.payments import Allocation, Claim, Payment, PaymentMethod, PaymentState
+from skarbik.billing.models.refunds import Refund, RefundKind
 
 __all__ = [
     "AddedBy",
@@ -18,8 +20,11 @@ __all__ = [
     "DueMode",
     "DueParticipant",
     "DueStatus",
+    "Income",
     "Installment",
     "Payment",
     "PaymentMethod",
     "PaymentState",
+    "Refund",
+    "RefundKind",
 ]

@@ -23,6 +23,10 @@ class PaymentState(models.TextChoices):
     VOIDED = "voided"
 
 
+# The states that count nothing yet, but can still be confirmed.
+PENDING_STATES = (PaymentState.CLAIMED, PaymentState.SCHEDULED)
+
+
 class Claim(BaseModel):
     """One "I've paid": groups a payment per sibling, and is open while they are claimed."""
 
@@ -45,6 +49,9 @@ class Payment(BaseModel):
     # Why the payment was rejected or voided.
     reason = models.CharField(max_length=NOTE_MAX_LENGTH, blank=True)
     note = models.CharField(max_length=NOTE_MAX_LENGTH, blank=True)
+    # Set when a change of participation releases this payment's money.
+    flagged_for_refund = models.BooleanField(default=False)
+    version = models.PositiveIntegerField(default=1)
     claim = models.ForeignKey(Claim, on_delete=models.CASCADE, null=True, related_name="payments")
     created_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
 

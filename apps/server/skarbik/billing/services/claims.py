@@ -7,7 +7,8 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 
 from skarbik.billing.models import Charge, Claim, DueStatus, Payment, PaymentMethod, PaymentState
-from skarbik.billing.services.allocations import allocate_payments
+from skarbik.billing.services.allocations import allocate_payments, list_chosen_charges
+from skarbik.billing.services.charges import mark_claimed_charges
 from skarbik.billing.services.payments import (
     PaymentInput,
     audit_payments,
@@ -120,13 +121,7 @@ def confirm_claim(
     for payment in payments:
         payment.amount = amounts.get(payment.id, payment.amount)
         payment.date = date or payment.date
-    charges = list(claim.charges.select_related("due", "installment"))
-    allocate_payments(
-        [
-            (payment, [charge for charge in charges if charge.child_id == payment.child_id])
-            for payment in payments
-        ]
-    )
+    allocate_payments(list_chosen_charges(payments))
     close_claim(claim, payments, state=PaymentState.CONFIRMED)
     audit_payments(
         payments, actor=membership, action=AuditAction.PAYMENT_CONFIRMED, old_values=old_values
@@ -172,6 +167,8 @@ def close_claim(claim: Claim, payments: Sequence[Payment], *, state: PaymentStat
         payment.state = state
     Payment.objects.bulk_update(payments, ["state", "amount", "date", "reason"])
     claim.charges.update(open_claim=None)
+    # An edit that merges installments can leave two open claims on one charge.
+    mark_claimed_charges([payment.child_id for payment in payments])
     publish_class_event(claim.school_class_id, ClassEvent.PAYMENT_CHANGED)
 
 

@@ -6,15 +6,25 @@ from uuid import UUID
 from django.db import transaction
 from django.utils.translation import gettext as _
 
-from skarbik.billing.models import Charge, Due, DueMode, DueParticipant, Installment
+from skarbik.billing.models import (
+    Charge,
+    Due,
+    DueMode,
+    DueParticipant,
+    DueStatus,
+    Installment,
+    Payment,
+    PaymentState,
+)
+from skarbik.billing.models.payments import PENDING_STATES
 from skarbik.classes.audit import AuditAction, build_audit_entry
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
 from skarbik.classes.selectors import filter_active_children, filter_guardians, get_active_children
-from skarbik.common.errors import InvalidInputError
+from skarbik.common.errors import ConflictError, InvalidInputError
 from skarbik.common.money import format_amount
-from skarbik.common.records import check_ids_unused
-from skarbik.notifications.models import NotificationKind
+from skarbik.common.records import check_ids_unused, get_or_not_found
+from skarbik.notifications.models import Notification, NotificationKind
 from skarbik.notifications.services import notify_members
 from skarbik.realtime.publisher import ClassEvent, publish_class_event
 
@@ -99,16 +109,95 @@ def create_due(
         for installment in saved_installments
     )
 
-    values = {"title": title, "amount": amount_per_child, "deadline": deadline}
-    build_audit_entry(
-        actor=membership, action=AuditAction.DUE_CREATED, record_id=id, new_values=values
-    ).save(force_insert=True)
-    notify_members(
-        actor=membership,
-        recipients=filter_guardians([child.id for child in children]),
-        kind=NotificationKind.DUE_CREATED,
-        record_id=id,
-        parameters=values,
-    )
+    audit_due(due, actor=membership, action=AuditAction.DUE_CREATED)
+    notify_billed_families(due, [child.id for child in children], actor=membership)
     publish_class_event(school_class.id, ClassEvent.DUE_CHANGED)
     return due
+
+
+@transaction.atomic
+def close_due(*, membership: Membership, due_id: UUID) -> None:
+    """Stop new claims and reminders. Open claims and late money can still be confirmed."""
+    set_due_status(membership, due_id, status=DueStatus.CLOSED, action=AuditAction.DUE_CLOSED)
+
+
+@transaction.atomic
+def reopen_due(*, membership: Membership, due_id: UUID) -> None:
+    set_due_status(membership, due_id, status=DueStatus.OPEN, action=AuditAction.DUE_REOPENED)
+
+
+def set_due_status(
+    membership: Membership, due_id: UUID, *, status: DueStatus, action: AuditAction
+) -> None:
+    due = lock_due(membership, due_id)
+    if due.status == status:
+        return
+    due.status = status
+    due.save(update_fields=["status"])
+    audit_due(due, actor=membership, action=action)
+    publish_class_event(due.school_class_id, ClassEvent.DUE_CHANGED)
+
+
+@transaction.atomic
+def delete_due(*, membership: Membership, due_id: UUID) -> None:
+    due = lock_due(membership, due_id)
+    states = set(Payment.objects.filter(installments__due=due).values_list("state", flat=True))
+    # Applied credit is allocated to the due without its payment naming it.
+    if PaymentState.CONFIRMED in states or due.charges.filter(paid_amount__gt=0).exists():
+        message = _("This due has payments, so it cannot be deleted. Close it instead.")
+        raise ConflictError("due_has_payments", message)
+    if not states.isdisjoint(PENDING_STATES):
+        message = _("A payment or cash handover for this due is still waiting for confirmation.")
+        raise ConflictError("due_has_pending_payments", message)
+
+    build_audit_entry(
+        actor=membership,
+        action=AuditAction.DUE_DELETED,
+        record_id=due.id,
+        old_values=get_audit_values(due),
+    ).save(force_insert=True)
+    # These would open a due that no longer exists.
+    Notification.objects.filter(school_class_id=due.school_class_id, record_id=due.id).delete()
+    due.delete()
+    publish_class_event(due.school_class_id, ClassEvent.DUE_CHANGED)
+    # An event may have been linked to the due.
+    publish_class_event(due.school_class_id, ClassEvent.EVENT_CHANGED)
+
+
+def lock_due(membership: Membership, due_id: UUID) -> Due:
+    return get_or_not_found(lock_class(membership.school_class_id).dues.all(), id=due_id)
+
+
+def get_audit_values(due: Due) -> dict[str, object]:
+    return {
+        "title": due.title,
+        "amount": due.amount_per_child,
+        "deadline": due.deadline,
+        "installment_count": due.installment_count,
+    }
+
+
+def audit_due(
+    due: Due,
+    *,
+    actor: Membership,
+    action: AuditAction,
+    old_values: dict[str, object] | None = None,
+) -> None:
+    build_audit_entry(
+        actor=actor,
+        action=action,
+        record_id=due.id,
+        old_values=old_values,
+        new_values=get_audit_values(due),
+    ).save(force_insert=True)
+
+
+def notify_billed_families(due: Due, child_ids: Sequence[UUID], *, actor: Membership) -> None:
+    notify_members(
+        actor=actor,
+        recipients=filter_guardians(child_ids),
+        kind=NotificationKind.DUE_CREATED,
+        record_id=due.id,
+        parameters={"title": due.title, "amount": due.amount_per_child, "deadline": due.deadline},
+    )

@@ -25,6 +25,18 @@ class PaymentInput(TypedDict):
     amount: int
 
 
+class UnknownInstallmentError(InvalidInputError):
+    def __init__(self, *, field: str) -> None:
+        message = _("This child does not owe the chosen installment.")
+        super().__init__("unknown_installment", message, field=field)
+
+
+class OpenClaimError(ConflictError):
+    def __init__(self, *, field: str) -> None:
+        message = _("A payment for this installment is already waiting for confirmation.")
+        super().__init__("open_claim", message, field=field)
+
+
 def check_not_future(payment_date: date) -> None:
     if payment_date > timezone.localdate():
         raise InvalidInputError("future_date", _("The date cannot be in the future."), field="date")
@@ -46,11 +58,7 @@ def resolve_charges(
             raise UnknownChildError(field=f"payments.{index}.child_id")
         keys = {(payment["child_id"], id) for id in payment["installment_ids"]}
         if not keys <= charges_by_key.keys():
-            raise InvalidInputError(
-                "unknown_installment",
-                _("This child does not owe the chosen installment."),
-                field=f"payments.{index}.installment_ids",
-            )
+            raise UnknownInstallmentError(field=f"payments.{index}.installment_ids")
         resolved_charges.append([charges_by_key[key] for key in keys])
     return resolved_charges
 
@@ -58,11 +66,20 @@ def resolve_charges(
 def check_unclaimed(resolved_charges: Sequence[Sequence[Charge]]) -> None:
     for index, charges in enumerate(resolved_charges):
         if any(charge.open_claim_id for charge in charges):
-            raise ConflictError(
-                "open_claim",
-                _("A payment for this installment is already waiting for confirmation."),
-                field=f"payments.{index}.installment_ids",
-            )
+            raise OpenClaimError(field=f"payments.{index}.installment_ids")
+
+
+def get_unclaimed_charges(
+    child_id: UUID, installment_ids: Sequence[UUID], *, field: str
+) -> list[Charge]:
+    """Resolve the input `installment_ids`; an unknown or claimed one is an error on `field`."""
+    charges = Charge.objects.filter(child_id=child_id, installment_id__in=installment_ids)
+    resolved_charges = list(charges.select_related("due", "installment"))
+    if len(resolved_charges) != len(set(installment_ids)):
+        raise UnknownInstallmentError(field=field)
+    if any(charge.open_claim_id for charge in resolved_charges):
+        raise OpenClaimError(field=field)
+    return resolved_charges
 
 
 def save_payments(

@@ -1,0 +1,35 @@
+"""Changes to the class list that also change what a child owes."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.db import transaction
+
+from skarbik.billing.services.participants import add_children_to_dues, waive_installments
+from skarbik.classes.models import Membership
+from skarbik.classes.services.children import ChildInput, add_children, set_child_active
+from skarbik.realtime.publisher import ClassEvent, publish_class_event
+
+
+@transaction.atomic
+def enroll_children(
+    *, membership: Membership, children: Sequence[ChildInput], due_ids: Sequence[UUID] = ()
+) -> None:
+    """Add children to the class, and bill them only for the existing dues in `due_ids`."""
+    child_ids = [child.id for child in add_children(membership=membership, children=children)]
+    add_children_to_dues(membership=membership, child_ids=child_ids, due_ids=due_ids)
+
+
+@transaction.atomic
+def deactivate_child(
+    *, membership: Membership, child_id: UUID, waived_installment_ids: Sequence[UUID] = ()
+) -> None:
+    """The child keeps their history, and still owes every installment that is not waived."""
+    set_child_active(membership=membership, child_id=child_id, active=False)
+    waive_installments(
+        membership=membership,
+        child_id=child_id,
+        installment_ids=waived_installment_ids,
+        field="waived_installment_ids",
+    )
+    publish_class_event(membership.school_class_id, ClassEvent.DUE_CHANGED)
