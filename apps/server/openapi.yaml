@@ -182,6 +182,301 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/announcements:
+    get:
+      operationId: getAnnouncementList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnnouncementPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postAnnouncementList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnnouncementInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Created'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/announcements/{announcementId}:
+    get:
+      operationId: getAnnouncementDetail
+      parameters:
+      - in: path
+        name: announcementId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: putAnnouncementDetail
+      parameters:
+      - in: path
+        name: announcementId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnnouncementEditRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteAnnouncementDetail
+      parameters:
+      - in: path
+        name: announcementId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/announcements/{announcementId}/comments:
+    get:
+      operationId: getCommentList
+      parameters:
+      - in: path
+        name: announcementId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommentPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postCommentList
+      parameters:
+      - in: path
+        name: announcementId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Created'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/announcements/{announcementId}/pin:
+    put:
+      operationId: putAnnouncementPin
+      parameters:
+      - in: path
+        name: announcementId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnnouncementPinRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/child-links:
     post:
       operationId: postChildLinkList
@@ -525,6 +820,79 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/comments/{commentId}:
+    put:
+      operationId: putCommentDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: commentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentEditRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteCommentDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: commentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/dashboard:
     get:
       operationId: getDashboard
@@ -670,6 +1038,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/dues/{dueId}/event:
+    put:
+      operationId: putDueEventLink
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: dueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DueEventLinkRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/dues/{dueId}/remind:
     post:
       operationId: postDueReminder
@@ -702,6 +1110,460 @@ paths:
               schema:
                 $ref: '#/components/schemas/ReminderResult'
           description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/events:
+    get:
+      operationId: getEventList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/EventSummary'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postEventList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Created'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/events/{eventId}:
+    get:
+      operationId: getEventDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: putEventDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventEditRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteEventDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/events/{eventId}/attendance:
+    post:
+      operationId: postAttendance
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AttendanceRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/events/{eventId}/cancellation:
+    get:
+      operationId: getEventCancellation
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CancellationPreview'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postEventCancellation
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventCancellationRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/events/{eventId}/registrations:
+    post:
+      operationId: postRegistrationList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/events/{eventId}/registrations/{registrationId}/decline:
+    post:
+      operationId: postRegistrationDecline
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: registrationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/events/{eventId}/registrations/{registrationId}/withdraw:
+    post:
+      operationId: postRegistrationWithdrawal
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: registrationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/events/{eventId}/registrations/confirm:
+    post:
+      operationId: postRegistrationConfirmation
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegistrationConfirmationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: An error
           content:
@@ -1778,6 +2640,119 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Announcement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body:
+          type: string
+        pinned:
+          type: boolean
+        authorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+        commentCount:
+          type: integer
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        canEdit:
+          type: boolean
+        canDelete:
+          type: boolean
+      required:
+      - attachments
+      - authorName
+      - body
+      - canDelete
+      - canEdit
+      - commentCount
+      - createdAt
+      - editedAt
+      - id
+      - pinned
+      - title
+      - version
+    AnnouncementEditRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        version:
+          type: integer
+        fileKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - body
+      - fileKeys
+      - title
+      - version
+    AnnouncementInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        id:
+          type: string
+          format: uuid
+        pinned:
+          type: boolean
+        fileKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - body
+      - title
+    AnnouncementPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Announcement'
+      required:
+      - nextCursor
+      - results
+    AnnouncementPinRequest:
+      type: object
+      properties:
+        pinned:
+          type: boolean
+      required:
+      - pinned
     AppleCredentialRequest:
       type: object
       properties:
@@ -1823,6 +2798,17 @@ components:
       - mime
       - name
       - sizeBytes
+    AttendanceRequest:
+      type: object
+      properties:
+        answer:
+          enum:
+          - 'yes'
+          - 'no'
+          type: string
+          x-spec-enum-id: 326366c1e96cb093
+      required:
+      - answer
     Balance:
       type: object
       properties:
@@ -1839,6 +2825,40 @@ components:
       - outflow
       - startingBudget
       - total
+    BilledWithdrawal:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+        eventTitle:
+          type: string
+        dueId:
+          type: string
+          format: uuid
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+      required:
+      - childId
+      - childName
+      - dueId
+      - eventId
+      - eventTitle
+    CancellationPreview:
+      type: object
+      properties:
+        finances:
+          $ref: '#/components/schemas/EventFinances'
+        refunds:
+          type: array
+          items:
+            $ref: '#/components/schemas/RefundProposal'
+      required:
+      - finances
+      - refunds
     Child:
       type: object
       properties:
@@ -2138,6 +3158,75 @@ components:
       required:
       - name
       - status
+    Comment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        body:
+          type: string
+        authorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+        canEdit:
+          type: boolean
+        canDelete:
+          type: boolean
+      required:
+      - authorName
+      - body
+      - canDelete
+      - canEdit
+      - createdAt
+      - editedAt
+      - id
+      - version
+    CommentEditRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        version:
+          type: integer
+      required:
+      - body
+      - version
+    CommentInputRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        id:
+          type: string
+          format: uuid
+      required:
+      - body
+    CommentPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+      required:
+      - nextCursor
+      - results
     CorrectionRequest:
       type: object
       properties:
@@ -2174,10 +3263,28 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/UnpaidInstallment'
+        familyCredits:
+          type: array
+          items:
+            $ref: '#/components/schemas/FamilyCredit'
+        nextEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventSummary'
+        latestAnnouncement:
+          allOf:
+          - $ref: '#/components/schemas/LatestAnnouncement'
+          nullable: true
+        unreadNotificationCount:
+          type: integer
       required:
       - balance
+      - familyCredits
       - familyInstallments
+      - latestAnnouncement
+      - nextEvents
       - treasurer
+      - unreadNotificationCount
     Debt:
       type: object
       properties:
@@ -2260,6 +3367,15 @@ components:
       - status
       - title
       - version
+    DueEventLinkRequest:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - eventId
     DueInputRequest:
       type: object
       properties:
@@ -2391,6 +3507,17 @@ components:
       - progress
       - status
       - title
+    EligibleChild:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
     Error:
       type: object
       required:
@@ -2406,6 +3533,364 @@ components:
           type: object
           additionalProperties:
             type: string
+    EventCancellationRequest:
+      type: object
+      properties:
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExpenseShareRequest'
+          maxItems: 60
+    EventDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - trip
+          - meeting
+          - other
+          type: string
+          x-spec-enum-id: 06c7123ba1ce51f6
+        title:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        place:
+          type: string
+        cancelled:
+          type: boolean
+        capacity:
+          type: integer
+          nullable: true
+        signupDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        isSignUpOpen:
+          type: boolean
+        hasLinkedDue:
+          type: boolean
+        confirmedCount:
+          type: integer
+        requestedCount:
+          type: integer
+        ownAnswer:
+          enum:
+          - 'yes'
+          - 'no'
+          - null
+          type: string
+          x-spec-enum-id: 326366c1e96cb093
+          nullable: true
+        familyRegistrations:
+          type: array
+          items:
+            $ref: '#/components/schemas/FamilyRegistration'
+        description:
+          type: string
+        version:
+          type: integer
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        linkedDue:
+          allOf:
+          - $ref: '#/components/schemas/EventDue'
+          nullable: true
+        trip:
+          allOf:
+          - $ref: '#/components/schemas/TripDetail'
+          nullable: true
+        meeting:
+          allOf:
+          - $ref: '#/components/schemas/MeetingDetail'
+          nullable: true
+        finances:
+          allOf:
+          - $ref: '#/components/schemas/EventFinances'
+          nullable: true
+      required:
+      - attachments
+      - cancelled
+      - capacity
+      - confirmedCount
+      - description
+      - end
+      - familyRegistrations
+      - finances
+      - hasLinkedDue
+      - id
+      - isSignUpOpen
+      - linkedDue
+      - meeting
+      - ownAnswer
+      - place
+      - requestedCount
+      - signupDeadline
+      - start
+      - title
+      - trip
+      - type
+      - version
+    EventDue:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        amountPerChild:
+          type: integer
+        deadline:
+          type: string
+          format: date
+        mode:
+          enum:
+          - all
+          - optIn
+          type: string
+          x-spec-enum-id: 45eccfe25a752a5f
+        status:
+          enum:
+          - open
+          - closed
+          type: string
+          x-spec-enum-id: da18659620c74b54
+      required:
+      - amountPerChild
+      - deadline
+      - id
+      - mode
+      - status
+      - title
+    EventDueInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        amountPerChild:
+          type: integer
+          maximum: 99999999
+          minimum: 1
+        deadline:
+          type: string
+          format: date
+        installments:
+          type: array
+          items:
+            $ref: '#/components/schemas/InstallmentInputRequest'
+          maxItems: 10
+          minItems: 1
+        id:
+          type: string
+          format: uuid
+      required:
+      - amountPerChild
+      - deadline
+      - installments
+      - title
+    EventEditRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        place:
+          type: string
+          default: ''
+          maxLength: 120
+        description:
+          type: string
+          default: ''
+          maxLength: 4000
+        capacity:
+          type: integer
+          maximum: 60
+          minimum: 1
+          nullable: true
+        signupDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        newDue:
+          allOf:
+          - $ref: '#/components/schemas/EventDueInputRequest'
+          nullable: true
+        version:
+          type: integer
+        linkedDueId:
+          type: string
+          format: uuid
+          nullable: true
+        fileKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - end
+      - fileKeys
+      - linkedDueId
+      - start
+      - title
+      - version
+    EventFinances:
+      type: object
+      properties:
+        collectedAmount:
+          type: integer
+        spentAmount:
+          type: integer
+        leftAmount:
+          type: integer
+      required:
+      - collectedAmount
+      - leftAmount
+      - spentAmount
+    EventInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        place:
+          type: string
+          default: ''
+          maxLength: 120
+        description:
+          type: string
+          default: ''
+          maxLength: 4000
+        capacity:
+          type: integer
+          maximum: 60
+          minimum: 1
+          nullable: true
+        signupDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        newDue:
+          allOf:
+          - $ref: '#/components/schemas/EventDueInputRequest'
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - trip
+          - meeting
+          - other
+          type: string
+          x-spec-enum-id: 06c7123ba1ce51f6
+        linkedDueId:
+          type: string
+          format: uuid
+          nullable: true
+        fileKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - end
+      - start
+      - title
+      - type
+    EventSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - trip
+          - meeting
+          - other
+          type: string
+          x-spec-enum-id: 06c7123ba1ce51f6
+        title:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        place:
+          type: string
+        cancelled:
+          type: boolean
+        capacity:
+          type: integer
+          nullable: true
+        signupDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        isSignUpOpen:
+          type: boolean
+        hasLinkedDue:
+          type: boolean
+        confirmedCount:
+          type: integer
+        requestedCount:
+          type: integer
+        ownAnswer:
+          enum:
+          - 'yes'
+          - 'no'
+          - null
+          type: string
+          x-spec-enum-id: 326366c1e96cb093
+          nullable: true
+        familyRegistrations:
+          type: array
+          items:
+            $ref: '#/components/schemas/FamilyRegistration'
+      required:
+      - cancelled
+      - capacity
+      - confirmedCount
+      - end
+      - familyRegistrations
+      - hasLinkedDue
+      - id
+      - isSignUpOpen
+      - ownAnswer
+      - place
+      - requestedCount
+      - signupDeadline
+      - start
+      - title
+      - type
     Expense:
       type: object
       properties:
@@ -2606,6 +4091,19 @@ components:
       - nextCursor
       - results
       - summary
+    ExpenseShareRequest:
+      type: object
+      properties:
+        childId:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      required:
+      - amount
+      - childId
     ExpenseSummary:
       type: object
       properties:
@@ -2658,6 +4156,47 @@ components:
           type: integer
       required:
       - version
+    FamilyCredit:
+      type: object
+      properties:
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        amount:
+          type: integer
+        toRefund:
+          type: boolean
+      required:
+      - amount
+      - childId
+      - childName
+      - toRefund
+    FamilyRegistration:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        state:
+          enum:
+          - requested
+          - confirmed
+          - declined
+          - withdrawn
+          type: string
+          x-spec-enum-id: 959c28f10c860c7e
+      required:
+      - childId
+      - childName
+      - id
+      - state
     FileUploadRequest:
       type: object
       properties:
@@ -3022,6 +4561,42 @@ components:
           maxItems: 60
       required:
       - code
+    LatestAnnouncement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        authorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        commentCount:
+          type: integer
+      required:
+      - authorName
+      - commentCount
+      - createdAt
+      - id
+      - title
+    MeetingDetail:
+      type: object
+      properties:
+        yesCount:
+          type: integer
+        noCount:
+          type: integer
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberAnswer'
+      required:
+      - answers
+      - noCount
+      - yesCount
     Member:
       type: object
       properties:
@@ -3054,6 +4629,26 @@ components:
       - joinedAt
       - role
       - userId
+    MemberAnswer:
+      type: object
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        answer:
+          enum:
+          - 'yes'
+          - 'no'
+          - null
+          type: string
+          x-spec-enum-id: 326366c1e96cb093
+          nullable: true
+      required:
+      - answer
+      - membershipId
+      - name
     MemberChildLink:
       type: object
       properties:
@@ -3410,6 +5005,90 @@ components:
       required:
       - accountHolder
       - bankAccount
+    RefundProposal:
+      type: object
+      properties:
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        paidAmount:
+          type: integer
+        shareAmount:
+          type: integer
+        refundAmount:
+          type: integer
+      required:
+      - childId
+      - childName
+      - paidAmount
+      - refundAmount
+      - shareAmount
+    Registration:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        state:
+          enum:
+          - requested
+          - confirmed
+          - declined
+          - withdrawn
+          type: string
+          x-spec-enum-id: 959c28f10c860c7e
+        requestedAt:
+          type: string
+          format: date-time
+        requestedByName:
+          type: string
+        waitingPosition:
+          type: integer
+          nullable: true
+        isBilled:
+          type: boolean
+        paidAmount:
+          type: integer
+      required:
+      - childId
+      - childName
+      - id
+      - isBilled
+      - paidAmount
+      - requestedAt
+      - requestedByName
+      - state
+      - waitingPosition
+    RegistrationConfirmationRequest:
+      type: object
+      properties:
+        registrationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 60
+          minItems: 1
+      required:
+      - registrationIds
+    RegistrationInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        childId:
+          type: string
+          format: uuid
+      required:
+      - childId
     ReminderResult:
       type: object
       properties:
@@ -3482,6 +5161,17 @@ components:
       required:
       - token
       - user
+    SignUpRequest:
+      type: object
+      properties:
+        registrations:
+          type: array
+          items:
+            $ref: '#/components/schemas/RegistrationInputRequest'
+          maxItems: 60
+          minItems: 1
+      required:
+      - registrations
     TreasurerOverview:
       type: object
       properties:
@@ -3495,12 +5185,37 @@ components:
           type: integer
         hasDues:
           type: boolean
+        memberCount:
+          type: integer
+        childCount:
+          type: integer
+        billedWithdrawals:
+          type: array
+          items:
+            $ref: '#/components/schemas/BilledWithdrawal'
       required:
+      - billedWithdrawals
+      - childCount
       - claimCount
       - claimedAmount
       - hasDues
+      - memberCount
       - outstandingAmount
       - pendingLinkCount
+    TripDetail:
+      type: object
+      properties:
+        registrations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Registration'
+        eligibleChildren:
+          type: array
+          items:
+            $ref: '#/components/schemas/EligibleChild'
+      required:
+      - eligibleChildren
+      - registrations
     UnpaidInstallment:
       type: object
       properties:

@@ -7,6 +7,7 @@ from skarbik.common.models import BaseModel
 ANNOUNCEMENT_TITLE_MAX_LENGTH = 100
 ANNOUNCEMENT_BODY_MAX_LENGTH = 4000
 COMMENT_BODY_MAX_LENGTH = 1000
+MAX_PINNED_COUNT = 10
 
 
 class Announcement(BaseModel):

@@ -1,4 +1,5 @@
 from django.db import models
+from django.utils import timezone
 
 from skarbik.accounts.models import User
 from skarbik.billing.models import Due
@@ -48,12 +49,28 @@ class Event(BaseModel):
             ),
         ]
 
+    @property
+    def has_ended(self) -> bool:
+        return self.end < timezone.now()
+
+    @property
+    def has_linked_due(self) -> bool:
+        return self.linked_due_id is not None
+
+    @property
+    def is_sign_up_open(self) -> bool:
+        closes_at = self.signup_deadline or self.start
+        return self.type == EventType.TRIP and not self.cancelled and timezone.now() <= closes_at
+
 
 class RegistrationState(models.TextChoices):
     REQUESTED = "requested"
     CONFIRMED = "confirmed"
     DECLINED = "declined"
     WITHDRAWN = "withdrawn"
+
+
+ACTIVE_STATES = (RegistrationState.REQUESTED, RegistrationState.CONFIRMED)
 
 
 class Registration(BaseModel):

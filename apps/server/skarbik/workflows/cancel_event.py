@@ -1,0 +1,41 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.db import transaction
+
+from skarbik.billing.services.dues import close_due
+from skarbik.billing.services.participants import set_private_amount
+from skarbik.classes.locks import lock_class
+from skarbik.classes.models import Membership
+from skarbik.events.refunds import ShareInput, check_shares
+from skarbik.events.selectors.events import get_event
+from skarbik.events.services.events import mark_event_cancelled
+from skarbik.reports.event_finances import list_refund_proposals
+
+
+@transaction.atomic
+def cancel_event(
+    *, membership: Membership, event_id: UUID, shares: Sequence[ShareInput] = ()
+) -> None:
+    """Lower each participant's amount to their share of the expenses, and close the linked due.
+
+    `shares` override the proposed ones. What a child paid above the share becomes their credit.
+    """
+    lock_class(membership.school_class_id)
+    event = get_event(membership=membership, event_id=event_id)
+    mark_event_cancelled(membership=membership, event=event)
+    proposals = list_refund_proposals(event)
+    check_shares(shares, paid_amounts={row.child.id: row.paid_amount for row in proposals})
+    due = event.linked_due
+    if due is None:
+        return
+
+    edited_amounts = {share["child_id"]: share["amount"] for share in shares}
+    for proposal in proposals:
+        set_private_amount(
+            membership=membership,
+            due_id=due.id,
+            child_id=proposal.child.id,
+            amount=edited_amounts.get(proposal.child.id, proposal.share_amount),
+        )
+    close_due(membership=membership, due_id=due.id)

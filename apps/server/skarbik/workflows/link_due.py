@@ -1,0 +1,25 @@
+from uuid import UUID
+
+from django.db import transaction
+
+from skarbik.classes.locks import lock_class
+from skarbik.classes.models import Membership
+from skarbik.common.records import get_or_not_found
+from skarbik.events.selectors.events import filter_events
+from skarbik.events.services.events import change_linked_due, get_event_without_due
+
+
+@transaction.atomic
+def link_due_to_event(*, membership: Membership, due_id: UUID, event_id: UUID | None) -> None:
+    """Move the due's link to `event_id`, or remove it. Bills the children already confirmed."""
+    school_class = lock_class(membership.school_class_id)
+    due = get_or_not_found(school_class.dues.all(), id=due_id)
+    previous_event = filter_events(membership).filter(linked_due=due).first()
+    if previous_event and previous_event.id == event_id:
+        return
+
+    if previous_event:
+        change_linked_due(membership=membership, event=previous_event, due_id=None)
+    if event_id:
+        event = get_event_without_due(membership=membership, event_id=event_id)
+        change_linked_due(membership=membership, event=event, due_id=due.id)
