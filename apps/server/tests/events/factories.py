@@ -8,7 +8,6 @@ from skarbik.events.models import EventType
 from skarbik.events.services.events import create_event
 from skarbik.events.services.registrations import confirm_registrations, sign_up_children
 from skarbik.expenses.models import Expense
-from skarbik.files.models import MimeType, StoredFile
 from skarbik.notifications.models import Notification
 from tests.client import create_client
 from tests.factories import get_day, make_due
@@ -63,16 +62,6 @@ def make_event_expense(event, amount, *, voided=False):
         voided=voided,
         void_reason="Mistake" if voided else "",
         created_by=event.created_by,
-    )
-
-
-def make_upload(uploader, *, name="form.pdf"):
-    return StoredFile.objects.create(
-        school_class_id=uploader.school_class_id,
-        uploaded_by=uploader.user,
-        name=name,
-        mime=MimeType.PDF,
-        size_bytes=1,
     )
 
 

@@ -13,8 +13,8 @@ from tests.events.factories import (
     make_event_expense,
     make_registration,
     make_trip_with_due,
-    make_upload,
 )
+from tests.files.factories import make_file
 
 BODY = {"type": "trip", "title": "Zoo", "start": "2090-05-10T08:00Z", "end": "2090-05-10T14:00Z"}
 
@@ -70,12 +70,12 @@ def test_event_within_the_repeated_autumn_hour_is_accepted(school):
 
 
 def test_edit_replaces_attachments(school):
-    event = make_event(school, file_keys=[make_upload(school.treasurer, name="old.pdf").id])
+    event = make_event(school, file_keys=[make_file(school.treasurer, name="old.jpg").id])
 
-    edit(school, event, fileKeys=[make_upload(school.treasurer, name="new.pdf").id])
+    edit(school, event, fileKeys=[make_file(school.treasurer, name="new.jpg").id])
 
     attachments = fetch_event(school.teacher, event)["attachments"]
-    assert [attachment["name"] for attachment in attachments] == ["new.pdf"]
+    assert [attachment["name"] for attachment in attachments] == ["new.jpg"]
 
 
 @pytest.mark.parametrize(
