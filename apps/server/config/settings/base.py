@@ -5,12 +5,21 @@ from typing import Any
 
 import environ
 from celery.schedules import crontab
+from django.core.exceptions import ImproperlyConfigured
 
 from config.settings.api import *
 
 BASE_DIR = Path(__file__).resolve().parents[2]
 
 env = environ.Env()
+
+
+def get_required(name: str) -> str:
+    value: str = env.str(name, default="", multiline=True).strip()
+    if not value:
+        raise ImproperlyConfigured(f"Set the {name} environment variable")
+    return value
+
 
 INSTALLED_APPS = [
     "django.contrib.auth",
@@ -51,7 +60,7 @@ TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP
 
 DATABASES: dict[str, dict[str, Any]] = {
     "default": {
-        **env.db("DATABASE_URL"),
+        **env.db_url_config(get_required("DATABASE_URL")),
         "CONN_HEALTH_CHECKS": True,
     }
 }
@@ -66,7 +75,7 @@ CACHES = {
     }
 }
 
-REDIS_URL = env.str("REDIS_URL")
+REDIS_URL = get_required("REDIS_URL")
 # Deployments that share one Redis have separate key spaces, named after their databases.
 REDIS_KEY_PREFIX = DATABASES["default"]["NAME"]
 

@@ -1,16 +1,7 @@
 """The default settings. A missing or empty secret stops the server at start-up."""
 
-from django.core.exceptions import ImproperlyConfigured
-
 from config.sentry import configure_sentry
 from config.settings.base import *
-
-
-def get_required(name: str) -> str:
-    value: str = env.str(name, default="", multiline=True).strip()
-    if not value:
-        raise ImproperlyConfigured(f"Set the {name} environment variable")
-    return value
 
 
 def get_required_list(name: str) -> list[str]:
