@@ -3,7 +3,7 @@ from typing import Any
 import sentry_sdk
 
 
-def configure_sentry(dsn: str, **options: Any) -> None:
+def configure_sentry(dsn: str) -> None:
     """Report errors with their stack traces, and with none of the data that was being handled."""
     sentry_sdk.init(
         dsn=dsn,
@@ -20,15 +20,10 @@ def configure_sentry(dsn: str, **options: Any) -> None:
         # Breadcrumbs and exception messages can quote input, such as a row that broke a constraint.
         max_breadcrumbs=0,
         before_send=remove_exception_messages,
-        **options,
     )
 
 
 def remove_exception_messages(event: Any, hint: Any) -> Any:
     for exception in event.get("exception", {}).get("values", []):
         exception["value"] = ""
-    # Celery logs a failed task with the exception's text and the task's arguments.
-    event.pop("extra", None)
-    if "logentry" in event:
-        event["logentry"] = {"message": event["logentry"]["message"]}
     return event

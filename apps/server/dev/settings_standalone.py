@@ -4,7 +4,7 @@ from dev.settings import *
 
 DATABASES = {
     "default": {
-        "ENGINE": "django.db.backends.sqlite3",
+        "ENGINE": "dev.sqlite",
         # The memdb VFS shares one database between threads while any connection is open.
         "NAME": "file:/skarbik?vfs=memdb",
         "OPTIONS": {"transaction_mode": "IMMEDIATE", "timeout": 20},

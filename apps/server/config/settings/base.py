@@ -84,6 +84,8 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
     "socket_timeout": 1,
     "socket_connect_timeout": 1,
+    # Without this, publishing retries the connection for six seconds inside the request.
+    "max_retries": 0,
 }
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_TASK_IGNORE_RESULT = True

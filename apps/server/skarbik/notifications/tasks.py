@@ -3,6 +3,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from smtplib import SMTPRecipientsRefused
 
+import sentry_sdk
 from celery import shared_task
 from django.db import transaction
 from django.db.models import QuerySet
@@ -14,7 +15,8 @@ from skarbik.notifications.senders import SENDERS_BY_KIND
 
 logger = logging.getLogger(__name__)
 
-RETRY_DELAY = timedelta(minutes=1)
+OUTAGE_RETRY_DELAY = timedelta(minutes=1)
+DEFECT_RETRY_DELAY = timedelta(hours=1)
 DELIVERY_LIFETIME = timedelta(days=7)
 NOTIFICATION_LIFETIME = timedelta(days=365)
 
@@ -68,9 +70,12 @@ def postpone_delivery(delivery: Delivery, error: Exception) -> None:
     # Network, HTTP and SMTP errors are all OSError. Anything else is a defect to report.
     if isinstance(error, OSError):
         logger.warning("Delivery %s (%s) failed: %s", delivery.id, delivery.kind, type(error))
+        delay = OUTAGE_RETRY_DELAY
     else:
         logger.error("Delivery %s (%s) failed", delivery.id, delivery.kind, exc_info=error)
-    delivery.next_attempt_at = timezone.now() + RETRY_DELAY
+        sentry_sdk.capture_exception(error)
+        delay = DEFECT_RETRY_DELAY
+    delivery.next_attempt_at = timezone.now() + delay
     delivery.save(update_fields=["next_attempt_at"])
 
 

@@ -8,6 +8,7 @@ from typing import Any
 import socketio
 from channels.db import database_sync_to_async
 from channels.layers import BaseChannelLayer, get_channel_layer
+from django.db import DatabaseError
 from redis import RedisError
 from socketio.exceptions import ConnectionRefusedError
 
@@ -91,8 +92,10 @@ async def watch_access(socket_id: str, token: str, access: SocketAccess) -> None
     """Close the socket once `access` is stale, in case its disconnect message was dropped."""
     while True:
         await asyncio.sleep(ACCESS_CHECK_INTERVAL_SECONDS)
-        if await load_access(token) != access:
-            server.start_background_task(server.disconnect, socket_id)
+        # A database outage postpones the check to the next interval.
+        with suppress(DatabaseError):
+            if await load_access(token) != access:
+                server.start_background_task(server.disconnect, socket_id)
 
 
 server.on("connect", handle_connect)

@@ -1,5 +1,6 @@
 from smtplib import SMTPRecipientsRefused
 from unittest.mock import patch
+from uuid import uuid4
 
 import pytest
 from rest_framework.throttling import ScopedRateThrottle
@@ -135,3 +136,18 @@ def test_only_temporary_refusal_is_retried(school, smtp_code, expected_pending_c
         send_pending_deliveries()
 
     assert Delivery.objects.count() == expected_pending_count
+
+
+def test_delivery_that_raises_does_not_block_later_ones(school, mailoutbox):
+    for file_key in [uuid4(), make_stored_pdf(school).id]:
+        send_receipt_mail(
+            user_ids=[school.parent.user_id],
+            class_id=school.id,
+            file_key=file_key,
+            receipt_number="K/2027/0007",
+        )
+
+    send_pending_deliveries()
+    send_pending_deliveries()
+
+    assert (len(mailoutbox), Delivery.objects.count()) == (1, 1)

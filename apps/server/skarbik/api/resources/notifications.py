@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import F
 from django.urls import path
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
@@ -19,7 +20,7 @@ class NotificationSerializer(Serializer):
     id = serializers.UUIDField(source="notification.id")
     kind = serializers.ChoiceField(NotificationKind.choices, source="notification.kind")
     class_id = serializers.UUIDField(source="notification.school_class_id")
-    class_label = serializers.CharField(source="notification.school_class.label")
+    class_label = serializers.CharField(source="notification.class_label")
     record_id = serializers.UUIDField(source="notification.record_id")
     title = serializers.CharField()
     body = serializers.CharField()
@@ -38,7 +39,9 @@ class NotificationPageSerializer(PageSerializer, UnreadCountSerializer):
 class NotificationListView(ApiView):
     @extend_schema(parameters=[PageQuerySerializer], responses=NotificationPageSerializer)
     def get(self, request: Request) -> Response:
-        notifications = filter_notifications(user=self.user).prefetch_related("school_class")
+        notifications = filter_notifications(user=self.user).annotate(
+            class_label=F("school_class__label")
+        )
         rows, next_cursor = paginate(notifications, request, ordering=("-created_at", "id"))
         page = {
             "results": render_notifications(rows),
