@@ -8,7 +8,15 @@ from reportlab.lib.enums import TA_CENTER, TA_RIGHT
 from reportlab.lib.pagesizes import A5, landscape
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.lib.units import mm
-from reportlab.platypus import Flowable, KeepTogether, SimpleDocTemplate, Spacer, Table
+from reportlab.pdfgen.canvas import Canvas
+from reportlab.platypus import (
+    BaseDocTemplate,
+    Flowable,
+    KeepTogether,
+    SimpleDocTemplate,
+    Spacer,
+    Table,
+)
 
 from skarbik.common.money import format_amount
 from skarbik.files.pdf import (
@@ -30,7 +38,7 @@ from skarbik.handovers.receipt_text import spell_amount
 PAGE_SIZE = landscape(A5)
 MARGIN = 8 * mm
 SECTION_GAP = 3 * mm
-SIGNATURE_HEIGHT = 13 * mm
+SIGNATURE_HEIGHT = 16 * mm
 DATE_FORMAT = "%d.%m.%Y"
 
 CENTERED_TITLE_STYLE = ParagraphStyle("centered_title", TITLE_STYLE, alignment=TA_CENTER)
@@ -53,7 +61,7 @@ def render_receipt(handover: CashHandover) -> bytes:
         leftMargin=MARGIN,
         rightMargin=MARGIN,
         topMargin=MARGIN,
-        bottomMargin=MARGIN,
+        bottomMargin=MARGIN + SECTION_GAP,
         title=f"Dowód wpłaty {handover.receipt_number}",
         author=handover.school_class.school,
         creator="Skarbik",
@@ -69,8 +77,16 @@ def render_receipt(handover: CashHandover) -> bytes:
             build_line_table(handover.receipt_lines),
             KeepTogether([build_total(handover), build_signatures()]),
         ]
-    document.build(sections)
+    document.build(sections, onFirstPage=draw_footer, onLaterPages=draw_footer)
     return output.getvalue()
+
+
+def draw_footer(canvas: Canvas, document: BaseDocTemplate) -> None:
+    """Repeat the number on each page, since a long receipt has several."""
+    canvas.setFont(REGULAR_FONT, CAPTION_STYLE.fontSize)
+    canvas.setFillColor(MUTED_COLOR)
+    footer = f"{document.title} · wystawiono w aplikacji Skarbik · strona {canvas.getPageNumber()}"
+    canvas.drawCentredString(PAGE_SIZE[0] / 2, MARGIN, footer)
 
 
 def build_field(label: str, value: str) -> list[Flowable]:
@@ -139,8 +155,8 @@ def build_total(handover: CashHandover) -> Table:
 
 
 def build_signatures() -> Table:
-    giver = build_paragraph("Podpis osoby wpłacającej", CENTERED_CAPTION_STYLE)
-    receiver = build_paragraph("Podpis osoby przyjmującej", CENTERED_CAPTION_STYLE)
+    giver = build_paragraph("Osoba wpłacająca (podpis)", CENTERED_CAPTION_STYLE)
+    receiver = build_paragraph("Kwituję odbiór powyższej kwoty (podpis)", CENTERED_CAPTION_STYLE)
     style: list[Any] = [
         ("FONTNAME", (0, 0), (-1, -1), REGULAR_FONT),
         ("LINEABOVE", (0, 1), (0, 1), 0.5, MUTED_COLOR),

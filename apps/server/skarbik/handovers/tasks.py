@@ -9,6 +9,7 @@ from skarbik.files.services import store_file
 from skarbik.files.uploads import FileContent
 from skarbik.handovers.models import CashHandover, HandoverState
 from skarbik.handovers.receipt_pdf import render_receipt
+from skarbik.notifications.mail import send_receipt_mail
 from skarbik.realtime.publisher import ClassEvent, publish_class_event
 
 
@@ -34,6 +35,13 @@ def generate_receipt(handover_id: UUID) -> None:
     content = FileContent(mime=MimeType.PDF, data=render_receipt(handover))
     handover.receipt_file = store_file(receipt_file, content)
     handover.save(update_fields=["receipt_file"])
+    if handover.giver_id:
+        send_receipt_mail(
+            user_ids=[handover.giver_id],
+            class_id=handover.school_class_id,
+            file_key=receipt_file.id,
+            receipt_number=handover.receipt_number,
+        )
     publish_class_event(handover.school_class_id, ClassEvent.PAYMENT_CHANGED)
 
 
