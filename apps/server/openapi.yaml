@@ -1603,6 +1603,11 @@ paths:
           type: string
           format: uuid
       - in: query
+        name: school_year
+        schema:
+          type: string
+          minLength: 1
+      - in: query
         name: search
         schema:
           type: string
@@ -4109,6 +4114,10 @@ components:
       properties:
         balance:
           type: integer
+        schoolYears:
+          type: array
+          items:
+            type: string
         spentAmount:
           type: integer
         categories:
@@ -4123,6 +4132,7 @@ components:
       - balance
       - categories
       - months
+      - schoolYears
       - spentAmount
     ExpenseUpdateRequest:
       type: object

@@ -24,7 +24,7 @@ async def read_chunks(file: "File[bytes]") -> AsyncIterator[bytes]:
 def stream_file(field_file: FieldFile, *, mime: str, name: str) -> StreamingHttpResponse:
     # Opened before the status is sent, so that a storage failure answers 500. The open file knows
     # its size, whereas `FieldFile.size` would build an S3 client for each request's thread.
-    file = field_file.storage.open(field_file.name)
+    file = field_file.storage.open(str(field_file.name))
     headers = {
         "Content-Length": file.size,
         "Content-Disposition": content_disposition_header(as_attachment=True, filename=name),

@@ -21,6 +21,8 @@ class Expense(BaseModel):
     school_class = models.ForeignKey(
         SchoolClass, on_delete=models.CASCADE, related_name="expenses", db_index=False
     )
+    # The class's school year when the expense was recorded.
+    school_year = models.CharField(max_length=7)
     title = models.CharField(max_length=EXPENSE_TITLE_MAX_LENGTH)
     amount = models.PositiveIntegerField()
     date = models.DateField()

@@ -48,9 +48,20 @@ def filter_visible_expenses(membership: Membership) -> QuerySet[Expense]:
     return expenses.select_related("event") if can_see_expenses(membership) else expenses.none()
 
 
-def filter_expenses(*, membership: Membership, event_id: UUID | None = None) -> QuerySet[Expense]:
+def filter_expenses(
+    *, membership: Membership, event_id: UUID | None = None, school_year: str | None = None
+) -> QuerySet[Expense]:
+    """Return the expenses of `event_id`, or else of `school_year`, by default the current one."""
     expenses = filter_visible_expenses(membership)
-    return expenses.filter(event_id=event_id) if event_id else expenses
+    if event_id:
+        return expenses.filter(event_id=event_id)
+    return expenses.filter(school_year=school_year or membership.school_class.school_year)
+
+
+def list_expense_school_years(*, membership: Membership) -> list[str]:
+    """Return the current school year and each one that has an expense, newest first."""
+    years = filter_visible_expenses(membership).values_list("school_year", flat=True).distinct()
+    return sorted({membership.school_class.school_year, *years}, reverse=True)
 
 
 def build_expense_filter(*, search: str, category: str | None) -> Q:

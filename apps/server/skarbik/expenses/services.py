@@ -6,11 +6,12 @@ from uuid import UUID
 from django.db import transaction
 from django.utils.translation import gettext as _
 
+from skarbik.billing.services.corrections import AlreadyVoidedError
 from skarbik.billing.services.payments import check_not_future
 from skarbik.classes.audit import AuditAction, build_audit_entry
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
-from skarbik.common.errors import ConflictError, InvalidInputError
+from skarbik.common.errors import InvalidInputError
 from skarbik.common.records import check_ids_unused, check_version, get_or_not_found
 from skarbik.events.models import Event
 from skarbik.expenses.models import Expense
@@ -49,6 +50,7 @@ def record_expense(
     expense = Expense(
         id=id,
         school_class=school_class,
+        school_year=school_class.school_year,
         title=title,
         amount=amount,
         date=date,
@@ -96,7 +98,7 @@ def void_expense(*, membership: Membership, expense_id: UUID, reason: str) -> No
 def lock_unvoided_expense(membership: Membership, expense_id: UUID) -> Expense:
     expense = get_or_not_found(lock_class(membership.school_class_id).expenses.all(), id=expense_id)
     if expense.voided:
-        raise ConflictError("already_voided", _("This expense has already been voided."))
+        raise AlreadyVoidedError
     return expense
 
 

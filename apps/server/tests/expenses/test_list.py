@@ -34,6 +34,7 @@ def test_list_is_newest_first(school):
 def test_summary_has_balance_and_totals(school):
     assert get_page(school)["summary"] == {
         "balance": 220_00,
+        "schoolYears": ["2026/27"],
         "spentAmount": 280_00,
         "categories": [
             {"category": "trip", "amount": 250_00},
@@ -64,6 +65,24 @@ def test_event_filter_lists_and_sums_the_events_expenses(school):
 
     assert [expense["title"] for expense in page["results"]] == ["Bus"]
     assert page["summary"]["spentAmount"] == 200_00
+
+
+def test_list_defaults_to_the_current_school_year_and_the_balance_continues(school):
+    make_expense(school, title="Last year", amount=80_00)
+    school.update_settings(school_year="2027/28")
+
+    summary = get_page(school)["summary"]
+
+    assert (summary["spentAmount"], summary["balance"]) == (0, 420_00)
+    assert summary["schoolYears"] == ["2027/28", "2026/27"]
+
+
+def test_school_year_parameter_lists_an_earlier_year(school):
+    make_expense(school, title="Last year")
+    school.update_settings(school_year="2027/28")
+    make_expense(school, title="This year")
+
+    assert list_titles(school, schoolYear="2026/27") == ["Last year"]
 
 
 def test_voided_expense_is_listed_and_counts_nothing(school):
@@ -125,5 +144,5 @@ def test_list_has_constant_query_count(school, django_assert_num_queries, expens
         make_expense(school, event_id=make_event(school).id, file_keys=file_keys)
     client = create_client(school.treasurer)
 
-    with django_assert_num_queries(6):
+    with django_assert_num_queries(7):
         assert client.get(f"{school.url}/expenses").status_code == 200

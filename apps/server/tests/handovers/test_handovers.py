@@ -5,6 +5,9 @@ import pytest
 from django.utils import timezone
 
 from skarbik.billing.models import Payment
+from skarbik.billing.selectors.credit import get_credit_by_child
+from skarbik.billing.services.corrections import void_payment
+from skarbik.billing.services.participants import remove_participant
 from skarbik.classes.models import AuditEntry
 from skarbik.common.errors import ConflictError
 from skarbik.handovers.services import cancel_handover, confirm_handover
@@ -97,6 +100,26 @@ def test_confirm_after_another_payment_allocates_only_the_remainder(school, time
 
     assert list_paid_amounts(school.children[0], due) == [60_00, 60_00]
     assert get_total(school) == 720_00
+
+
+def test_confirm_after_the_child_left_the_due_gives_credit(school, time_machine):
+    due, child = make_due(school), school.children[0]
+    handover = make_handover(school, due=due, date=get_day(1))
+    remove_participant(
+        membership=school.treasurer, due_id=due.id, child_id=child.id, confirmed=True
+    )
+    move_to_tomorrow(time_machine)
+
+    post_action(school, handover, "confirm")
+
+    assert get_credit_by_child(school.id)[child.id] == 60_00
+
+
+def test_receipt_number_of_a_voided_payment_is_not_reused(school):
+    payment = make_handover(school).payments.get()
+    void_payment(membership=school.treasurer, payment_id=payment.id, reason="Wrong child")
+
+    assert make_handover(school).receipt_index == 2
 
 
 def test_confirm_is_refused_while_a_claim_is_open(school, time_machine):

@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 from pypdf import PdfReader
 
-from skarbik.billing.models import Allocation
+from skarbik.billing.services.corrections import void_payment
 from skarbik.files.models import StoredFile
 from skarbik.handovers.receipt_text import spell_amount
 from skarbik.handovers.tasks import enqueue_pending_receipts
@@ -82,7 +82,7 @@ def test_markup_in_user_text_stays_text(school):
 
 def test_receipt_shows_the_allocations_as_at_confirmation(school):
     handover = make_handover(school)
-    Allocation.objects.all().delete()
+    void_payment(membership=school.treasurer, payment_id=handover.payments.get().id, reason="Typo")
 
     assert "Trip, rata 1 z 2" in extract_text(issue_receipt(handover))
 
@@ -117,7 +117,7 @@ def test_periodic_scan_generates_receipts_of_confirmed_handovers_only(school):
     assert [file.owner_id for file in StoredFile.objects.all()] == [confirmed_handover.id]
 
 
-def test_giver_gets_the_receipt_by_mail_once(committed_school, mailoutbox):
+def test_giver_gets_the_receipt_by_mail(committed_school, mailoutbox):
     make_receipt(committed_school, giver=committed_school.parent)
 
     [mail] = [mail for mail in mailoutbox if mail.attachments]

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from skarbik.api.fields import AmountField, ClientIdField, DayField, LineField
+from skarbik.api.fields import AmountField, ClientIdField, DayField, LineField, SchoolYearField
 from skarbik.api.pagination import PageQuerySerializer, PageSerializer
 from skarbik.api.resources.files import AttachmentSerializer, FileKeysField
 from skarbik.api.views import Serializer
@@ -32,6 +32,7 @@ class ExpenseQuerySerializer(PageQuerySerializer):
     search = LineField(max_length=EXPENSE_TITLE_MAX_LENGTH, allow_blank=True, default="")
     category = serializers.ChoiceField(ExpenseCategory.choices, required=False)
     event_id = serializers.UUIDField(required=False)
+    school_year = SchoolYearField(required=False)
 
 
 class ExpenseEventSerializer(Serializer):
@@ -70,6 +71,7 @@ class ExpenseMonthTotalSerializer(Serializer):
 
 class ExpenseSummarySerializer(Serializer):
     balance = serializers.IntegerField()
+    school_years = serializers.ListField(child=serializers.CharField())
     spent_amount = serializers.IntegerField(source="totals.spent_amount")
     categories = ExpenseCategoryTotalSerializer(source="totals.categories", many=True)
     months = ExpenseMonthTotalSerializer(source="totals.months", many=True)

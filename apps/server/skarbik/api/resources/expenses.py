@@ -30,6 +30,7 @@ from skarbik.expenses.selectors import (
     get_expense_item,
     get_expense_totals,
     list_expense_items,
+    list_expense_school_years,
 )
 from skarbik.expenses.services import record_expense, update_expense, void_expense
 from skarbik.reports.balance import get_balance
@@ -41,7 +42,11 @@ class ExpenseListView(ClassView):
     @extend_schema(parameters=[ExpenseQuerySerializer], responses=ExpensePageSerializer)
     def get(self, request: Request, class_id: UUID) -> Response:
         query = parse_query(ExpenseQuerySerializer, request)
-        expenses = filter_expenses(membership=self.membership, event_id=query.get("event_id"))
+        expenses = filter_expenses(
+            membership=self.membership,
+            event_id=query.get("event_id"),
+            school_year=query.get("school_year"),
+        )
         list_filter = build_expense_filter(search=query["search"], category=query.get("category"))
         rows, next_cursor = paginate(
             expenses.filter(list_filter), request, ordering=("-date", "-created_at")
@@ -50,6 +55,7 @@ class ExpenseListView(ClassView):
         if "cursor" not in query:
             summary = {
                 "balance": get_balance(self.membership.school_class).total,
+                "school_years": list_expense_school_years(membership=self.membership),
                 "totals": get_expense_totals(expenses, list_filter=list_filter),
             }
         page = {"results": list_expense_items(rows), "next_cursor": next_cursor, "summary": summary}
