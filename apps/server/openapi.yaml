@@ -2470,6 +2470,43 @@ paths:
         schema:
           type: string
           format: uuid
+    delete:
+      operationId: deleteMe
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/deletion-blockers:
+    get:
+      operationId: getDeletionBlockerList
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DeletionBlocker'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/notification-preferences:
     get:
       operationId: getNotificationPreference
@@ -3306,6 +3343,25 @@ components:
       - childId
       - claimId
       - remainingAmount
+    DeletionBlocker:
+      type: object
+      properties:
+        classId:
+          type: string
+          format: uuid
+        school:
+          type: string
+        label:
+          type: string
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuccessorCandidate'
+      required:
+      - candidates
+      - classId
+      - label
+      - school
     DueDetail:
       type: object
       properties:
@@ -5182,6 +5238,25 @@ components:
           minItems: 1
       required:
       - registrations
+    SuccessorCandidate:
+      type: object
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        role:
+          enum:
+          - treasurer
+          - parent
+          - teacher
+          type: string
+          x-spec-enum-id: a55bfa1825665853
+      required:
+      - displayName
+      - membershipId
+      - role
     TreasurerOverview:
       type: object
       properties:

@@ -1,6 +1,11 @@
+from functools import partial
+
 from django.conf import settings
+from django.db import transaction
+from django.db.models import CASCADE, ManyToOneRel
 from django.utils.module_loading import import_string
 
+from skarbik.accounts.identity.apple import revoke_refresh_token
 from skarbik.accounts.identity.types import Credential, Identity
 from skarbik.accounts.models import DISPLAY_NAME_MAX_LENGTH, AuthProvider, User
 
@@ -25,3 +30,17 @@ def update_profile(
     user.display_name = display_name or user.display_name
     user.language = language or user.language
     user.save(update_fields=["display_name", "language"])
+
+
+@transaction.atomic
+def erase_user(*, user: User) -> None:
+    """Delete the rows that cascade from `user`, and blank the row that authored records protect."""
+    for relation in User._meta.get_fields(include_hidden=True):
+        if isinstance(relation, ManyToOneRel) and relation.on_delete is CASCADE:
+            relation.field.model._default_manager.filter(**{relation.field.name: user}).delete()
+
+    if user.apple_refresh_token:
+        transaction.on_commit(partial(revoke_refresh_token, user.apple_refresh_token))
+    user.provider_subject = f"deleted:{user.id}"
+    user.display_name = user.email = user.apple_refresh_token = ""
+    user.save()

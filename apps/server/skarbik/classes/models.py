@@ -9,6 +9,7 @@ from skarbik.accounts.models import User
 from skarbik.common.models import POLISH_COLLATION, BaseModel
 
 MAX_CHILD_COUNT = 60
+ACCOUNT_HOLDER_MAX_LENGTH = 70
 CHILD_NAME_MAX_LENGTH = 40
 TRANSFER_LABEL_MAX_LENGTH = 10
 INVITATION_CODE_LENGTH = 8
@@ -22,7 +23,7 @@ class SchoolClass(BaseModel):
     school_year = models.CharField(max_length=7)
     starting_budget = models.PositiveIntegerField()
     bank_account = models.CharField(max_length=26)
-    account_holder = models.CharField(max_length=70)
+    account_holder = models.CharField(max_length=ACCOUNT_HOLDER_MAX_LENGTH)
     parents_see_expenses = models.BooleanField(default=False)
     parents_see_all_payments = models.BooleanField(default=False)
     teacher_can_post = models.BooleanField(default=False)

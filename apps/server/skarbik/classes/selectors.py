@@ -1,12 +1,12 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from django.db.models import Prefetch, Q, QuerySet
+from django.db.models import Exists, OuterRef, Prefetch, Q, QuerySet
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from skarbik.accounts.models import User
-from skarbik.classes.models import Child, ChildLink, Invitation, Membership, Role
+from skarbik.classes.models import Child, ChildLink, Invitation, Membership, Role, SchoolClass
 from skarbik.common.errors import InvalidInputError
 from skarbik.common.records import get_or_not_found
 
@@ -39,6 +39,18 @@ def list_memberships(*, user: User) -> list[Membership]:
             link.child_id for link in membership.child_links.all() if link.approved
         ]
     return memberships
+
+
+def list_sole_treasurer_classes(*, user: User) -> QuerySet[SchoolClass]:
+    """Return the classes whose only treasurer is `user`, each with its `other_members`."""
+    other_members = Membership.objects.exclude(user=user)
+    candidates = other_members.select_related("user").order_by("user__display_name")
+    return (
+        SchoolClass.objects.filter(memberships__user=user, memberships__role=Role.TREASURER)
+        .exclude(Exists(other_members.filter(school_class=OuterRef("id"), role=Role.TREASURER)))
+        .prefetch_related(Prefetch("memberships", candidates, to_attr="other_members"))
+        .order_by("created_at")
+    )
 
 
 def list_children_with_links(*, membership: Membership) -> QuerySet[Child]:

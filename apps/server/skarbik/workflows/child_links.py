@@ -5,13 +5,14 @@ from django.utils.translation import gettext as _
 
 from skarbik.classes.audit import AuditAction, build_audit_entry
 from skarbik.classes.locks import lock_class_as_treasurer
-from skarbik.classes.models import Child, ChildLink, Membership
+from skarbik.classes.models import Child, ChildLink, Membership, Role
 from skarbik.classes.selectors import filter_members, filter_treasurers, get_active_children
 from skarbik.classes.services.invitations import revoke_child_invitations
 from skarbik.common.errors import InvalidInputError
 from skarbik.common.records import get_or_not_found
 from skarbik.notifications.models import NotificationKind
 from skarbik.notifications.services import notify_members
+from skarbik.realtime.publisher import disconnect_user
 
 
 def save_link(*, actor: Membership, guardian: Membership, child: Child, approved: bool) -> None:
@@ -35,6 +36,7 @@ def save_link(*, actor: Membership, guardian: Membership, child: Child, approved
 def approve_link(link: ChildLink, *, actor: Membership) -> None:
     link.approved = True
     link.save(update_fields=["approved"])
+    refresh_socket_access(link.membership)
     build_audit_entry(
         actor=actor,
         action=AuditAction.CHILD_LINKED,
@@ -81,7 +83,14 @@ def remove_child_link(*, membership: Membership, link_id: UUID) -> None:
             old_values={"child_id": link.child_id, "user_id": link.membership.user_id},
         ).save(force_insert=True)
         revoke_child_invitations([link.child_id])
+        refresh_socket_access(link.membership)
     link.delete()
+
+
+def refresh_socket_access(guardian: Membership) -> None:
+    """A teacher's sockets receive due and payment events only while they are a guardian."""
+    if guardian.role == Role.TEACHER:
+        disconnect_user(guardian.user_id)
 
 
 def lock_link(membership: Membership, link_id: UUID) -> ChildLink:

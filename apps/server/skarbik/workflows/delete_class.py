@@ -2,13 +2,13 @@ from django.db import transaction
 
 from skarbik.classes.locks import lock_class_as_treasurer
 from skarbik.classes.models import Membership
-from skarbik.realtime.publisher import disconnect_user
+from skarbik.realtime.groups import get_class_group
+from skarbik.realtime.publisher import MessageType, publish_on_commit
 
 
 @transaction.atomic
 def delete_class(*, membership: Membership) -> None:
-    """Delete the class with every record in it."""
+    """Delete the class with every record in it. `delete_orphaned_files` then frees its files."""
     school_class = lock_class_as_treasurer(membership)
-    for user_id in school_class.memberships.values_list("user_id", flat=True):
-        disconnect_user(user_id)
+    publish_on_commit(get_class_group(school_class.id), {"type": MessageType.DISCONNECT})
     school_class.delete()

@@ -14,6 +14,7 @@ from skarbik.classes.selectors import (
     get_valid_invitation,
     list_selectable_children,
 )
+from skarbik.realtime.publisher import disconnect_user
 from skarbik.workflows.child_links import save_link
 from skarbik.workflows.members import save_role
 
@@ -79,6 +80,8 @@ def grant_role(user: User, invitation: Invitation) -> Membership:
             record_id=membership.id,
             new_values={"role": invitation.role, "user_id": user.id},
         ).save(force_insert=True)
+        # An open socket joins the class's group when it reconnects.
+        disconnect_user(user.id)
     elif is_promotion(invitation, membership):
         save_role(membership, role=invitation.role, actor=membership)
     return membership

@@ -17,8 +17,9 @@ NON_IDEMPOTENT_HANDLERS = {
     "GoogleSignInView.post",
     # These delete the caller's token, so a repeated request gets 401.
     "LogoutView.post",
-    # These store nothing.
-    "InvitationPreviewView.post",
+    "MeView.delete",
+    # A multipart body has no JSON to hash. The file's client-supplied id deduplicates it.
+    "FileListView.post",
 }
 
 
@@ -112,10 +113,14 @@ def test_client_id_sent_again_under_another_key_is_a_conflict(school):
 
 def test_every_write_handler_is_idempotent():
     view_classes = {pattern.callback.view_class for pattern in urlpatterns}
+    # A preview takes a POST body but stores nothing.
+    write_view_classes = [
+        view for view in view_classes if not view.__name__.endswith("PreviewView")
+    ]
 
     undecorated_handlers = {
         f"{view_class.__name__}.{method}"
-        for view_class in view_classes
+        for view_class in write_view_classes
         for method in ["post", "put", "patch", "delete"]
         if hasattr(view_class, method) and not hasattr(getattr(view_class, method), "is_idempotent")
     }

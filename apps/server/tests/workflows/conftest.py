@@ -14,6 +14,6 @@ def second_treasurer(school):
 @pytest.fixture
 def disconnect_user(monkeypatch):
     mock = Mock()
-    for module in ["members", "delete_class"]:
+    for module in ["child_links", "delete_account", "join_class", "members"]:
         monkeypatch.setattr(f"skarbik.workflows.{module}.disconnect_user", mock)
     return mock

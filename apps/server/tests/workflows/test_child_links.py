@@ -73,3 +73,11 @@ def test_unlinked_guardian_cannot_reuse_a_child_invitation(school):
     remove_link(school, school.parent.child_links.get())
 
     assert accept_invitation(school.parent, invitation).json()["code"] == "invalid_invitation"
+
+
+def test_unlinking_a_teacher_closes_their_sockets(school, disconnect_user):
+    link = school.teacher.child_links.create(child=school.children[1], approved=True)
+
+    remove_link(school, link)
+
+    disconnect_user.assert_called_once_with(school.teacher.user_id)

@@ -160,6 +160,12 @@ def test_removed_member_cannot_reuse_a_child_invitation(school, user):
     assert accept_invitation(user, invitation).json()["code"] == "invalid_invitation"
 
 
+def test_joining_closes_sockets_so_that_they_subscribe_to_the_class(school, user, disconnect_user):
+    accept_invitation(user, make_invitation(school))
+
+    disconnect_user.assert_called_once_with(user.id)
+
+
 def test_treasurer_invitation_promotes_a_member(school, disconnect_user):
     accept_invitation(school.parent, make_invitation(school, role=Role.TREASURER))
 

@@ -65,6 +65,14 @@ def fetch_refresh_token(authorization_code: str) -> str:
         return ""
 
 
+def revoke_refresh_token(refresh_token: str) -> None:
+    """Best effort: the user can still remove the app in their Apple account settings."""
+    try:
+        post_to_apple("revoke", token=refresh_token, token_type_hint="refresh_token")
+    except requests.RequestException:
+        logger.warning("Revoking an Apple refresh_token failed")
+
+
 def post_to_apple(endpoint: str, **fields: str) -> requests.Response:
     response = requests.post(
         f"{APPLE_URL}/auth/{endpoint}",

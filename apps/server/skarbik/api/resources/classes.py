@@ -26,9 +26,10 @@ from skarbik.api.views import (
     respond_no_content,
 )
 from skarbik.classes.access import can_post, can_see_dues, can_see_expenses, is_treasurer
-from skarbik.classes.models import Membership, Role
+from skarbik.classes.models import ACCOUNT_HOLDER_MAX_LENGTH, Membership, Role
 from skarbik.classes.selectors import list_memberships
 from skarbik.classes.services.classes import create_class
+from skarbik.realtime.publisher import disconnect_user
 from skarbik.workflows.delete_class import delete_class
 from skarbik.workflows.update_class import update_class_and_notify
 
@@ -42,7 +43,7 @@ class ClassInputSerializer(Serializer):
     school_year = SchoolYearField()
     starting_budget = AmountField(min_value=0)
     bank_account = BankAccountField()
-    account_holder = LineField(max_length=70)
+    account_holder = LineField(max_length=ACCOUNT_HOLDER_MAX_LENGTH)
     children = serializers.ListField(
         child=ChildInputSerializer(), max_length=MAX_INITIAL_CHILD_COUNT, default=list
     )
@@ -54,7 +55,7 @@ class ClassUpdateSerializer(Serializer):
     label = LineField(max_length=20, required=False)  # type: ignore[assignment]
     starting_budget = AmountField(min_value=0, required=False)
     bank_account = BankAccountField(required=False)
-    account_holder = LineField(max_length=70, required=False)
+    account_holder = LineField(max_length=ACCOUNT_HOLDER_MAX_LENGTH, required=False)
     parents_see_expenses = serializers.BooleanField(required=False)
     parents_see_all_payments = serializers.BooleanField(required=False)
     teacher_can_post = serializers.BooleanField(required=False)
@@ -129,6 +130,8 @@ class ClassListView(ApiView):
     @idempotent
     def post(self, request: Request) -> Response:
         membership = create_class(user=self.user, **parse_input(ClassInputSerializer, request.data))
+        # An open socket joins the new class's group when it reconnects.
+        disconnect_user(self.user.id)
         return respond_created(membership.school_class_id)
 
 

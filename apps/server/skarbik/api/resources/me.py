@@ -10,6 +10,9 @@ from skarbik.accounts.services import update_profile
 from skarbik.api.fields import LineField
 from skarbik.api.idempotency import idempotent
 from skarbik.api.views import ApiView, Serializer, parse_input, respond_no_content
+from skarbik.classes.models import Role
+from skarbik.classes.selectors import list_sole_treasurer_classes
+from skarbik.workflows.delete_account import delete_account
 
 
 class UserSerializer(Serializer):
@@ -25,6 +28,19 @@ class ProfileUpdateSerializer(Serializer):
     language = serializers.ChoiceField(settings.LANGUAGES, required=False)
 
 
+class SuccessorCandidateSerializer(Serializer):
+    membership_id = serializers.UUIDField(source="id")
+    display_name = serializers.CharField(source="user.display_name")
+    role = serializers.ChoiceField(Role.choices)
+
+
+class DeletionBlockerSerializer(Serializer):
+    class_id = serializers.UUIDField(source="id")
+    school = serializers.CharField()
+    label = serializers.CharField()  # type: ignore[assignment]
+    candidates = SuccessorCandidateSerializer(many=True, source="other_members")
+
+
 class MeView(ApiView):
     @extend_schema(responses=UserSerializer)
     def get(self, request: Request) -> Response:
@@ -36,5 +52,22 @@ class MeView(ApiView):
         update_profile(user=self.user, **parse_input(ProfileUpdateSerializer, request.data))
         return respond_no_content()
 
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request) -> Response:
+        delete_account(user=self.user)
+        return respond_no_content()
 
-urlpatterns = [path("me", MeView.as_view())]
+
+class DeletionBlockerListView(ApiView):
+    """The classes that need another treasurer, or deletion, before the account can be deleted."""
+
+    @extend_schema(responses=DeletionBlockerSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        school_classes = list_sole_treasurer_classes(user=self.user)
+        return Response(DeletionBlockerSerializer(school_classes, many=True).data)
+
+
+urlpatterns = [
+    path("me", MeView.as_view()),
+    path("me/deletion-blockers", DeletionBlockerListView.as_view()),
+]

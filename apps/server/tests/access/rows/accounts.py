@@ -15,4 +15,6 @@ ROWS = [
     Row("POST", "auth/logout", 204, 204, 204, outsider=204),
     Row("GET", "me", 200, 200, 200, outsider=200),
     Row("PATCH", "me", 204, 204, 204, arrange_profile_update, outsider=204),
+    Row("DELETE", "me", 409, 204, 204, outsider=409),
+    Row("GET", "me/deletion-blockers", 200, 200, 200, outsider=200),
 ]
