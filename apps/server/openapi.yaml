@@ -477,6 +477,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/balance:
+    get:
+      operationId: getBalance
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BalanceBreakdown'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/child-links:
     post:
       operationId: postChildLinkList
@@ -630,6 +657,192 @@ paths:
             schema:
               $ref: '#/components/schemas/ChildrenInputRequest'
         required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/children/{childId}:
+    patch:
+      operationId: patchChild
+      parameters:
+      - in: path
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChildRenameRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/children/{childId}/account:
+    get:
+      operationId: getChildAccount
+      parameters:
+      - in: path
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChildAccount'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/children/{childId}/apply-credit:
+    post:
+      operationId: postCreditApplication
+      parameters:
+      - in: path
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreditApplicationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/children/{childId}/deactivate:
+    post:
+      operationId: postChildDeactivation
+      parameters:
+      - in: path
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChildDeactivationRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/children/{childId}/reactivate:
+    post:
+      operationId: postChildReactivation
+      parameters:
+      - in: path
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
       security:
       - tokenAuth: []
       responses:
@@ -893,6 +1106,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/credits:
+    get:
+      operationId: getCreditList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Credit'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/dashboard:
     get:
       operationId: getDashboard
@@ -1038,6 +1280,112 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    put:
+      operationId: putDueDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: dueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DueEditRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteDueDetail
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: dueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/dues/{dueId}/close:
+    post:
+      operationId: postDueClosing
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: dueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/dues/{dueId}/event:
     put:
       operationId: putDueEventLink
@@ -1078,6 +1426,176 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/dues/{dueId}/participants:
+    post:
+      operationId: postParticipantList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: dueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ParticipantsInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/dues/{dueId}/participants/{childId}/amount:
+    put:
+      operationId: putPrivateAmount
+      parameters:
+      - in: path
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: dueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrivateAmountRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/dues/{dueId}/participants/{childId}/remove:
+    post:
+      operationId: postParticipantRemoval
+      parameters:
+      - in: path
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: dueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ParticipantRemovalRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/dues/{dueId}/preview:
+    post:
+      operationId: postDuePreview
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: dueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DueEditRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DueEditEffect'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/dues/{dueId}/remind:
     post:
       operationId: postDueReminder
@@ -1110,6 +1628,40 @@ paths:
               schema:
                 $ref: '#/components/schemas/ReminderResult'
           description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/dues/{dueId}/reopen:
+    post:
+      operationId: postDueReopening
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: dueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: An error
           content:
@@ -1969,6 +2521,147 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/history:
+    get:
+      operationId: getHistory
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HistoryPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/incomes:
+    get:
+      operationId: getIncomeList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncomePage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postIncomeList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IncomeInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Created'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/incomes/{incomeId}/void:
+    post:
+      operationId: postIncomeVoid
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: incomeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/invitations:
     get:
       operationId: getInvitationList
@@ -2261,6 +2954,195 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/PaymentBatchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/payments/{paymentId}:
+    patch:
+      operationId: patchPaymentNote
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: paymentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentNoteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/payments/{paymentId}/void:
+    post:
+      operationId: postPaymentVoid
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: paymentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/refunds:
+    get:
+      operationId: getRefundList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RefundPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postRefundList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefundInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Created'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/refunds/{refundId}/void:
+    post:
+      operationId: postRefundVoid
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: refundId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
         required: true
       security:
       - tokenAuth: []
@@ -2682,6 +3564,190 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AccountDue:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        title:
+          type: string
+        deadline:
+          type: string
+          format: date
+        dueStatus:
+          enum:
+          - open
+          - closed
+          type: string
+          x-spec-enum-id: da18659620c74b54
+        status:
+          enum:
+          - paid
+          - overdue
+          - partial
+          - open
+          type: string
+          x-spec-enum-id: db3cc9a32df096cd
+        amount:
+          type: integer
+        remainingAmount:
+          type: integer
+        claimedAmount:
+          type: integer
+        installments:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountInstallment'
+      required:
+      - amount
+      - claimedAmount
+      - deadline
+      - dueStatus
+      - id
+      - installments
+      - number
+      - remainingAmount
+      - status
+      - title
+    AccountInstallment:
+      type: object
+      properties:
+        installmentId:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+        remainingAmount:
+          type: integer
+        status:
+          enum:
+          - paid
+          - overdue
+          - partial
+          - open
+          type: string
+          x-spec-enum-id: db3cc9a32df096cd
+        claimId:
+          type: string
+          format: uuid
+          nullable: true
+        index:
+          type: integer
+        dueDate:
+          type: string
+          format: date
+      required:
+      - amount
+      - claimId
+      - dueDate
+      - index
+      - installmentId
+      - remainingAmount
+      - status
+    AccountPayment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        childId:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - transfer
+          - cash
+          type: string
+          x-spec-enum-id: fb14d433def2e892
+        state:
+          enum:
+          - claimed
+          - scheduled
+          - confirmed
+          - rejected
+          - withdrawn
+          - voided
+          type: string
+          x-spec-enum-id: 1b9406c8f27a7588
+        claimId:
+          type: string
+          format: uuid
+          nullable: true
+        version:
+          type: integer
+        isOwn:
+          type: boolean
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+        allocations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Allocation'
+      required:
+      - allocations
+      - amount
+      - childId
+      - claimId
+      - date
+      - id
+      - isOwn
+      - method
+      - note
+      - reason
+      - state
+      - version
+    AccountSummary:
+      type: object
+      properties:
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        active:
+          type: boolean
+        credit:
+          type: integer
+        toRefund:
+          type: boolean
+        transferLabel:
+          type: string
+        paidAmount:
+          type: integer
+        refundedAmount:
+          type: integer
+      required:
+      - active
+      - childId
+      - childName
+      - credit
+      - paidAmount
+      - refundedAmount
+      - toRefund
+      - transferLabel
+    Allocation:
+      type: object
+      properties:
+        installment:
+          $ref: '#/components/schemas/InstallmentLabel'
+        amount:
+          type: integer
+      required:
+      - amount
+      - installment
     Announcement:
       type: object
       properties:
@@ -2867,6 +3933,37 @@ components:
       - outflow
       - startingBudget
       - total
+    BalanceBreakdown:
+      type: object
+      properties:
+        total:
+          type: integer
+        startingBudget:
+          type: integer
+        inflow:
+          type: integer
+        outflow:
+          type: integer
+        payments:
+          type: integer
+        incomes:
+          type: integer
+        expenses:
+          type: integer
+        refunds:
+          type: integer
+        payouts:
+          type: integer
+      required:
+      - expenses
+      - incomes
+      - inflow
+      - outflow
+      - payments
+      - payouts
+      - refunds
+      - startingBudget
+      - total
     BilledWithdrawal:
       type: object
       properties:
@@ -2923,6 +4020,60 @@ components:
       - links
       - name
       - transferLabel
+    ChildAccount:
+      type: object
+      properties:
+        summary:
+          $ref: '#/components/schemas/AccountSummary'
+        owedAmount:
+          type: integer
+        dues:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountDue'
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountPayment'
+        refunds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refund'
+      required:
+      - dues
+      - owedAmount
+      - payments
+      - refunds
+      - summary
+    ChildDeactivationRequest:
+      type: object
+      properties:
+        waivedInstallmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+    ChildEffect:
+      type: object
+      properties:
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        releasedAmount:
+          type: integer
+        oldRemainingAmount:
+          type: integer
+        newRemainingAmount:
+          type: integer
+      required:
+      - childId
+      - childName
+      - newRemainingAmount
+      - oldRemainingAmount
+      - releasedAmount
     ChildInputRequest:
       type: object
       properties:
@@ -3010,6 +4161,15 @@ components:
       required:
       - id
       - name
+    ChildRenameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - name
     ChildrenInputRequest:
       type: object
       properties:
@@ -3019,6 +4179,12 @@ components:
             $ref: '#/components/schemas/ChildInputRequest'
           maxItems: 60
           minItems: 1
+        dueIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
       required:
       - children
     Claim:
@@ -3290,6 +4456,38 @@ components:
           format: uuid
       required:
       - id
+    Credit:
+      type: object
+      properties:
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        active:
+          type: boolean
+        credit:
+          type: integer
+        toRefund:
+          type: boolean
+      required:
+      - active
+      - childId
+      - childName
+      - credit
+      - toRefund
+    CreditApplicationRequest:
+      type: object
+      properties:
+        installmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+      required:
+      - installmentIds
     Dashboard:
       type: object
       properties:
@@ -3395,6 +4593,10 @@ components:
           allOf:
           - $ref: '#/components/schemas/DueProgress'
           nullable: true
+        event:
+          allOf:
+          - $ref: '#/components/schemas/LinkedEvent'
+          nullable: true
         version:
           type: integer
         installments:
@@ -3417,6 +4619,7 @@ components:
       - amountPerChild
       - classmates
       - deadline
+      - event
       - familyPayments
       - id
       - installmentCount
@@ -3426,6 +4629,55 @@ components:
       - participants
       - progress
       - status
+      - title
+      - version
+    DueEditEffect:
+      type: object
+      properties:
+        oldExpectedAmount:
+          type: integer
+        newExpectedAmount:
+          type: integer
+        releasedAmount:
+          type: integer
+        pendingPaymentCount:
+          type: integer
+        children:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildEffect'
+      required:
+      - children
+      - newExpectedAmount
+      - oldExpectedAmount
+      - pendingPaymentCount
+      - releasedAmount
+    DueEditRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        amountPerChild:
+          type: integer
+          maximum: 99999999
+          minimum: 1
+        deadline:
+          type: string
+          format: date
+        installments:
+          type: array
+          items:
+            $ref: '#/components/schemas/InstallmentInputRequest'
+          maxItems: 10
+          minItems: 1
+        version:
+          type: integer
+      required:
+      - amountPerChild
+      - deadline
+      - installments
       - title
       - version
     DueEventLinkRequest:
@@ -4413,6 +5665,221 @@ components:
       - id
       - installments
       - state
+    HistoryEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        action:
+          enum:
+          - class_created
+          - class_updated
+          - bank_account_changed
+          - school_year_started
+          - member_joined
+          - member_removed
+          - role_changed
+          - child_linked
+          - child_unlinked
+          - child_deactivated
+          - child_reactivated
+          - due_created
+          - due_updated
+          - due_closed
+          - due_reopened
+          - due_deleted
+          - participant_added
+          - participant_removed
+          - participant_amount_changed
+          - payment_claimed
+          - payment_confirmed
+          - payment_rejected
+          - payment_withdrawn
+          - payment_recorded
+          - payment_note_changed
+          - payment_voided
+          - credit_applied
+          - refund_recorded
+          - refund_voided
+          - payout_recorded
+          - payout_voided
+          - income_recorded
+          - income_voided
+          - handover_scheduled
+          - handover_confirmed
+          - handover_cancelled
+          - expense_recorded
+          - expense_updated
+          - expense_voided
+          - statement_imported
+          - statement_import_undone
+          type: string
+          x-spec-enum-id: 6f36aae97d2ae325
+        recordId:
+          type: string
+          format: uuid
+        actorName:
+          type: string
+        childNames:
+          type: array
+          items:
+            type: string
+        memberName:
+          type: string
+          nullable: true
+        oldValues:
+          $ref: '#/components/schemas/HistoryValues'
+        newValues:
+          $ref: '#/components/schemas/HistoryValues'
+      required:
+      - action
+      - actorName
+      - childNames
+      - createdAt
+      - id
+      - memberName
+      - newValues
+      - oldValues
+      - recordId
+    HistoryPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryEntry'
+      required:
+      - nextCursor
+      - results
+    HistoryValues:
+      type: object
+      properties:
+        title:
+          type: string
+        amount:
+          type: integer
+        releasedAmount:
+          type: integer
+        date:
+          type: string
+          format: date
+        deadline:
+          type: string
+          format: date
+        installmentCount:
+          type: integer
+        method:
+          enum:
+          - transfer
+          - cash
+          type: string
+          x-spec-enum-id: fb14d433def2e892
+        category:
+          enum:
+          - trip
+          - gift
+          - supplies
+          - event
+          - other
+          type: string
+          x-spec-enum-id: 6b08244f1bc66a50
+        note:
+          type: string
+        reason:
+          type: string
+        receiptNumber:
+          type: string
+          nullable: true
+        role:
+          enum:
+          - treasurer
+          - parent
+          - teacher
+          type: string
+          x-spec-enum-id: a55bfa1825665853
+        school:
+          type: string
+        label:
+          type: string
+        schoolYear:
+          type: string
+        startingBudget:
+          type: integer
+        bankAccount:
+          type: string
+        accountHolder:
+          type: string
+        parentsSeeExpenses:
+          type: boolean
+        parentsSeeAllPayments:
+          type: boolean
+        teacherCanPost:
+          type: boolean
+    Income:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        amount:
+          type: integer
+        date:
+          type: string
+          format: date
+        voided:
+          type: boolean
+        voidReason:
+          type: string
+      required:
+      - amount
+      - date
+      - id
+      - title
+      - voidReason
+      - voided
+    IncomeInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        amount:
+          type: integer
+          maximum: 99999999
+          minimum: 1
+        date:
+          type: string
+          format: date
+      required:
+      - amount
+      - date
+      - title
+    IncomePage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Income'
+      required:
+      - nextCursor
+      - results
     Installment:
       type: object
       properties:
@@ -4646,6 +6113,17 @@ components:
       - authorName
       - commentCount
       - createdAt
+      - id
+      - title
+    LinkedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+      required:
       - id
       - title
     MeetingDetail:
@@ -4899,15 +6377,49 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/InstallmentLine'
+        privateAmount:
+          type: integer
+          nullable: true
+        lastPaymentMethod:
+          enum:
+          - transfer
+          - cash
+          - null
+          type: string
+          x-spec-enum-id: fb14d433def2e892
+          nullable: true
+        credit:
+          type: integer
       required:
       - amount
       - childId
       - childName
       - claimId
       - claimedAmount
+      - credit
       - installments
+      - lastPaymentMethod
+      - privateAmount
       - remainingAmount
       - status
+    ParticipantRemovalRequest:
+      type: object
+      properties:
+        confirmed:
+          type: boolean
+          default: false
+    ParticipantsInputRequest:
+      type: object
+      properties:
+        childIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 60
+          minItems: 1
+      required:
+      - childIds
     Payment:
       type: object
       properties:
@@ -4942,6 +6454,8 @@ components:
           type: string
           format: uuid
           nullable: true
+        version:
+          type: integer
         isOwn:
           type: boolean
           readOnly: true
@@ -4962,6 +6476,7 @@ components:
       - note
       - reason
       - state
+      - version
     PaymentBatchRequest:
       type: object
       properties:
@@ -5010,6 +6525,17 @@ components:
       - amount
       - childId
       - installmentIds
+    PaymentNoteRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+        note:
+          type: string
+          maxLength: 200
+      required:
+      - note
+      - version
     Permissions:
       type: object
       properties:
@@ -5023,6 +6549,16 @@ components:
       - canPost
       - canSeeDues
       - canSeeExpenses
+    PrivateAmountRequest:
+      type: object
+      properties:
+        amount:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+          nullable: true
+      required:
+      - amount
     ProfileUpdateRequest:
       type: object
       properties:
@@ -5071,6 +6607,103 @@ components:
       required:
       - accountHolder
       - bankAccount
+    Refund:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        kind:
+          enum:
+          - refund
+          - payout
+          type: string
+          x-spec-enum-id: 82043f6f4e3279ee
+        amount:
+          type: integer
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - transfer
+          - cash
+          type: string
+          x-spec-enum-id: fb14d433def2e892
+        voided:
+          type: boolean
+        note:
+          type: string
+          readOnly: true
+        voidReason:
+          type: string
+          readOnly: true
+      required:
+      - amount
+      - childId
+      - childName
+      - date
+      - id
+      - kind
+      - method
+      - note
+      - voidReason
+      - voided
+    RefundInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        childId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - refund
+          - payout
+          type: string
+          x-spec-enum-id: 82043f6f4e3279ee
+          default: refund
+        amount:
+          type: integer
+          maximum: 99999999
+          minimum: 1
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - transfer
+          - cash
+          type: string
+          x-spec-enum-id: fb14d433def2e892
+        note:
+          type: string
+          maxLength: 200
+      required:
+      - amount
+      - childId
+      - date
+      - method
+    RefundPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refund'
+      required:
+      - nextCursor
+      - results
     RefundProposal:
       type: object
       properties:

@@ -8,11 +8,15 @@ from rest_framework.response import Response
 
 from skarbik.api.fields import ClientIdField, LineField
 from skarbik.api.idempotency import idempotent
+from skarbik.api.resources.payments import MAX_INSTALLMENTS_PER_PAYMENT
 from skarbik.api.views import ClassView, Serializer, parse_input, respond_no_content
 from skarbik.classes.access import is_treasurer
 from skarbik.classes.models import CHILD_NAME_MAX_LENGTH, MAX_CHILD_COUNT
 from skarbik.classes.selectors import list_children_with_links
-from skarbik.classes.services.children import add_children
+from skarbik.classes.services.children import rename_child, set_child_active
+from skarbik.workflows.children import deactivate_child, enroll_children
+
+MAX_DUES_PER_ENROLLMENT = 100
 
 
 class ChildInputSerializer(Serializer):
@@ -23,6 +27,19 @@ class ChildInputSerializer(Serializer):
 class ChildrenInputSerializer(Serializer):
     children = serializers.ListField(
         child=ChildInputSerializer(), min_length=1, max_length=MAX_CHILD_COUNT
+    )
+    due_ids = serializers.ListField(
+        child=serializers.UUIDField(), max_length=MAX_DUES_PER_ENROLLMENT, required=False
+    )
+
+
+class ChildRenameSerializer(Serializer):
+    name = LineField(max_length=CHILD_NAME_MAX_LENGTH)
+
+
+class ChildDeactivationSerializer(Serializer):
+    waived_installment_ids = serializers.ListField(
+        child=serializers.UUIDField(), max_length=MAX_INSTALLMENTS_PER_PAYMENT, required=False
     )
 
 
@@ -53,8 +70,47 @@ class ChildListView(ClassView):
     @idempotent
     def post(self, request: Request, class_id: UUID) -> Response:
         values = parse_input(ChildrenInputSerializer, request.data)
-        add_children(membership=self.membership, **values)
+        enroll_children(membership=self.membership, **values)
         return respond_no_content()
 
 
-urlpatterns = [path("classes/<uuid:class_id>/children", ChildListView.as_view())]
+class ChildView(ClassView):
+    access = {"PATCH": is_treasurer}
+
+    @extend_schema(request=ChildRenameSerializer, responses={204: None})
+    @idempotent
+    def patch(self, request: Request, class_id: UUID, child_id: UUID) -> Response:
+        values = parse_input(ChildRenameSerializer, request.data)
+        rename_child(membership=self.membership, child_id=child_id, **values)
+        return respond_no_content()
+
+
+class ChildDeactivationView(ClassView):
+    access = {"POST": is_treasurer}
+
+    @extend_schema(request=ChildDeactivationSerializer, responses={204: None})
+    @idempotent
+    def post(self, request: Request, class_id: UUID, child_id: UUID) -> Response:
+        values = parse_input(ChildDeactivationSerializer, request.data)
+        deactivate_child(membership=self.membership, child_id=child_id, **values)
+        return respond_no_content()
+
+
+class ChildReactivationView(ClassView):
+    access = {"POST": is_treasurer}
+
+    @extend_schema(request=None, responses={204: None})
+    @idempotent
+    def post(self, request: Request, class_id: UUID, child_id: UUID) -> Response:
+        set_child_active(membership=self.membership, child_id=child_id, active=True)
+        return respond_no_content()
+
+
+CHILDREN_PATH = "classes/<uuid:class_id>/children"
+
+urlpatterns = [
+    path(CHILDREN_PATH, ChildListView.as_view()),
+    path(f"{CHILDREN_PATH}/<uuid:child_id>", ChildView.as_view()),
+    path(f"{CHILDREN_PATH}/<uuid:child_id>/deactivate", ChildDeactivationView.as_view()),
+    path(f"{CHILDREN_PATH}/<uuid:child_id>/reactivate", ChildReactivationView.as_view()),
+]

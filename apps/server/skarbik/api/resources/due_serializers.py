@@ -4,7 +4,7 @@ from skarbik.api.fields import AmountField, ClientIdField, DayField, LineField, 
 from skarbik.api.pagination import PageQuerySerializer, PageSerializer
 from skarbik.api.resources.payments import PaymentSerializer
 from skarbik.api.views import Serializer
-from skarbik.billing.models import DueMode, DueStatus
+from skarbik.billing.models import DueMode, DueStatus, PaymentMethod
 from skarbik.billing.models.dues import DUE_TITLE_MAX_LENGTH, MAX_INSTALLMENT_COUNT
 from skarbik.billing.selectors.dues import DueFilter
 from skarbik.billing.status import ChargeStatus
@@ -33,6 +33,26 @@ class DueInputSerializer(DueTermsSerializer):
         child=serializers.UUIDField(), max_length=MAX_CHILD_COUNT, required=False
     )
     cloned_from_id = serializers.UUIDField(required=False, allow_null=True)
+
+
+class DueEditSerializer(DueTermsSerializer):
+    version = serializers.IntegerField()
+
+
+class ChildEffectSerializer(Serializer):
+    child_id = serializers.UUIDField(source="child.id")
+    child_name = serializers.CharField(source="child.name")
+    released_amount = serializers.IntegerField()
+    old_remaining_amount = serializers.IntegerField()
+    new_remaining_amount = serializers.IntegerField()
+
+
+class DueEditEffectSerializer(Serializer):
+    old_expected_amount = serializers.IntegerField()
+    new_expected_amount = serializers.IntegerField()
+    released_amount = serializers.IntegerField()
+    pending_payment_count = serializers.IntegerField()
+    children = ChildEffectSerializer(many=True)
 
 
 class DueQuerySerializer(PageQuerySerializer):
@@ -97,6 +117,9 @@ class InstallmentLineSerializer(Serializer):
 
 class ParticipantSerializer(ChildLineSerializer):
     installments = InstallmentLineSerializer(many=True)
+    private_amount = serializers.IntegerField(allow_null=True)
+    last_payment_method = serializers.ChoiceField(PaymentMethod.choices, allow_null=True)
+    credit = serializers.IntegerField()
 
 
 class ClassmateStatusSerializer(Serializer):
@@ -104,7 +127,13 @@ class ClassmateStatusSerializer(Serializer):
     status = serializers.ChoiceField(ChargeStatus.choices)
 
 
+class LinkedEventSerializer(Serializer):
+    id = serializers.UUIDField()
+    title = serializers.CharField()
+
+
 class DueDetailSerializer(DueSerializer):
+    event = LinkedEventSerializer(source="due.event", allow_null=True)
     version = serializers.IntegerField(source="due.version")
     installments = InstallmentSerializer(many=True)
     participants = ParticipantSerializer(many=True)

@@ -9,6 +9,8 @@ from skarbik.api.idempotency import idempotent
 from skarbik.api.pagination import paginate
 from skarbik.api.resources.due_serializers import (
     DueDetailSerializer,
+    DueEditEffectSerializer,
+    DueEditSerializer,
     DueInputSerializer,
     DuePageSerializer,
     DueQuerySerializer,
@@ -19,10 +21,12 @@ from skarbik.api.views import (
     parse_input,
     parse_query,
     respond_created,
+    respond_no_content,
 )
 from skarbik.billing.selectors.due_detail import get_due_detail
 from skarbik.billing.selectors.dues import filter_dues, summarize_dues
-from skarbik.billing.services.dues import create_due
+from skarbik.billing.services.due_edits import update_due
+from skarbik.billing.services.dues import close_due, create_due, delete_due, reopen_due
 from skarbik.classes.access import can_see_dues, is_treasurer
 
 
@@ -49,15 +53,63 @@ class DueListView(ClassView):
 
 
 class DueDetailView(ClassView):
-    access = {"GET": can_see_dues}
+    access = {"GET": can_see_dues, "PUT": is_treasurer, "DELETE": is_treasurer}
 
     @extend_schema(responses=DueDetailSerializer)
     def get(self, request: Request, class_id: UUID, due_id: UUID) -> Response:
         detail = get_due_detail(membership=self.membership, due_id=due_id)
         return Response(DueDetailSerializer(detail, context={"membership": self.membership}).data)
 
+    @extend_schema(request=DueEditSerializer, responses={204: None})
+    @idempotent
+    def put(self, request: Request, class_id: UUID, due_id: UUID) -> Response:
+        values = parse_input(DueEditSerializer, request.data)
+        update_due(membership=self.membership, due_id=due_id, **values)
+        return respond_no_content()
+
+    @extend_schema(responses={204: None})
+    @idempotent
+    def delete(self, request: Request, class_id: UUID, due_id: UUID) -> Response:
+        delete_due(membership=self.membership, due_id=due_id)
+        return respond_no_content()
+
+
+class DuePreviewView(ClassView):
+    access = {"POST": is_treasurer}
+
+    @extend_schema(request=DueEditSerializer, responses=DueEditEffectSerializer)
+    def post(self, request: Request, class_id: UUID, due_id: UUID) -> Response:
+        values = parse_input(DueEditSerializer, request.data)
+        effect = update_due(membership=self.membership, due_id=due_id, is_preview=True, **values)
+        return Response(DueEditEffectSerializer(effect).data)
+
+
+class DueClosingView(ClassView):
+    access = {"POST": is_treasurer}
+
+    @extend_schema(request=None, responses={204: None})
+    @idempotent
+    def post(self, request: Request, class_id: UUID, due_id: UUID) -> Response:
+        close_due(membership=self.membership, due_id=due_id)
+        return respond_no_content()
+
+
+class DueReopeningView(ClassView):
+    access = {"POST": is_treasurer}
+
+    @extend_schema(request=None, responses={204: None})
+    @idempotent
+    def post(self, request: Request, class_id: UUID, due_id: UUID) -> Response:
+        reopen_due(membership=self.membership, due_id=due_id)
+        return respond_no_content()
+
+
+DUE_PATH = "classes/<uuid:class_id>/dues/<uuid:due_id>"
 
 urlpatterns = [
     path("classes/<uuid:class_id>/dues", DueListView.as_view()),
-    path("classes/<uuid:class_id>/dues/<uuid:due_id>", DueDetailView.as_view()),
+    path(DUE_PATH, DueDetailView.as_view()),
+    path(f"{DUE_PATH}/preview", DuePreviewView.as_view()),
+    path(f"{DUE_PATH}/close", DueClosingView.as_view()),
+    path(f"{DUE_PATH}/reopen", DueReopeningView.as_view()),
 ]

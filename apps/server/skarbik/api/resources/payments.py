@@ -50,6 +50,7 @@ class PaymentSerializer(Serializer):
     method = serializers.ChoiceField(PaymentMethod.choices)
     state = serializers.ChoiceField(PaymentState.choices)
     claim_id = serializers.UUIDField(allow_null=True)
+    version = serializers.IntegerField()
     is_own = serializers.SerializerMethodField()
     note = serializers.SerializerMethodField()
     reason = serializers.SerializerMethodField()
