@@ -3155,6 +3155,148 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/statements:
+    get:
+      operationId: getStatementList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StatementImportPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postStatementList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StatementImportInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StatementImportResult'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/statements/{statementId}/undo:
+    post:
+      operationId: postStatementUndo
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: statementId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/statements/preview:
+    post:
+      operationId: postStatementPreview
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/StatementUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StatementPreview'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/unpaid-installments:
     get:
       operationId: getUnpaidInstallmentList
@@ -6572,6 +6714,159 @@ components:
           - en
           type: string
           x-spec-enum-id: e3530e9ec65ef404
+    Proposal:
+      type: object
+      properties:
+        confidence:
+          enum:
+          - exact
+          - suggested
+          - unmatched
+          type: string
+          x-spec-enum-id: a1a56893b98ddf54
+        reason:
+          enum:
+          - transferTitle
+          - openClaim
+          - childName
+          - guardian
+          - knownSender
+          - surname
+          - severalChildren
+          - noMatch
+          type: string
+          x-spec-enum-id: d10b8c517525aea7
+        caveat:
+          enum:
+          - underpaid
+          - overpaid
+          - nothingOwed
+          - unknownDue
+          - unclearSplit
+          - claimDiffers
+          - alreadyRecorded
+          - null
+          type: string
+          x-spec-enum-id: a2660d14fed2b94d
+          nullable: true
+        kind:
+          enum:
+          - payment
+          - claim
+          - link
+          - null
+          type: string
+          x-spec-enum-id: 41ed8ecb4b56051b
+          nullable: true
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposedShare'
+        record:
+          allOf:
+          - $ref: '#/components/schemas/ProposedRecord'
+          nullable: true
+      required:
+      - caveat
+      - confidence
+      - kind
+      - reason
+      - record
+      - shares
+    ProposedInstallment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        index:
+          type: integer
+        dueDate:
+          type: string
+          format: date
+        dueId:
+          type: string
+          format: uuid
+        dueNumber:
+          type: integer
+        dueTitle:
+          type: string
+        installmentCount:
+          type: integer
+      required:
+      - dueDate
+      - dueId
+      - dueNumber
+      - dueTitle
+      - id
+      - index
+      - installmentCount
+    ProposedRecord:
+      type: object
+      properties:
+        claimId:
+          type: string
+          format: uuid
+          nullable: true
+        date:
+          type: string
+          format: date
+        amount:
+          type: integer
+      required:
+      - amount
+      - claimId
+      - date
+    ProposedShare:
+      type: object
+      properties:
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        installments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposedInstallment'
+        amount:
+          type: integer
+        creditAmount:
+          type: integer
+        paymentId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amount
+      - childId
+      - childName
+      - creditAmount
+      - installments
+      - paymentId
+    ProposedTransfer:
+      type: object
+      properties:
+        fingerprint:
+          type: string
+        date:
+          type: string
+          format: date
+        amount:
+          type: integer
+        senderName:
+          type: string
+        title:
+          type: string
+        proposal:
+          $ref: '#/components/schemas/Proposal'
+      required:
+      - amount
+      - date
+      - fingerprint
+      - proposal
+      - senderName
+      - title
     PushTokenRequest:
       type: object
       properties:
@@ -6871,6 +7166,117 @@ components:
           minItems: 1
       required:
       - registrations
+    StatementImport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        bookedCount:
+          type: integer
+        bookedAmount:
+          type: integer
+        linkedCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        createdByName:
+          type: string
+        firstDate:
+          type: string
+          format: date
+        lastDate:
+          type: string
+          format: date
+        undone:
+          type: boolean
+        undoReason:
+          type: string
+      required:
+      - bookedAmount
+      - bookedCount
+      - createdAt
+      - createdByName
+      - firstDate
+      - id
+      - lastDate
+      - linkedCount
+      - undoReason
+      - undone
+    StatementImportInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        transfers:
+          type: array
+          items:
+            $ref: '#/components/schemas/TransferBookingRequest'
+          maxItems: 500
+          minItems: 1
+      required:
+      - transfers
+    StatementImportPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatementImport'
+      required:
+      - nextCursor
+      - results
+    StatementImportResult:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        bookedCount:
+          type: integer
+        bookedAmount:
+          type: integer
+        linkedCount:
+          type: integer
+      required:
+      - bookedAmount
+      - bookedCount
+      - id
+      - linkedCount
+    StatementPreview:
+      type: object
+      properties:
+        transfers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposedTransfer'
+        alreadyImportedCount:
+          type: integer
+        outgoingCount:
+          type: integer
+        pendingCount:
+          type: integer
+        foreignCurrencyCount:
+          type: integer
+      required:
+      - alreadyImportedCount
+      - foreignCurrencyCount
+      - outgoingCount
+      - pendingCount
+      - transfers
+    StatementUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     SuccessorCandidate:
       type: object
       properties:
@@ -6890,6 +7296,61 @@ components:
       - displayName
       - membershipId
       - role
+    TransferBookingRequest:
+      type: object
+      properties:
+        fingerprint:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{32}$
+        date:
+          type: string
+          format: date
+        amount:
+          type: integer
+          maximum: 99999999
+          minimum: 1
+        senderName:
+          type: string
+          maxLength: 70
+        kind:
+          enum:
+          - payment
+          - claim
+          - link
+          - income
+          type: string
+          x-spec-enum-id: 47c6773c2a0378ac
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentInputRequest'
+          maxItems: 60
+          minItems: 1
+        claimId:
+          type: string
+          format: uuid
+        corrections:
+          type: array
+          items:
+            $ref: '#/components/schemas/CorrectionRequest'
+          maxItems: 60
+        paymentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 60
+          minItems: 1
+        incomeTitle:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - amount
+      - date
+      - fingerprint
+      - kind
     TreasurerOverview:
       type: object
       properties:
