@@ -4,9 +4,11 @@ from skarbik.billing.models import Charge, PaymentMethod, RefundKind
 from skarbik.billing.selectors.credit import get_credit_by_child
 from skarbik.billing.services.incomes import record_income
 from skarbik.billing.services.refunds import record_refund
+from skarbik.expenses.services import record_expense
+from skarbik.handovers.services import create_handover
 from skarbik.reports.balance import get_balance
 from tests.client import create_client
-from tests.factories import get_day
+from tests.factories import build_payment_input, get_day
 
 
 def make_refund(school, child, amount, *, kind=RefundKind.REFUND, date=None, note=""):
@@ -25,6 +27,27 @@ def make_refund(school, child, amount, *, kind=RefundKind.REFUND, date=None, not
 def make_income(school, amount, *, date=None):
     return record_income(
         membership=school.treasurer, id=uuid4(), title="Fair", amount=amount, date=date or get_day()
+    )
+
+
+def make_expense(school, amount, *, date=None):
+    return record_expense(
+        membership=school.treasurer,
+        id=uuid4(),
+        title="Flowers",
+        amount=amount,
+        date=date or get_day(),
+        category="gift",
+    )
+
+
+def make_handover(school, child, due, amount, *, date=None):
+    return create_handover(
+        membership=school.treasurer,
+        id=uuid4(),
+        payments=[build_payment_input(child, due, amount)],
+        date=date or get_day(),
+        giver_name="Ewa Bąk",
     )
 
 

@@ -1,7 +1,8 @@
 import pytest
 
+from tests.billing.factories import make_income, make_refund
 from tests.client import create_client
-from tests.factories import make_claim, make_due
+from tests.factories import make_children, make_claim, make_due, make_member, make_payment
 
 
 @pytest.mark.parametrize("due_count", [1, 8])
@@ -24,3 +25,37 @@ def test_list_has_constant_query_count(
 
     with django_assert_num_queries(expected_query_count):
         assert client.get(f"{school.url}/{path}").status_code == 200
+
+
+@pytest.mark.parametrize("record_count", [1, 6])
+@pytest.mark.parametrize(
+    ("role", "path", "expected_query_count"),
+    [
+        ("treasurer", "children", 4),
+        ("treasurer", "credits", 3),
+        ("treasurer", "refunds", 3),
+        ("treasurer", "incomes", 3),
+        ("treasurer", "balance", 3),
+        ("treasurer", "history", 4),
+        ("treasurer", "dues/{due_id}", 7),
+        ("parent", "dues/{due_id}", 8),
+        ("treasurer", "children/{child_id}/account", 7),
+        ("parent", "children/{child_id}/account", 8),
+    ],
+)
+def test_ledger_read_has_constant_query_count(
+    school, django_assert_num_queries, role, path, expected_query_count, record_count
+):
+    school.update_settings(parents_see_all_payments=True)
+    for classmate in make_children(school.treasurer, ["Jan Lis"] * record_count):
+        make_member(school.load_class(), children=[classmate])
+        due = make_due(school)
+        make_income(school, 5_00)
+        for child in [school.children[0], classmate]:
+            make_payment(school, child, due, 130_00)
+            make_refund(school, child, 5_00)
+    client = create_client(getattr(school, role))
+    url = f"{school.url}/{path.format(due_id=due.id, child_id=school.children[0].id)}"
+
+    with django_assert_num_queries(expected_query_count):
+        assert client.get(url).status_code == 200
