@@ -5909,6 +5909,8 @@ components:
           type: integer
         releasedAmount:
           type: integer
+        count:
+          type: integer
         date:
           type: string
           format: date

@@ -5,7 +5,9 @@ from dev.seed.dates import get_day
 from dev.seed.people import People
 from skarbik.billing.models import Due, DueMode, Installment, PaymentMethod
 from skarbik.billing.services.claims import create_claim
-from skarbik.billing.services.dues import create_due
+from skarbik.billing.services.dues import close_due, create_due
+from skarbik.billing.services.incomes import record_income
+from skarbik.billing.services.participants import remove_participant, set_private_amount
 from skarbik.billing.services.payments import PaymentInput, record_payments
 
 
@@ -93,3 +95,35 @@ def seed_dues(people: People) -> None:
     add_payments(people, second, ["Jan Dąbrowski"], day_offset=-3, amount=20_00)
     for name in ["Antoni Bąk", "Laura Wróbel"]:
         add_claim(people, name, second, code=f"D{trip.number} R2")
+
+    seed_closed_due(people)
+    record_income(
+        membership=people.treasurer,
+        id=uuid4(),
+        title="Kiermasz ciast",
+        amount=215_50,
+        date=get_day(-33),
+    )
+
+
+def seed_closed_due(people: People) -> None:
+    """A finished outing with a private amount, an overpayment and one child who stayed home."""
+    due = add_due(people, "Wyjście do kina", {-45: 20_00})
+    ticket = due.installments.get()
+    set_private_amount(
+        membership=people.treasurer,
+        due_id=due.id,
+        child_id=people.children["Sofiia Kovalenko"].id,
+        amount=10_00,
+    )
+    unusual_amounts = {"Sofiia Kovalenko": 10_00, "Kacper Jabłoński": 30_00}
+    add_payments(people, ticket, sorted(people.children.keys() - unusual_amounts), day_offset=-50)
+    for name, amount in unusual_amounts.items():
+        add_payments(people, ticket, [name], day_offset=-48, amount=amount)
+    remove_participant(
+        membership=people.treasurer,
+        due_id=due.id,
+        child_id=people.children["Filip Pawłowski"].id,
+        confirmed=True,
+    )
+    close_due(membership=people.treasurer, due_id=due.id)

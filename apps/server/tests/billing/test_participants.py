@@ -128,6 +128,15 @@ def test_claim_confirmed_after_removal_is_listed_to_refund(school, due, child):
     assert list_credit_rows(school) == [("Antoni Bąk", 60_00, True)]
 
 
+def test_claim_of_removed_child_still_names_its_due(school, due, child):
+    make_claim(school.parent, child, due, 60_00)
+    remove_child(school, due, child, confirmed=True)
+
+    [claim] = fetch_json(school, "claims")
+
+    assert claim["payments"][0]["installments"][0]["dueTitle"] == "Trip"
+
+
 def test_open_claim_covers_child_who_is_added_again(school, due, child):
     claim = make_claim(school.parent, child, due, 120_00)
     remove_child(school, due, child, confirmed=True)

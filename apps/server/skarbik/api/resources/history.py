@@ -22,6 +22,7 @@ class HistoryValuesSerializer(Serializer):
     title = serializers.CharField(required=False)
     amount = serializers.IntegerField(required=False)
     released_amount = serializers.IntegerField(required=False)
+    count = serializers.IntegerField(required=False)
     date = serializers.DateField(required=False)
     deadline = serializers.DateField(required=False)
     installment_count = serializers.IntegerField(required=False)

@@ -1,9 +1,9 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Count, QuerySet, Sum
+from django.db.models import Count, Prefetch, QuerySet, Sum
 
-from skarbik.billing.models import Charge, Claim, Installment, Payment, PaymentState
+from skarbik.billing.models import Claim, Installment, Payment, PaymentState
 from skarbik.classes.models import Membership
 
 
@@ -37,22 +37,15 @@ def list_open_claims(*, membership: Membership) -> list[OpenClaim]:
             created_by_id=membership.user_id, child_id__in=membership.child_ids
         )
 
-    installments: dict[tuple[UUID | None, UUID], list[Installment]] = {}
-    charges = Charge.objects.filter(open_claim__in=payments.values("claim_id"))
-    for charge in charges.select_related("installment__due").order_by("installment__due_date"):
-        key = (charge.open_claim_id, charge.child_id)
-        installments.setdefault(key, []).append(charge.installment)
-
     claims: dict[UUID, OpenClaim] = {}
     payments = payments.select_related("child", "claim__created_by")
+    installments = Installment.objects.select_related("due").order_by("due_date", "index")
+    payments = payments.prefetch_related(Prefetch("installments", installments))
     for payment in payments.order_by("claim__created_at", "child__name"):
         assert payment.claim is not None
         claim = claims.setdefault(payment.claim.id, OpenClaim(claim=payment.claim, payments=[]))
         claim.payments.append(
-            ClaimedPayment(
-                payment=payment,
-                installments=installments.get((payment.claim_id, payment.child_id), []),
-            )
+            ClaimedPayment(payment=payment, installments=list(payment.installments.all()))
         )
     return list(claims.values())
 
