@@ -4,13 +4,14 @@ import re
 
 from anyascii import anyascii
 
+WORD = re.compile(r"[a-z0-9]+")
 STREET_PREFIX = r"\b(?:ul|al|os|pl)\.|\b(?:ul|ulica|aleja|aleje|osiedle)\s"
 ADDRESS_START = re.compile(rf"{STREET_PREFIX}|\d|[|,]", re.IGNORECASE)
 
 
 def split_words(text: str) -> list[str]:
     """Return the words of `text` in lowercase ASCII."""
-    return re.findall(r"[a-z0-9]+", anyascii(text).lower())
+    return WORD.findall(anyascii(text).lower())
 
 
 def fold_text(text: str) -> str:

@@ -127,9 +127,10 @@ def covers_title(debts: Collection[Debt], title: Title) -> bool:
 
 def find_likely_debts(debts: Sequence[Debt], amount: int) -> list[Debt] | None:
     """Return `debts` that sum to `amount`, preferring more children, fewer dues, then older."""
-    subsets = find_subsets([[debt] for debt in debts], amount) or [
-        [debt] for debt in debts if debt.amount == amount
-    ]
+    equal_debts = [[debt] for debt in debts if debt.amount == amount]
+    if equal_debts and len({debt.child for debt in debts}) == 1:
+        return equal_debts[0]
+    subsets = find_subsets([[debt] for debt in debts], amount) or equal_debts
     return min(
         subsets,
         key=lambda subset: (

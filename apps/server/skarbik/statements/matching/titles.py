@@ -66,10 +66,14 @@ def get_stems(words: Sequence[str]) -> set[str]:
 
 class TitleParser:
     def __init__(self, ledger: Ledger) -> None:
-        self.children = ledger.children
         self.children_by_label = {child.transfer_label.lower(): child for child in ledger.children}
         self.folded_names = {child: fold_text(child.name) for child in ledger.children}
-        self.first_names = {child: fold_text(child.name.split()[0]) for child in ledger.children}
+        first_names = {child: fold_text(child.name.split()[0]) for child in ledger.children}
+        self.shared_labels = {
+            first_name
+            for child, first_name in first_names.items()
+            if self.children_by_label.get(first_name, child) is not child
+        }
         self.installments_by_due: dict[int, list[InstallmentEntry]] = defaultdict(list)
         self.due_numbers_by_stem: dict[str, set[int]] = defaultdict(set)
         for installment in ledger.installments:
@@ -134,13 +138,11 @@ class TitleParser:
 
     def is_ambiguous(self, label: str, words: Sequence[str]) -> bool:
         """Tell whether a parent could have typed `label` to mean another child."""
-        other_children = [
-            child for child in self.children if child is not self.children_by_label[label]
-        ]
-        if any(self.first_names[child] == label for child in other_children):
+        if label in self.shared_labels:
             return True
         # "Jan K." is not the label JanK when another Jan's surname starts with K.
         is_one_word = any(label in word for word in words)
         return not is_one_word and any(
-            self.folded_names[child].startswith(label) for child in other_children
+            name.startswith(label) and child is not self.children_by_label[label]
+            for child, name in self.folded_names.items()
         )

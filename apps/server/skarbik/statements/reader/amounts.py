@@ -1,4 +1,5 @@
 import re
+from decimal import Decimal
 from typing import NamedTuple
 
 from django.utils.translation import gettext as _
@@ -11,9 +12,11 @@ CURRENCY = re.compile(r"[A-Z]{3}|Z[ŁL]|[€$£]")
 SIGNED_NUMBER = re.compile(r"[+-]?([\d.,]+)|([\d.,]+)-|\(([\d.,]+)\)")
 # A lone separator before three digits, as in 1,234, could be either kind and matches none.
 NUMBER_FORMATS = [
-    re.compile(r"(?P<zlote>\d{1,15})(?:[.,](?P<grosze>\d\d?)|[.,](?P<padded>\d\d)00+)?"),
-    re.compile(r"(?P<zlote>\d{1,3}(?:,\d{3}){1,4})\.(?P<grosze>\d\d?)"),
-    re.compile(r"(?P<zlote>\d{1,3}(?:\.\d{3}){1,4}),(?P<grosze>\d\d?)"),
+    re.compile(r"(?P<zlote>\d{1,15})(?:[.,](?P<fraction>\d\d?))?"),
+    # Padding, as in 60.0000, and a spreadsheet's binary noise, as in 59.239999999999995.
+    re.compile(r"(?P<zlote>\d{1,15})[.,](?P<fraction>\d\d(?:00+|0{5}\d+|9{5}\d+))"),
+    re.compile(r"(?P<zlote>\d{1,3}(?:,\d{3}){1,4})\.(?P<fraction>\d\d?)"),
+    re.compile(r"(?P<zlote>\d{1,3}(?:\.\d{3}){1,4}),(?P<fraction>\d\d?)"),
 ]
 
 
@@ -37,8 +40,8 @@ def parse_money(text: str) -> Money:
     number = "".join(signed_number.groups("")) if signed_number else ""
     for number_format in NUMBER_FORMATS:
         if match := number_format.fullmatch(number):
-            grosze = match["grosze"] or match.groupdict().get("padded") or ""
-            amount = int(re.sub("[.,]", "", match["zlote"]) + grosze.ljust(2, "0"))
+            zlote = re.sub("[.,]", "", match["zlote"])
+            amount = round(Decimal(f"{zlote}.{match['fraction'] or 0}") * 100)
             is_negative = "-" in compact_text or "(" in compact_text
             return Money(
                 amount=-amount if is_negative else amount,

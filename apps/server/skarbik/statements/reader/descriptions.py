@@ -3,6 +3,7 @@
 import re
 import unicodedata
 
+from skarbik.common.money import NO_BREAK_SPACE
 from skarbik.statements.reader.header import Header
 from skarbik.statements.reader.layouts import Column, TextFormat
 from skarbik.statements.reader.rows import Row
@@ -46,7 +47,9 @@ def read_labelled_cells(row: Row) -> dict[str, str]:
 
 
 def split_description(description: str) -> tuple[str, str]:
-    text = OPERATION_TYPE.split(ACCOUNT_NUMBER.sub("", description))[0]
+    # Runs of spaces mark where the title ends, so they are normalized but not collapsed.
+    text = unicodedata.normalize("NFC", description).replace(NO_BREAK_SPACE, " ")
+    text = OPERATION_TYPE.split(ACCOUNT_NUMBER.sub("", text))[0]
     sender, comma, remainder = text.partition(",")
     if not comma:
         return "", text

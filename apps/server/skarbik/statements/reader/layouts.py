@@ -1,10 +1,10 @@
 """What banks call their columns. Names are compared without case, diacritics or punctuation."""
 
 from dataclasses import dataclass
-from enum import Enum, auto
+from enum import Enum, IntEnum, auto
 
 
-class Column(Enum):
+class Column(IntEnum):
     DATE = auto()
     BOOKING_DATE = auto()
     AMOUNT = auto()
@@ -126,10 +126,11 @@ COLUMN_NAMES = {
     ],
 }
 
+PENDING_TITLE_SUFFIX = "transakcja nierozliczona"
+
 # Folded cell values.
 BOOKED_STATUS_PREFIXES = ("zrealizowan", "zaksiegowan", "wykonan", "rozliczon", "zakonczon")
 HOLD_TYPE = "blokada"
-PENDING_TITLE_SUFFIX = "transakcjanierozliczona"
 # Types that mark an unsigned amount as outgoing.
 DEBIT_TYPES = {"obciazenie", "wydatek", "wn", "winien"}
 SUMMARY_WORDS = {"saldo", "suma", "razem", "lacznie", "ogolem", "podsumowanie", "obroty", "total"}

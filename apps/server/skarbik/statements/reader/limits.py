@@ -7,6 +7,8 @@ MAX_ROW_COUNT = 20_000
 # Non-empty rows that may precede the operations, the header included.
 MAX_PREAMBLE_ROW_COUNT = 200
 MAX_FILE_ROW_COUNT = MAX_ROW_COUNT + MAX_PREAMBLE_ROW_COUNT
+# Counts empty lines too.
+MAX_LINE_COUNT = 10 * MAX_ROW_COUNT
 MAX_COLUMN_COUNT = 100
 
 

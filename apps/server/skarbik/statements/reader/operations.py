@@ -92,6 +92,7 @@ def is_pending(row: Row, header: Header) -> bool:
     status = fold_text(header.get_cell(row, Column.STATUS))
     if status:
         return not status.startswith(layouts.BOOKED_STATUS_PREFIXES)
+    title = " ".join(header.get_cell(row, Column.TITLE).lower().split())
     lacks_booking_date = (
         header.has_any(Column.BOOKING_DATE)
         and not header.get_cell(row, Column.BOOKING_DATE)
@@ -100,7 +101,7 @@ def is_pending(row: Row, header: Header) -> bool:
     return (
         lacks_booking_date
         or fold_text(header.get_cell(row, Column.TYPE)) == layouts.HOLD_TYPE
-        or fold_text(header.get_cell(row, Column.TITLE)).endswith(layouts.PENDING_TITLE_SUFFIX)
+        or title.endswith(layouts.PENDING_TITLE_SUFFIX)
     )
 
 

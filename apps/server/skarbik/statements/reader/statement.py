@@ -13,6 +13,7 @@ from skarbik.statements.reader.errors import RowError, StatementError
 from skarbik.statements.reader.header import check_header, find_header
 from skarbik.statements.reader.limits import (
     MAX_FILE_ROW_COUNT,
+    MAX_LINE_COUNT,
     MAX_PREAMBLE_ROW_COUNT,
     MAX_ROW_COUNT,
     FileTooLargeError,
@@ -88,6 +89,8 @@ def read_csv_rows(data: bytes) -> list[Row]:
         message = _("This file is not readable text. Export the account history as CSV or XLSX.")
         raise StatementError("unsupported_format", message)
     text = str(decoded)
+    if max(text.count("\n"), text.count("\r")) > MAX_LINE_COUNT:
+        raise TooManyRowsError
     sample = text.lstrip()[:SAMPLE_LENGTH]
     delimiter = max(DELIMITERS, key=lambda delimiter: count_known_columns(sample, delimiter))
     rows = list(islice(iterate_csv_rows(text, delimiter), MAX_FILE_ROW_COUNT + 1))

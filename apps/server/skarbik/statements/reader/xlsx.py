@@ -21,6 +21,7 @@ from skarbik.statements.reader.rows import Row
 # A bank's sheet of MAX_ROW_COUNT rows unpacks to about 20 MB and 1.7 million tags.
 MAX_UNPACKED_SIZE = 32 * MEGABYTE
 MAX_TAG_COUNT = 100 * MAX_ROW_COUNT
+MAX_CELL_COUNT = 25 * MAX_ROW_COUNT
 MAX_STYLES_SIZE = MEGABYTE
 MAX_SHEET_ROW_NUMBER = 1_048_576
 
@@ -59,8 +60,9 @@ def check_unpacked_size(data: bytes) -> None:
             if content.count(b"</row>") > MAX_FILE_ROW_COUNT:
                 raise TooManyRowsError
             tag_count += content.count(b"<")
-            is_styles = entry.filename.endswith("styles.xml")
-            if tag_count > MAX_TAG_COUNT or (is_styles and len(content) > MAX_STYLES_SIZE):
+            if tag_count > MAX_TAG_COUNT or content.count(b"<c") > MAX_CELL_COUNT:
+                raise UnpackedSizeError
+            if entry.filename.endswith("styles.xml") and len(content) > MAX_STYLES_SIZE:
                 raise UnpackedSizeError
 
 
@@ -84,7 +86,4 @@ def format_cell(value: object) -> str:
         return ""
     if isinstance(value, datetime):
         return value.date().isoformat()
-    if isinstance(value, float):
-        # Six places remove binary noise, as in 59.239999999999995, and keep a real third decimal.
-        return f"{value:.6f}".rstrip("0").rstrip(".")
     return str(value).strip()
