@@ -820,6 +820,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/children/{childId}/payment-slip:
+    get:
+      operationId: getPaymentSlip
+      parameters:
+      - in: path
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: due_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/children/{childId}/reactivate:
     post:
       operationId: postChildReactivation
@@ -848,6 +887,40 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/children/{childId}/statement:
+    get:
+      operationId: getChildStatement
+      parameters:
+      - in: path
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
         default:
           description: An error
           content:
@@ -3155,6 +3228,290 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/reports/class-report:
+    get:
+      operationId: getClassReport
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: school_year
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/reports/ledger:
+    get:
+      operationId: getLedgerExport
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/reports/overview:
+    get:
+      operationId: getOverview
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: school_year
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Overview'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/reports/summary:
+    get:
+      operationId: getReportSummary
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: school_year
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportSummary'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/school-years:
+    get:
+      operationId: getSchoolYearList
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SchoolYear'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/school-years/next:
+    get:
+      operationId: getNextYear
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NextYearPreview'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postNextYear
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NextYearInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/settlement:
+    get:
+      operationId: getSettlement
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Settlement'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postSettlement
+      parameters:
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SettlementInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/statements:
     get:
       operationId: getStatementList
@@ -4140,6 +4497,23 @@ components:
       required:
       - finances
       - refunds
+    CategorySpending:
+      type: object
+      properties:
+        category:
+          enum:
+          - trip
+          - gift
+          - supplies
+          - event
+          - other
+          type: string
+          x-spec-enum-id: 6b08244f1bc66a50
+        amount:
+          type: integer
+      required:
+      - amount
+      - category
     Child:
       type: object
       properties:
@@ -4187,6 +4561,29 @@ components:
       - payments
       - refunds
       - summary
+    ChildArrears:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        active:
+          type: boolean
+        owedAmount:
+          type: integer
+        overdueAmount:
+          type: integer
+        credit:
+          type: integer
+      required:
+      - active
+      - credit
+      - id
+      - name
+      - overdueAmount
+      - owedAmount
     ChildDeactivationRequest:
       type: object
       properties:
@@ -6259,6 +6656,20 @@ components:
       - createdAt
       - id
       - title
+    LeavingChildRequest:
+      type: object
+      properties:
+        childId:
+          type: string
+          format: uuid
+        waivedInstallmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+      required:
+      - childId
     LinkedEvent:
       type: object
       properties:
@@ -6367,6 +6778,93 @@ components:
           x-spec-enum-id: a55bfa1825665853
       required:
       - role
+    MonthBalance:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        balance:
+          type: integer
+      required:
+      - balance
+      - date
+    NextYearDue:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        title:
+          type: string
+        deadline:
+          type: string
+          format: date
+        remainingAmount:
+          type: integer
+        unpaidCount:
+          type: integer
+        isClosingSuggested:
+          type: boolean
+      required:
+      - deadline
+      - id
+      - isClosingSuggested
+      - number
+      - remainingAmount
+      - title
+      - unpaidCount
+    NextYearInputRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+        label:
+          type: string
+          minLength: 1
+          maxLength: 20
+        leavingChildren:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeavingChildRequest'
+          maxItems: 60
+        closedDueIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+      required:
+      - label
+      - version
+    NextYearPreview:
+      type: object
+      properties:
+        version:
+          type: integer
+        schoolYear:
+          type: string
+        suggestedLabel:
+          type: string
+        balance:
+          type: integer
+        children:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildArrears'
+        openDues:
+          type: array
+          items:
+            $ref: '#/components/schemas/NextYearDue'
+      required:
+      - balance
+      - children
+      - openDues
+      - schoolYear
+      - suggestedLabel
+      - version
     Notification:
       type: object
       properties:
@@ -6477,6 +6975,90 @@ components:
           type: boolean
       required:
       - group
+    Overview:
+      type: object
+      properties:
+        dues:
+          type: array
+          items:
+            $ref: '#/components/schemas/OverviewDue'
+        children:
+          type: array
+          items:
+            $ref: '#/components/schemas/OverviewRow'
+      required:
+      - children
+      - dues
+    OverviewCell:
+      type: object
+      properties:
+        status:
+          enum:
+          - paid
+          - overdue
+          - partial
+          - open
+          type: string
+          x-spec-enum-id: db3cc9a32df096cd
+        remainingAmount:
+          type: integer
+      required:
+      - remainingAmount
+      - status
+    OverviewDue:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        title:
+          type: string
+        deadline:
+          type: string
+          format: date
+        status:
+          enum:
+          - open
+          - closed
+          type: string
+          x-spec-enum-id: da18659620c74b54
+      required:
+      - deadline
+      - id
+      - number
+      - status
+      - title
+    OverviewRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        active:
+          type: boolean
+        owedAmount:
+          type: integer
+        overdueAmount:
+          type: integer
+        credit:
+          type: integer
+        cells:
+          type: array
+          items:
+            $ref: '#/components/schemas/OverviewCell'
+          description: In the order of `dues`; null where the child is not a participant.
+      required:
+      - active
+      - cells
+      - credit
+      - id
+      - name
+      - overdueAmount
+      - owedAmount
     OwnChild:
       type: object
       properties:
@@ -7092,6 +7674,35 @@ components:
           type: integer
       required:
       - remindedCount
+    ReportSummary:
+      type: object
+      properties:
+        schoolYear:
+          $ref: '#/components/schemas/SchoolYear'
+        openingBalance:
+          type: integer
+        closingBalance:
+          type: integer
+        inflow:
+          type: integer
+        outflow:
+          type: integer
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthBalance'
+        spending:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategorySpending'
+      required:
+      - closingBalance
+      - inflow
+      - months
+      - openingBalance
+      - outflow
+      - schoolYear
+      - spending
     SchoolClass:
       type: object
       properties:
@@ -7147,6 +7758,28 @@ components:
       - settings
       - startingBudget
       - version
+    SchoolYear:
+      type: object
+      properties:
+        name:
+          type: string
+        label:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Today, for the current year.
+        isCurrent:
+          type: boolean
+      required:
+      - endDate
+      - isCurrent
+      - label
+      - name
+      - startDate
     Session:
       type: object
       properties:
@@ -7157,6 +7790,70 @@ components:
       required:
       - token
       - user
+    Settlement:
+      type: object
+      properties:
+        fingerprint:
+          type: string
+        balance:
+          type: integer
+        refundTotal:
+          type: integer
+        payoutTotal:
+          type: integer
+        shortfall:
+          type: integer
+        refusalMessage:
+          type: string
+          nullable: true
+        pendingPaymentCount:
+          type: integer
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/SettlementLine'
+      required:
+      - balance
+      - fingerprint
+      - lines
+      - payoutTotal
+      - pendingPaymentCount
+      - refundTotal
+      - refusalMessage
+      - shortfall
+    SettlementInputRequest:
+      type: object
+      properties:
+        fingerprint:
+          type: string
+          minLength: 1
+          maxLength: 64
+        method:
+          enum:
+          - transfer
+          - cash
+          type: string
+          x-spec-enum-id: fb14d433def2e892
+      required:
+      - fingerprint
+      - method
+    SettlementLine:
+      type: object
+      properties:
+        childId:
+          type: string
+          format: uuid
+        childName:
+          type: string
+        refundAmount:
+          type: integer
+        payoutAmount:
+          type: integer
+      required:
+      - childId
+      - childName
+      - payoutAmount
+      - refundAmount
     SignUpRequest:
       type: object
       properties:

@@ -1,0 +1,59 @@
+from calendar import monthrange
+from dataclasses import dataclass
+from datetime import date, timedelta
+
+from skarbik.classes.models import SchoolClass
+from skarbik.reports.balance import get_balance
+from skarbik.reports.class_report import CategorySpending, list_category_spending
+from skarbik.reports.school_years import SchoolYear, get_school_year
+
+# Each month costs a query, and one mistyped year in a record's date would add hundreds.
+MAX_MONTH_COUNT = 24
+
+
+@dataclass(frozen=True, kw_only=True)
+class MonthBalance:
+    date: date
+    balance: int
+
+
+@dataclass(frozen=True, kw_only=True)
+class Summary:
+    school_year: SchoolYear
+    opening_balance: int
+    closing_balance: int
+    inflow: int
+    outflow: int
+    months: list[MonthBalance]
+    spending: list[CategorySpending]
+
+
+def get_summary(school_class: SchoolClass, *, school_year: str | None = None) -> Summary:
+    year = get_school_year(school_class, school_year)
+    opening = get_balance(school_class, until=year.start_date - timedelta(days=1))
+    balances = {
+        day: get_balance(school_class, until=day)
+        for day in list_month_ends(year.start_date, year.end_date)[-MAX_MONTH_COUNT:]
+    }
+    closing = balances[year.end_date]
+    return Summary(
+        school_year=year,
+        opening_balance=opening.total,
+        closing_balance=closing.total,
+        inflow=closing.inflow - opening.inflow,
+        outflow=closing.outflow - opening.outflow,
+        months=[MonthBalance(date=day, balance=balance.total) for day, balance in balances.items()],
+        spending=list_category_spending(
+            school_class, start_date=year.start_date, end_date=year.end_date
+        ),
+    )
+
+
+def list_month_ends(start_date: date, end_date: date) -> list[date]:
+    """Return the last day of each month of the period. The last month ends on `end_date`."""
+    month_ends = []
+    day = start_date
+    while (month_end := day.replace(day=monthrange(day.year, day.month)[1])) < end_date:
+        month_ends.append(month_end)
+        day = month_end + timedelta(days=1)
+    return [*month_ends, end_date]
