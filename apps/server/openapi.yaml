@@ -5268,6 +5268,10 @@ components:
           type: string
           format: uuid
           nullable: true
+        eventId:
+          type: string
+          format: uuid
+          nullable: true
       required:
       - amountPerChild
       - deadline

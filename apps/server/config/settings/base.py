@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from boto3.s3.transfer import TransferConfig
 from celery.schedules import crontab
 from django.core.exceptions import ImproperlyConfigured
 
@@ -141,6 +142,8 @@ if bucket_name := env.str("S3_BUCKET", default=""):
             "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
             # Larger downloads are spooled to disk instead of memory.
             "max_memory_size": 1024 * 1024,
+            # Each download thread would buffer a part of its own.
+            "transfer_config": TransferConfig(use_threads=False),
         },
     }
 

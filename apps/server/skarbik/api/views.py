@@ -1,17 +1,15 @@
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable, Mapping
 from typing import Any, ClassVar
 from uuid import UUID
 
 from djangorestframework_camel_case.util import underscoreize
 from rest_framework import serializers, status
 from rest_framework.exceptions import MethodNotAllowed
-from rest_framework.parsers import BaseParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from skarbik.accounts.models import User
-from skarbik.api.parsers import JsonObjectParser
 from skarbik.classes.models import Membership
 from skarbik.classes.selectors import get_membership
 from skarbik.common.errors import ForbiddenError
@@ -26,8 +24,6 @@ class CreatedSerializer(Serializer):
 
 
 class ApiView(APIView):
-    parser_classes: Sequence[type[BaseParser]] = [JsonObjectParser]
-
     @property
     def user(self) -> User:
         assert isinstance(self.request.user, User)

@@ -56,6 +56,10 @@ def disconnect_user(user_id: UUID) -> None:
     publish_on_commit(get_user_group(user_id), {"type": MessageType.DISCONNECT})
 
 
+def disconnect_class(class_id: UUID) -> None:
+    publish_on_commit(get_class_group(class_id), {"type": MessageType.DISCONNECT})
+
+
 def publish_on_commit(group: str, message: dict[str, Any]) -> None:
     # Under ASGI this runs on the server's event loop, and so reuses its Redis connection.
     @async_to_sync

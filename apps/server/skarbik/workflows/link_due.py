@@ -1,7 +1,10 @@
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
 
+from skarbik.billing.models import Due
+from skarbik.billing.services.dues import create_due
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
 from skarbik.common.records import get_or_not_found
@@ -23,3 +26,11 @@ def link_due_to_event(*, membership: Membership, due_id: UUID, event_id: UUID | 
     if event_id:
         event = get_event_without_due(membership=membership, event_id=event_id)
         change_linked_due(membership=membership, event=event, due_id=due.id)
+
+
+@transaction.atomic
+def create_linked_due(*, membership: Membership, event_id: UUID | None = None, **terms: Any) -> Due:
+    due = create_due(membership=membership, **terms)
+    if event_id:
+        link_due_to_event(membership=membership, due_id=due.id, event_id=event_id)
+    return due

@@ -33,6 +33,7 @@ class DueInputSerializer(DueTermsSerializer):
         child=serializers.UUIDField(), max_length=MAX_CHILD_COUNT, required=False
     )
     cloned_from_id = serializers.UUIDField(required=False, allow_null=True)
+    event_id = serializers.UUIDField(required=False, allow_null=True)
 
 
 class DueEditSerializer(DueTermsSerializer):

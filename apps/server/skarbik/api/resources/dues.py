@@ -26,8 +26,9 @@ from skarbik.api.views import (
 from skarbik.billing.selectors.due_detail import get_due_detail
 from skarbik.billing.selectors.dues import filter_dues, summarize_dues
 from skarbik.billing.services.due_edits import update_due
-from skarbik.billing.services.dues import close_due, create_due, delete_due, reopen_due
+from skarbik.billing.services.dues import close_due, delete_due, reopen_due
 from skarbik.classes.access import can_see_dues, is_treasurer
+from skarbik.workflows.link_due import create_linked_due
 
 
 class DueListView(ClassView):
@@ -49,7 +50,7 @@ class DueListView(ClassView):
     @idempotent
     def post(self, request: Request, class_id: UUID) -> Response:
         values = parse_input(DueInputSerializer, request.data)
-        return respond_created(create_due(membership=self.membership, **values).id)
+        return respond_created(create_linked_due(membership=self.membership, **values).id)
 
 
 class DueDetailView(ClassView):
