@@ -1,0 +1,3 @@
+export type CalendarAdapter = object;
+
+export const nativeCalendar: CalendarAdapter = {};

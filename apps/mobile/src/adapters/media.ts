@@ -1,0 +1,3 @@
+export type MediaAdapter = object;
+
+export const nativeMedia: MediaAdapter = {};

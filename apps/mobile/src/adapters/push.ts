@@ -1,0 +1,3 @@
+export type PushAdapter = object;
+
+export const nativePush: PushAdapter = {};

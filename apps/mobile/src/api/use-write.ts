@@ -1,0 +1,47 @@
+import { use } from 'react';
+
+import { CurrentClassContext } from '@/features/classes/current-class';
+import { generateId } from '@/lib/ids';
+import { useServices } from '@/services/provider';
+
+import { ANY_CLASS_KEY, CLASSES_KEY, getClassKey } from './query-client';
+import {
+  sendWrite,
+  type WriteBody,
+  type WriteIds,
+  type WriteMethod,
+  type WritePath,
+  type WriteResult,
+} from './write';
+
+export type Write = <Method extends WriteMethod, Path extends WritePath<Method>>(
+  method: Method,
+  path: Path,
+  options?: {
+    ids?: WriteIds<Method, Path>;
+    body?: WriteBody<Method, Path>;
+    /** Pass the new record's id, so that saving again after a lost response adds nothing. */
+    idempotencyKey?: string;
+  },
+) => Promise<WriteResult<Method, Path>>;
+
+/** The app's one way to change data. It resolves once the visible screens show the change. */
+export function useWrite(): Write {
+  const { api, queryClient } = useServices();
+  const classId = use(CurrentClassContext)?.id;
+
+  return async (method, path, { ids, body, idempotencyKey = generateId() } = {}) => {
+    const result = await sendWrite(api, {
+      idempotencyKey,
+      method,
+      path,
+      ids: { classId, ...ids },
+      body,
+    });
+    await Promise.all([
+      queryClient.invalidateQueries({ queryKey: CLASSES_KEY }),
+      queryClient.invalidateQueries({ queryKey: classId ? getClassKey(classId) : ANY_CLASS_KEY }),
+    ]);
+    return result as never;
+  };
+}

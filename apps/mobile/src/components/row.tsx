@@ -1,0 +1,115 @@
+import { Checkbox } from 'expo-checkbox';
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { lightColors, spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
+
+import { Icon } from './icon';
+import { Caption, Text } from './text';
+import { Touchable } from './touchable';
+
+interface RowContentProps {
+  title: string;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function RowContent({ title, subtitle, leading, trailing }: RowContentProps) {
+  return (
+    <View style={styles.content}>
+      {leading}
+      {/* The trailing part drops below the text when both do not fit on one line. */}
+      <View style={styles.wrapping}>
+        <View style={styles.text}>
+          <Text variant="strong">{title}</Text>
+          {typeof subtitle === 'string' ? !!subtitle && <Caption>{subtitle}</Caption> : subtitle}
+        </View>
+        {trailing}
+      </View>
+    </View>
+  );
+}
+
+interface RowProps extends RowContentProps {
+  onPress?: () => unknown;
+  accessibilityLabel?: string;
+}
+
+/** A row that can be pressed ends in a chevron, unless it has a `trailing` part. */
+export function Row({ onPress, accessibilityLabel, trailing, ...content }: RowProps) {
+  if (!onPress) {
+    return (
+      <View style={styles.row}>
+        <RowContent {...content} trailing={trailing} />
+      </View>
+    );
+  }
+  const chevron = <Icon name="chevron-forward" color="secondaryText" size={18} />;
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
+      <RowContent {...content} trailing={trailing ?? chevron} />
+    </Touchable>
+  );
+}
+
+interface CheckRowProps extends Omit<RowContentProps, 'leading'> {
+  isChecked: boolean;
+  onToggle: () => void;
+}
+
+export function CheckRow({ isChecked, onToggle, ...content }: CheckRowProps) {
+  const { colors } = useTheme();
+  // The row is the control, so the box takes no touches or focus of its own.
+  const checkbox = (
+    <View aria-hidden style={styles.passive}>
+      <Checkbox
+        value={isChecked}
+        // Its check mark is always white, so the fill is the darker green in both schemes.
+        color={isChecked ? lightColors.primary : colors.fieldBorder}
+        style={styles.checkbox}
+      />
+    </View>
+  );
+  return (
+    <Touchable role="checkbox" aria-checked={isChecked} onPress={onToggle} style={styles.row}>
+      <RowContent {...content} leading={checkbox} />
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends Omit<RowContentProps, 'trailing'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => unknown;
+}
+
+export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
+  const { colors } = useTheme();
+  const toggle = (
+    <Switch
+      aria-label={content.title}
+      value={isOn}
+      onValueChange={(value) => void onChange(value)}
+      trackColor={{ true: colors.primary, false: colors.fieldBorder }}
+      thumbColor={colors.onSummary}
+    />
+  );
+  return <Row {...content} trailing={toggle} />;
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, paddingHorizontal: 14, paddingVertical: 11, justifyContent: 'center' },
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  wrapping: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  passive: { pointerEvents: 'none' },
+  checkbox: { width: 24, height: 24, borderRadius: 6 },
+});

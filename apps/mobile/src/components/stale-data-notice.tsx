@@ -1,0 +1,23 @@
+import { formatInTimeZone } from 'date-fns-tz';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/i18n/use-format';
+import { getToday, getWarsawDay, TIME_ZONE } from '@/lib/dates';
+
+import { Notice } from './notice';
+import type { QueryState } from './query-states';
+
+/** Gives the age of data that could not be refreshed. */
+export function StaleDataNotice({ query }: { query: QueryState<unknown> }) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  if (!query.error && !query.isPaused) return null;
+
+  const updatedAt = new Date(query.dataUpdatedAt);
+  const day = getWarsawDay(updatedAt);
+  const message = t('common.staleData', {
+    day: day === getToday() ? t('common.today') : formatDay(day),
+    time: formatInTimeZone(updatedAt, TIME_ZONE, 'HH:mm'),
+  });
+  return <Notice icon="cloud-offline-outline" message={message} />;
+}
