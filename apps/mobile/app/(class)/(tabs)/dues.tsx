@@ -1,0 +1,1 @@
+export { DuesScreen as default } from '@/features/dues/dues-screen';

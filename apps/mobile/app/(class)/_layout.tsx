@@ -1,0 +1,1 @@
+export { ClassLayout as default } from '@/features/shell/class-layout';

@@ -1,0 +1,1 @@
+export { AddChildrenScreen as default } from '@/features/children/add-children-screen';

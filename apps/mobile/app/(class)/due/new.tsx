@@ -1,0 +1,1 @@
+export { NewDueScreen as default } from '@/features/dues/new-due-screen';

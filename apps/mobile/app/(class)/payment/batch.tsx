@@ -1,0 +1,1 @@
+export { RecordBatchScreen as default } from '@/features/payments/record-batch-screen';

@@ -1,0 +1,1 @@
+export { ClassPickerScreen as default } from '@/features/classes/class-picker-screen';

@@ -1,0 +1,1 @@
+export { JoinClassScreen as default } from '@/features/classes/join-class-screen';

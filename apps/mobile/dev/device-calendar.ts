@@ -1,0 +1,3 @@
+import type { CalendarAdapter } from '@/adapters/device-calendar';
+
+export const devCalendar: CalendarAdapter = {};

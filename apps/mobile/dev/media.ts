@@ -1,0 +1,3 @@
+import type { MediaAdapter } from '@/adapters/media';
+
+export const devMedia: MediaAdapter = {};

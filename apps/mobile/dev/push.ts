@@ -1,0 +1,3 @@
+import type { PushAdapter } from '@/adapters/push';
+
+export const devPush: PushAdapter = {};

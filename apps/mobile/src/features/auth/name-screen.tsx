@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { SubmitButton } from '@/components/form/form';
+import { TextField } from '@/components/form/text-field';
+import { useAppForm } from '@/components/form/use-app-form';
+import { Footer, Screen } from '@/components/screen';
+import { ScrollBody } from '@/components/scroll-body';
+import { createTextSchema } from '@/lib/schemas';
+
+import { useUpdateProfile } from './use-session';
+
+export const DISPLAY_NAME_MAX_LENGTH = 70;
+
+/** Apple lets a user withhold their name, but a class has to know who paid or wrote. */
+export function NameScreen() {
+  const { t } = useTranslation();
+  const form = useAppForm({
+    schema: z.object({ displayName: createTextSchema(t, DISPLAY_NAME_MAX_LENGTH) }),
+    defaultValues: { displayName: '' },
+    save: useUpdateProfile(),
+  });
+  return (
+    <Screen title={t('auth.name.title')} hasBackButton={false}>
+      <ScrollBody>
+        <TextField
+          control={form.control}
+          name="displayName"
+          label={t('auth.name.label')}
+          hint={t('auth.name.hint')}
+          autoComplete="name"
+          autoCapitalize="words"
+          onSubmitEditing={form.submit}
+        />
+      </ScrollBody>
+      <Footer>
+        <SubmitButton form={form} submitLabel={t('common.continue')} />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useWrite } from '@/api/use-write';
+import { Form } from '@/components/form/form';
+import { useAppForm } from '@/components/form/use-app-form';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { useToast } from '@/components/toast';
+import { useNewId } from '@/lib/ids';
+import { goBack } from '@/lib/navigation';
+
+import { createNameListSchema, toChildInputs } from './name-list';
+import { NameListField } from './name-list-field';
+
+export function AddChildrenScreen() {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const showToast = useToast();
+  const id = useNewId();
+  // The names that did not fit in Create class.
+  const carriedNames = useLocalSearchParams<{ names?: string }>().names ?? '';
+
+  const form = useAppForm({
+    schema: z.object({
+      children: createNameListSchema(t).refine(
+        (names) => names.length > 0,
+        t('children.errors.empty'),
+      ),
+    }),
+    defaultValues: { children: '' },
+    draft: { children: carriedNames },
+    async save({ children }) {
+      await write('post', '/classes/{classId}/children', {
+        body: { children: toChildInputs(children, id) },
+        idempotencyKey: id,
+      });
+      showToast(t('children.added', { count: children.length }));
+    },
+    onSaved: goBack,
+  });
+
+  return (
+    <Screen title={t('children.add')}>
+      <Form form={form} submitLabel={t('children.addSubmit')}>
+        {!!carriedNames && <Notice tone="info" message={t('children.list.carriedOver')} />}
+        <NameListField control={form.control} name="children" />
+      </Form>
+    </Screen>
+  );
+}

@@ -1,0 +1,126 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { unwrapResponse } from '@/api/client';
+import type { Schemas } from '@/api/types';
+import { useWrite } from '@/api/use-write';
+import { RowGroup } from '@/components/card';
+import { ChecklistField } from '@/components/form/choice-field';
+import { Form } from '@/components/form/form';
+import { TextField } from '@/components/form/text-field';
+import { useAppForm } from '@/components/form/use-app-form';
+import { Notice } from '@/components/notice';
+import { Row } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { IconTile } from '@/components/tile';
+import { CODE_LENGTH, extractCode, formatCode } from '@/features/invitations/code';
+import { joinDetails } from '@/lib/text';
+import { useServices } from '@/services/provider';
+import { typography } from '@/theme/tokens';
+
+import { ClassAvatar } from './class-avatar';
+import { useOpenClass } from './current-class';
+
+type Invitation = Schemas['InvitationPreview'] & { code: string };
+
+function CodeForm({ onFound }: { onFound: (invitation: Invitation) => void }) {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const linkedCode = useLocalSearchParams<{ code?: string }>().code ?? '';
+  const form = useAppForm({
+    schema: z.object({
+      code: z
+        .string()
+        .transform(extractCode)
+        .refine((code) => code.length === CODE_LENGTH, t('classes.join.codeLength')),
+    }),
+    defaultValues: { code: formatCode(linkedCode) },
+    save: async (body) => ({
+      ...body,
+      ...(await unwrapResponse(api.POST('/invitations/preview', { body }))),
+    }),
+    onSaved: onFound,
+  });
+
+  const submit = useEffectEvent(form.submit);
+  useEffect(() => {
+    if (linkedCode) void submit();
+  }, [linkedCode]);
+
+  return (
+    <Form form={{ ...form, hasUnsavedInput: false }} submitLabel={t('common.continue')}>
+      <Text color="secondaryText">{t('classes.join.intro')}</Text>
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('classes.join.code')}
+        placeholder="XXXX-XXXX"
+        formatText={formatCode}
+        autoFocus={!linkedCode}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        style={styles.code}
+        onSubmitEditing={form.submit}
+      />
+    </Form>
+  );
+}
+
+function JoinForm({ invitation }: { invitation: Invitation }) {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const openClass = useOpenClass();
+  const { code, label, school, schoolYear, role, childName, children } = invitation;
+  const form = useAppForm({
+    schema: z.object({ childIds: z.array(z.string()) }),
+    defaultValues: { childIds: [] },
+    save: ({ childIds }) => write('post', '/invitations/accept', { body: { code, childIds } }),
+    onSaved: ({ id }) => openClass(id),
+  });
+
+  return (
+    <Form form={form} submitLabel={t('classes.join.submit')}>
+      <RowGroup>
+        <Row
+          leading={<ClassAvatar label={label} />}
+          title={t('classes.name', { label })}
+          subtitle={joinDetails(school, schoolYear)}
+        />
+        <Row
+          leading={<IconTile icon="person-outline" tone="info" />}
+          title={t('classes.join.role', { role: t(`classes.roles.${role}`) })}
+          subtitle={childName && t('classes.join.invitedChild', { childName })}
+        />
+      </RowGroup>
+      {children.length > 0 && (
+        <>
+          <Notice message={t('classes.join.approvalHint')} />
+          <ChecklistField
+            control={form.control}
+            name="childIds"
+            label={t('classes.join.pickChildren')}
+            options={children.map(({ id, name }) => ({ value: id, label: name }))}
+          />
+        </>
+      )}
+    </Form>
+  );
+}
+
+export function JoinClassScreen() {
+  const { t } = useTranslation();
+  const [invitation, setInvitation] = useState<Invitation>();
+  return (
+    <Screen title={t('classes.join.title')}>
+      {invitation ? <JoinForm invitation={invitation} /> : <CodeForm onFound={setInvitation} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { ...typography.title, minHeight: 68, letterSpacing: 4, textAlign: 'center' },
+});

@@ -1,0 +1,76 @@
+import { useQuery } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChecklistField, SegmentsField } from '@/components/form/choice-field';
+import { DateField } from '@/components/form/date-field';
+import { AmountField, TextField } from '@/components/form/text-field';
+import { getChildrenQuery, listChildOptions } from '@/features/children/queries';
+import { useClassScope } from '@/features/classes/current-class';
+import { getToday } from '@/lib/dates';
+
+import { type DueForm, InstallmentFields, useInstallmentEdits } from './installment-fields';
+
+export function TermsFields({ form }: { form: DueForm }) {
+  const { t } = useTranslation();
+  const { control } = form;
+  const { splitAmount, moveLastDate } = useInstallmentEdits(form);
+  const deadline = useWatch({ control, name: 'deadline' });
+  return (
+    <>
+      <TextField
+        control={control}
+        name="title"
+        label={t('dues.editor.title')}
+        placeholder={t('dues.editor.titlePlaceholder')}
+      />
+      <AmountField
+        control={control}
+        name="amountPerChild"
+        label={t('dues.editor.amountPerChild')}
+        onChangeText={splitAmount}
+      />
+      <DateField
+        control={control}
+        name="deadline"
+        label={t('dues.editor.deadline')}
+        hint={deadline < getToday() ? t('dues.editor.pastDate') : undefined}
+        onChange={moveLastDate}
+      />
+      <InstallmentFields form={form} />
+    </>
+  );
+}
+
+export function ParticipantFields({ form: { control } }: { form: DueForm }) {
+  const { t } = useTranslation();
+  const childOptions = listChildOptions(useQuery(getChildrenQuery(useClassScope())).data ?? []);
+  const mode = useWatch({ control, name: 'mode' });
+  return (
+    <>
+      <SegmentsField
+        control={control}
+        name="mode"
+        label={t('dues.editor.participants')}
+        hint={
+          mode === 'all'
+            ? t('children.count', { count: childOptions.length })
+            : t('dues.editor.optInHint')
+        }
+        options={[
+          { value: 'all', label: t('dues.editor.wholeClass') },
+          { value: 'optIn', label: t('dues.optIn') },
+        ]}
+      />
+      {mode === 'optIn' && (
+        <ChecklistField
+          control={control}
+          name="childIds"
+          label={t('children.title')}
+          options={childOptions}
+          canSelectAll
+        />
+      )}
+    </>
+  );
+}

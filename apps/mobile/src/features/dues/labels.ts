@@ -1,0 +1,30 @@
+import type { TFunction } from 'i18next';
+
+import type { Schemas } from '@/api/types';
+import type { Format } from '@/i18n/use-format';
+import { joinDetails } from '@/lib/text';
+
+/** Return "Installment 2 of 3", or nothing for a due that is paid at once. */
+export function describeInstallment(
+  { index, installmentCount }: { index: number; installmentCount: number },
+  t: TFunction,
+): string {
+  return installmentCount > 1 ? t('dues.installmentOf', { index, installmentCount }) : '';
+}
+
+/** Return "Trip · Installment 2 of 3". */
+export function nameInstallment(installment: Schemas['InstallmentLabel'], t: TFunction): string {
+  return joinDetails(installment.dueTitle, describeInstallment(installment, t));
+}
+
+export function describeTerms(
+  due: Pick<Schemas['DueSummary'], 'mode' | 'installmentCount' | 'deadline'>,
+  t: TFunction,
+  { formatDay }: Format,
+): string {
+  return joinDetails(
+    due.mode === 'optIn' && t('dues.optIn'),
+    due.installmentCount > 1 && t('dues.installmentCount', { count: due.installmentCount }),
+    t('dues.until', { day: formatDay(due.deadline) }),
+  );
+}

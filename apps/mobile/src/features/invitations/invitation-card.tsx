@@ -1,0 +1,103 @@
+import * as Clipboard from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { useWrite } from '@/api/use-write';
+import { ActionMenu } from '@/components/action-sheet';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { RowContent } from '@/components/row';
+import { Inline } from '@/components/stack';
+import { Text } from '@/components/text';
+import { IconTile } from '@/components/tile';
+import { useCurrentClass } from '@/features/classes/current-class';
+import { useFormat } from '@/i18n/use-format';
+import { getWarsawDay } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+import { useAction, useConfirm } from '@/lib/use-action';
+import { useAdapters } from '@/services/provider';
+
+import { formatCode, getInvitationLink } from './code';
+
+const ROLE_ICONS = {
+  parent: 'people-outline',
+  treasurer: 'wallet-outline',
+  teacher: 'school-outline',
+} as const;
+
+export function InvitationCard({ invitation }: { invitation: Schemas['Invitation'] }) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const { sharing } = useAdapters();
+  const { label, school } = useCurrentClass();
+  const { runAction } = useAction();
+  const confirm = useConfirm();
+  const write = useWrite();
+  const { id, role, childName, expiresAt, usesLeft } = invitation;
+  const code = formatCode(invitation.code);
+
+  function shareInvitation() {
+    const link = getInvitationLink(invitation.code);
+    return sharing.shareText(t('invitations.shareMessage', { label, school, code, link }));
+  }
+
+  async function revokeInvitation() {
+    const isConfirmed = await confirm({
+      title: t('invitations.revokeTitle'),
+      message: t('invitations.revokeMessage', { code }),
+      confirmLabel: t('invitations.revoke'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await write('delete', '/classes/{classId}/invitations/{invitationId}', {
+      ids: { invitationId: id },
+    });
+  }
+
+  return (
+    <Card>
+      <RowContent
+        leading={<IconTile icon={ROLE_ICONS[role]} />}
+        title={
+          childName ? t('invitations.forChild', { childName }) : t(`invitations.forRole.${role}`)
+        }
+        subtitle={joinDetails(
+          t('invitations.validUntil', { day: formatDay(getWarsawDay(expiresAt)) }),
+          t('invitations.usesLeft', { count: usesLeft }),
+        )}
+        trailing={
+          <ActionMenu
+            title={code}
+            actions={[
+              {
+                label: t('invitations.revoke'),
+                icon: 'close-circle-outline',
+                isDestructive: true,
+                onPress: () => runAction(revokeInvitation),
+              },
+            ]}
+          />
+        }
+      />
+      <Text variant="title" align="center" selectable>
+        {code}
+      </Text>
+      <Inline gap="sm">
+        <Button
+          grow
+          variant="outline"
+          icon="copy-outline"
+          label={t('common.copy')}
+          onPress={() => runAction(() => Clipboard.setStringAsync(code), t('common.copied'))}
+        />
+        <Button
+          grow
+          variant="tonal"
+          icon="share-outline"
+          label={t('common.share')}
+          onPress={() => runAction(shareInvitation)}
+        />
+      </Inline>
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { Schemas } from '@/api/types';
+import type { QueryState } from '@/components/query-states';
+import { type Child, getChildrenQuery } from '@/features/children/queries';
+import { useClassScope } from '@/features/classes/current-class';
+import { sumAmounts } from '@/lib/money';
+
+import { getUnpaidInstallmentsQuery } from './queries';
+
+/** What one child still owes on one installment. */
+export type Debt = Schemas['Debt'] & { installment: Schemas['InstallmentLabel'] };
+
+export interface ClassDebts {
+  children: Child[];
+  /** Oldest first. */
+  debts: Debt[];
+}
+
+/** Everything that a form for recording money needs. */
+export function useClassDebts(): QueryState<ClassDebts> {
+  const scope = useClassScope();
+  const childrenQuery = useQuery(getChildrenQuery(scope));
+  const unpaidQuery = useQuery(getUnpaidInstallmentsQuery(scope));
+  const children = childrenQuery.data;
+  const debts = unpaidQuery.data?.flatMap(({ installment, debts }) =>
+    debts.map((debt) => ({ ...debt, installment })),
+  );
+  return {
+    data: children && debts && { children, debts },
+    error: childrenQuery.error ?? unpaidQuery.error,
+    isPaused: childrenQuery.isPaused || unpaidQuery.isPaused,
+    dataUpdatedAt: unpaidQuery.dataUpdatedAt,
+    refetch: () => Promise.all([childrenQuery.refetch(), unpaidQuery.refetch()]),
+  };
+}
+
+export function sumDebts(debts: Debt[]): number {
+  return sumAmounts(debts.map((debt) => debt.remainingAmount));
+}
+
+export function filterUnclaimed(debts: Debt[], childId: string): Debt[] {
+  return debts.filter((debt) => debt.childId === childId && !debt.claimId);
+}

@@ -1,0 +1,129 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useCreateRecord } from '@/api/use-create-record';
+import { ChecklistField, SelectField } from '@/components/form/choice-field';
+import { Form } from '@/components/form/form';
+import { useAppForm } from '@/components/form/use-app-form';
+import { QueryGate } from '@/components/query-states';
+import { Screen } from '@/components/screen';
+import { Caption } from '@/components/text';
+import { useToast } from '@/components/toast';
+import { useFormat } from '@/i18n/use-format';
+import { groupBy } from '@/lib/collections';
+import { deriveId, useNewId } from '@/lib/ids';
+import { sumAmounts } from '@/lib/money';
+import { goBack } from '@/lib/navigation';
+import { joinDetails } from '@/lib/text';
+
+import { type ClassDebts, filterUnclaimed, sumDebts, useClassDebts } from './debts';
+import {
+  createPaymentDetailsSchema,
+  getDefaultPaymentDetails,
+  OpenClaimsNotice,
+  PaymentDetailsFields,
+} from './payment-fields';
+
+const WHOLE_DUE = '';
+
+/** Return each child's payment of everything they owe on `installmentId`, or on the whole due. */
+function listFullPayments({ children, debts }: ClassDebts, installmentId: string) {
+  const chosenDebts = debts.filter(
+    (debt) => installmentId === WHOLE_DUE || debt.installment.id === installmentId,
+  );
+  return children
+    .map((child) => ({ child, childDebts: filterUnclaimed(chosenDebts, child.id) }))
+    .filter(({ childDebts }) => childDebts.length > 0)
+    .map(({ child, childDebts }) => ({
+      child,
+      amount: sumDebts(childDebts),
+      installmentIds: childDebts.map((debt) => debt.installment.id),
+    }));
+}
+
+function RecordBatchForm({ dueDebts }: { dueDebts: ClassDebts }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  const createPayments = useCreateRecord('payment');
+  const showToast = useToast();
+  const id = useNewId();
+
+  const listChosenPayments = (installmentId: string, childIds: string[]) =>
+    listFullPayments(dueDebts, installmentId).filter(({ child }) => childIds.includes(child.id));
+
+  const form = useAppForm({
+    schema: createPaymentDetailsSchema(t)
+      .extend({ installmentId: z.string(), childIds: z.array(z.string()) })
+      .refine(({ installmentId, childIds }) => listChosenPayments(installmentId, childIds).length, {
+        path: ['childIds'],
+        message: t('payments.errors.noChildren'),
+      }),
+    defaultValues: { ...getDefaultPaymentDetails(), installmentId: WHOLE_DUE, childIds: [] },
+    async save({ installmentId, childIds, ...details }) {
+      const payments = listChosenPayments(installmentId, childIds).map(({ child, ...payment }) => ({
+        id: deriveId(id, child.id),
+        childId: child.id,
+        ...payment,
+      }));
+      await createPayments({ id, body: { ...details, payments } });
+      showToast(t('payments.recorded', { count: payments.length }));
+    },
+    onSaved: goBack,
+  });
+  const { control } = form;
+  const [installmentId, childIds] = useWatch({ control, name: ['installmentId', 'childIds'] });
+
+  const total = sumAmounts(listChosenPayments(installmentId, childIds).map(({ amount }) => amount));
+  const installmentOptions = groupBy(dueDebts.debts, (debt) => debt.installment).map(
+    ([{ id: value, index }]) => ({ value, label: t('dues.installment', { index }) }),
+  );
+
+  return (
+    <Form
+      form={form}
+      submitLabel={joinDetails(t('payments.saveMany'), total > 0 && formatAmount(total))}
+    >
+      <OpenClaimsNotice debts={dueDebts.debts} />
+      {installmentOptions.length > 1 && (
+        <SelectField
+          control={control}
+          name="installmentId"
+          label={t('payments.forWhat')}
+          options={[{ value: WHOLE_DUE, label: t('payments.wholeDue') }, ...installmentOptions]}
+        />
+      )}
+      <ChecklistField
+        control={control}
+        name="childIds"
+        label={t('payments.whoPaid')}
+        canSelectAll
+        options={listFullPayments(dueDebts, installmentId).map(({ child, amount }) => ({
+          value: child.id,
+          label: child.name,
+          description: formatAmount(amount),
+        }))}
+      />
+      <Caption>{t('payments.otherAmountHint')}</Caption>
+      <PaymentDetailsFields control={control} />
+    </Form>
+  );
+}
+
+/** Records the payments of many children in one due at once. */
+export function RecordBatchScreen() {
+  const { t } = useTranslation();
+  const { dueId } = useLocalSearchParams<{ dueId: string }>();
+  return (
+    <Screen title={t('payments.record')}>
+      <QueryGate query={useClassDebts()}>
+        {({ children, debts }) => (
+          <RecordBatchForm
+            dueDebts={{ children, debts: debts.filter((debt) => debt.installment.dueId === dueId) }}
+          />
+        )}
+      </QueryGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,140 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useCreateRecord } from '@/api/use-create-record';
+import { ChecklistField, SelectField } from '@/components/form/choice-field';
+import { Form } from '@/components/form/form';
+import { AmountField } from '@/components/form/text-field';
+import { useAppForm } from '@/components/form/use-app-form';
+import { QueryGate } from '@/components/query-states';
+import { Screen } from '@/components/screen';
+import { useToast } from '@/components/toast';
+import { listChildOptions } from '@/features/children/queries';
+import { nameInstallment } from '@/features/dues/labels';
+import { useFormat } from '@/i18n/use-format';
+import { useNewId } from '@/lib/ids';
+import { parseAmountOrZero } from '@/lib/money';
+import { goBack } from '@/lib/navigation';
+import { createAmountSchema } from '@/lib/schemas';
+import { joinDetails } from '@/lib/text';
+
+import { type ClassDebts, filterUnclaimed, sumDebts, useClassDebts } from './debts';
+import {
+  createPaymentDetailsSchema,
+  getDefaultPaymentDetails,
+  OpenClaimsNotice,
+  PaymentDetailsFields,
+} from './payment-fields';
+
+function RecordPaymentForm({ classDebts: { children, debts } }: { classDebts: ClassDebts }) {
+  const { t } = useTranslation();
+  const { formatAmount, formatAmountInput, formatDay } = useFormat();
+  const params = useLocalSearchParams<{ childId?: string; dueId?: string }>();
+  const createPayment = useCreateRecord('payment');
+  const showToast = useToast();
+  const id = useNewId();
+
+  function listDefaultInstallmentIds(childId: string): string[] {
+    return filterUnclaimed(debts, childId)
+      .map((debt) => debt.installment)
+      .filter(({ dueId, dueStatus }) =>
+        params.dueId ? dueId === params.dueId : dueStatus === 'open',
+      )
+      .map((installment) => installment.id);
+  }
+
+  function getOwedAmount(childId: string, installmentIds: string[]): number {
+    const childDebts = filterUnclaimed(debts, childId);
+    return sumDebts(childDebts.filter((debt) => installmentIds.includes(debt.installment.id)));
+  }
+
+  function getSelectionValues(
+    childId: string,
+    installmentIds = listDefaultInstallmentIds(childId),
+  ) {
+    const amount = getOwedAmount(childId, installmentIds);
+    return { childId, installmentIds, amount: amount > 0 ? formatAmountInput(amount) : '' };
+  }
+
+  const form = useAppForm({
+    schema: createPaymentDetailsSchema(t).extend({
+      childId: z.string().min(1, t('payments.errors.noChild')),
+      installmentIds: z.array(z.string()),
+      amount: createAmountSchema(t),
+    }),
+    defaultValues: { ...getDefaultPaymentDetails(), ...getSelectionValues(params.childId ?? '') },
+    save: ({ childId, installmentIds, amount, ...details }) =>
+      createPayment({
+        id,
+        body: { ...details, payments: [{ id, childId, installmentIds, amount }] },
+      }),
+    onSaved() {
+      showToast(t('payments.recorded', { count: 1 }));
+      goBack();
+    },
+  });
+  const { control } = form;
+  const [childId, installmentIds, amountText] = useWatch({
+    control,
+    name: ['childId', 'installmentIds', 'amount'],
+  });
+
+  function select(values: ReturnType<typeof getSelectionValues>) {
+    form.setValue('installmentIds', values.installmentIds);
+    form.setValue('amount', values.amount, { shouldValidate: form.formState.isSubmitted });
+  }
+
+  const installmentOptions = filterUnclaimed(debts, childId).map(
+    ({ installment, remainingAmount }) => ({
+      value: installment.id,
+      label: nameInstallment(installment, t),
+      description: joinDetails(
+        t('dues.remaining', { amount: formatAmount(remainingAmount) }),
+        t('dues.until', { day: formatDay(installment.dueDate, 'short') }),
+      ),
+    }),
+  );
+  const surplus = parseAmountOrZero(amountText) - getOwedAmount(childId, installmentIds);
+
+  return (
+    <Form form={form} submitLabel={t('payments.save')}>
+      <SelectField
+        control={control}
+        name="childId"
+        label={t('payments.child')}
+        options={listChildOptions(children)}
+        onChange={(selectedId) => select(getSelectionValues(selectedId))}
+      />
+      <OpenClaimsNotice debts={debts.filter((debt) => debt.childId === childId)} />
+      {installmentOptions.length > 0 && (
+        <ChecklistField
+          control={control}
+          name="installmentIds"
+          label={t('payments.forWhat')}
+          options={installmentOptions}
+          onChange={(selectedIds) => select(getSelectionValues(childId, selectedIds))}
+        />
+      )}
+      <AmountField
+        control={control}
+        name="amount"
+        label={t('common.amount')}
+        hint={surplus > 0 ? t('payments.surplus', { amount: formatAmount(surplus) }) : undefined}
+      />
+      <PaymentDetailsFields control={control} />
+    </Form>
+  );
+}
+
+export function RecordPaymentScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('payments.record')}>
+      <QueryGate query={useClassDebts()}>
+        {(classDebts) => <RecordPaymentForm classDebts={classDebts} />}
+      </QueryGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, Stack } from 'expo-router';
+import { useStore } from 'zustand';
+
+import { QueryGate } from '@/components/query-states';
+import { Screen } from '@/components/screen';
+import { CurrentClassContext } from '@/features/classes/current-class';
+import { getClassesQuery } from '@/features/classes/queries';
+import { useServices } from '@/services/provider';
+
+import { useStackOptions } from './use-stack-options';
+
+/** Gives the screens inside a class their class, or sends the user to pick one. */
+export function ClassLayout() {
+  const { api, preferences } = useServices();
+  const selectedClassId = useStore(preferences, (state) => state.selectedClassId);
+  const classesQuery = useQuery(getClassesQuery(api));
+  const stackOptions = useStackOptions();
+
+  const classes = classesQuery.data;
+  if (!classes) {
+    return (
+      <Screen title="Skarbik" hasBackButton={false}>
+        <QueryGate query={classesQuery}>{() => null}</QueryGate>
+      </Screen>
+    );
+  }
+
+  const schoolClass = classes.find(({ id }) => id === selectedClassId) ?? classes[0];
+  if (!schoolClass) return <Redirect href="/classes" />;
+  return (
+    <CurrentClassContext key={schoolClass.id} value={schoolClass}>
+      <Stack screenOptions={stackOptions} />
+    </CurrentClassContext>
+  );
+}
