@@ -1,0 +1,163 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText, expectText, launchApp, openApp, press, signIn } from './support/app';
+import {
+  addMember,
+  BANK_ACCOUNT,
+  callApi,
+  createClass,
+  createDue,
+  createInvitationCode,
+  createUser,
+  getDay,
+  setServerClock,
+} from './support/server';
+
+afterEach(() => setServerClock(null));
+
+async function fillClassForm(values = {}) {
+  await press('Create class');
+  const defaults = { School: 'SP 12', Class: '3B', 'Bank account': `PL ${BANK_ACCOUNT}` };
+  for (const [label, text] of Object.entries({ ...defaults, ...values })) {
+    await enterText(label, text);
+  }
+}
+
+test('AC01 a new class with a starting budget of 500.00 shows that balance', async () => {
+  await openApp(await createUser('Anna Nowak'));
+
+  await fillClassForm({ 'Starting budget': '500.00' });
+  await press('Create class');
+
+  await expectText('Class balance');
+  await expectText('500.00 PLN');
+});
+
+test('AC10 an expired invite code shows "Invite no longer valid"', async () => {
+  const code = await createInvitationCode(await createClass());
+  await setServerClock(`${getDay(15)}T12:00:00Z`);
+  await openApp(await createUser('Ewa Kowalska'));
+
+  await press('Join with code');
+  await enterText('Invite code', code);
+  await press('Continue');
+
+  await expectText('Invite no longer valid');
+});
+
+test('names beyond the twentieth carry over, and are added in one tap', async () => {
+  await openApp(await createUser('Anna Nowak'));
+  const names = Array.from({ length: 28 }, (_, index) => `${index + 1}. Child Number${index}`);
+
+  await fillClassForm({ Names: names.join('\n') });
+  await press('Create class');
+  await press('Add to class');
+  await press('Add the children');
+
+  await expectText('28 children');
+});
+
+test("the server's error is shown on its field, and the form keeps its input", async () => {
+  await openApp(await createUser('Anna Nowak'));
+
+  await fillClassForm({ 'School year': '2026/29' });
+  await press('Create class');
+
+  await expectText('Enter the school year like 2026/27.');
+  expect(screen.getByLabelText('School')).toHaveDisplayValue('SP 12');
+});
+
+test('leaving a form with unsaved input asks first', async () => {
+  await openApp(await createUser('Anna Nowak'));
+  await fillClassForm();
+
+  await press('Back');
+  await press('Keep editing');
+
+  expect(screen.getByLabelText('School')).toHaveDisplayValue('SP 12');
+});
+
+test("an invitation link opened while signed out leads to the child's dues", async () => {
+  const school = await createClass();
+  await createDue(school, { amounts: [35_00] });
+  const location = `/join?code=${(await createInvitationCode(school)).toLowerCase()}`;
+  await openApp(await createUser('Ewa Kowalska'), { location });
+
+  await press('Zofia Kowalska', 'checkbox');
+  await press('Join class');
+
+  await expectText('To pay · Zofia');
+  await expectText('35.00 PLN');
+});
+
+test('a treasurer approves the second guardian of a child', async () => {
+  const school = await createClass();
+  await addMember(school, { children: [school.children[0]] });
+  const secondGuardian = await addMember(school, { children: [school.children[0]] });
+  await openApp(school.treasurer);
+
+  await press('1 access request');
+  await press('Approve');
+
+  await expectText('Guardian linked');
+  const [schoolClass] = await callApi(secondGuardian, 'GET', '/classes');
+  expect(schoolClass.ownChildren.map((child) => child.name)).toEqual(['Jan Dąbrowski']);
+});
+
+test('a shared invitation has its code and link', async () => {
+  const { adapters } = await openApp((await createClass()).treasurer);
+
+  await press('Invite the parents');
+  await press('New invitation');
+  await press('Create code');
+  await press('Share');
+
+  expect(adapters.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/code: (\w{4})-(\w{4})\nskarbik:\/\/join\?code=\1\2$/),
+  );
+});
+
+test('a teacher has no money tabs', async () => {
+  await openApp(await addMember(await createClass(), { role: 'teacher' }));
+
+  const tabs = await screen.findAllByRole('tab');
+
+  expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual([
+    'Home',
+    'Calendar',
+    'Board',
+    'More',
+  ]);
+});
+
+test('the session survives a restart', async () => {
+  const { adapters } = await openApp((await createClass()).treasurer);
+  await expectText('Class balance');
+
+  screen.unmount();
+  launchApp({ adapters });
+
+  await expectText('Class balance');
+});
+
+test('a refused token returns to Sign-in', async () => {
+  const { services } = await openApp((await createClass()).treasurer);
+  await expectText('Class balance');
+  await callApi(services.session.getState().session, 'POST', '/auth/logout');
+
+  await press('Dues', 'tab');
+
+  await expectText('Your session has ended. Sign in again.');
+});
+
+test('after signing out, the next user sees nothing of the first', async () => {
+  const { adapters } = await openApp((await createClass()).treasurer);
+  await press('More', 'tab');
+  await press('Sign out');
+  await press('Sign out');
+
+  await signIn(adapters, await createUser('Karol Wiśniewski'));
+
+  await expectText('Welcome to Skarbik');
+  expect(screen.queryByText('Class 3B')).toBeNull();
+});

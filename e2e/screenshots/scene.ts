@@ -1,0 +1,12 @@
+import type { Page } from 'playwright-core';
+
+import type { PhoneOptions } from '../preview';
+
+/** One screen in one state. Scenes share a database, so `arrange` must save nothing. */
+export interface Scene {
+  name: string;
+  login?: PhoneOptions['login'];
+  path?: string;
+  /** Acts on the Polish interface. */
+  arrange?: (page: Page) => Promise<unknown>;
+}

@@ -1,0 +1,12 @@
+import { press } from '../../preview';
+import type { Scene } from '../scene';
+
+export const scenes: Scene[] = [
+  { name: 'invitations', login: 'treasurer', path: '/invitations' },
+  {
+    name: 'invitation-new',
+    login: 'treasurer',
+    path: '/invitations',
+    arrange: (page) => press(page, 'Nowe zaproszenie'),
+  },
+];
