@@ -1,0 +1,1 @@
+export { ClassSettingsScreen as default } from '@/features/classes/class-settings-screen';
