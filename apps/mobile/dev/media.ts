@@ -1,3 +1,0 @@
-import type { MediaAdapter } from '@/adapters/media';
-
-export const devMedia: MediaAdapter = {};
