@@ -22,4 +22,5 @@ if not PUSH_GATEWAY_URL:
 # The browser preview runs on another origin. A phone needs no CORS.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOW_ALL_ORIGINS = True
+CORS_EXPOSE_HEADERS = ["content-disposition"]
 CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
