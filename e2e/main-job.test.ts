@@ -42,7 +42,9 @@ test('the shared image decodes to the transfer', async () => {
 });
 
 test('a new class collects its first payment', async () => {
-  const treasurer = await preview.openPhone({ login: 'newcomer' });
+  const treasurer = await preview.openPhone({});
+  await press(treasurer, /Google/);
+  await press(treasurer, 'Karol Wiśniewski');
   await press(treasurer, 'Załóż klasę');
   await enterText(treasurer, 'Szkoła', 'SP 7');
   await enterText(treasurer, 'Klasa', '1A');
@@ -61,8 +63,7 @@ test('a new class collects its first payment', async () => {
   await press(treasurer, 'Utwórz składkę');
   await treasurer.getByText('Zapłacone: 0/2').waitFor();
 
-  const parent = await preview.openPhone({ login: 'twinsParent' });
-  await parent.goto(`/join?code=${code}`);
+  const parent = await preview.openPhone({ login: 'twinsParent', path: `/join?code=${code}` });
   await press(parent, 'Łucja Lis', 'checkbox');
   await press(parent, 'Dołącz do klasy');
   await press(parent, /^Zapłać$/);

@@ -5,26 +5,38 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { type Browser, chromium, type Page } from 'playwright-core';
+import { type Browser, chromium, type Page, type Route } from 'playwright-core';
 
 import { type Sandbox, startSandbox } from '../scripts/sandbox';
 
 const DEV_DIRECTORY = path.join(__dirname, '../apps/mobile/dev');
 const APP_URL = 'http://localhost:8081';
 
-export const TEST_LOGINS = {
-  treasurer: 'Anna Nowak',
-  twinsParent: 'Marta Lis',
-  parent: 'Ewa Kowalska',
-  teacher: 'Barbara Zielińska',
-  newcomer: 'Karol Wiśniewski',
+const TEST_LOGINS = {
+  treasurer: 'treasurer:Anna Nowak',
+  twinsParent: 'twins-parent:Marta Lis',
+  parent: 'parent:Ewa Kowalska',
+  teacher: 'teacher:Barbara Zielińska',
+  newcomer: 'newcomer:Karol Wiśniewski',
+  // Not in the seed: the screenshots give this user a class with no records.
+  newTreasurer: 'new-treasurer:Joanna Sowa',
 };
 
+export const SCREENS = {
+  regular: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+};
+
+export type Login = keyof typeof TEST_LOGINS;
+
 export interface PhoneOptions {
-  login?: keyof typeof TEST_LOGINS;
+  login?: Login;
+  path?: string;
   language?: 'pl' | 'en';
   scheme?: 'light' | 'dark';
-  viewport?: { width: number; height: number };
+  screen?: keyof typeof SCREENS;
+  /** Handles the app's API requests in place of the server. */
+  interceptApi?: (route: Route) => unknown;
 }
 
 async function exportWebBundle(outputDirectory: string): Promise<void> {
@@ -57,36 +69,48 @@ export class Preview {
     return this.sandbox.apiUrl;
   }
 
+  async signIn(login: Login): Promise<{ token: string }> {
+    const response = await fetch(`${this.apiUrl}/auth/google`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ identityToken: `test-login:${TEST_LOGINS[login]}` }),
+    });
+    return response.json();
+  }
+
   /** Open the app in a new browser profile, signed in as `login` if one is given. */
-  async openPhone({ login, language = 'pl', scheme = 'light', viewport }: PhoneOptions) {
+  async openPhone({ login, language = 'pl', screen = 'regular', ...options }: PhoneOptions) {
+    const session = login ? await this.signIn(login) : null;
+    const storedSession = {
+      name: 'skarbik.session',
+      value: JSON.stringify({ state: { session }, version: 0 }),
+    };
     const context = await this.browser.newContext({
       baseURL: APP_URL,
-      viewport: viewport ?? { width: 390, height: 844 },
+      viewport: SCREENS[screen].viewport,
       deviceScaleFactor: 2,
       locale: language,
-      colorScheme: scheme,
+      colorScheme: options.scheme,
       reducedMotion: 'reduce',
       timezoneId: 'Europe/Warsaw',
+      storageState: { cookies: [], origins: [{ origin: APP_URL, localStorage: [storedSession] }] },
     });
     await context.addInitScript(`globalThis.skarbikApiUrl = '${this.apiUrl}'`);
-    await context.route(`${APP_URL}/**`, (route) => {
-      const file = path.join(
-        this.bundleDirectory,
-        decodeURI(new URL(route.request().url()).pathname),
-      );
-      const isAsset = path.extname(file) !== '' && existsSync(file);
-      return route.fulfill({
-        path: isAsset ? file : path.join(this.bundleDirectory, 'index.html'),
-      });
-    });
+    await context.route(`${APP_URL}/**`, (route) => this.serveBundle(route));
+    if (options.interceptApi) await context.route(`${this.apiUrl}/**`, options.interceptApi);
+
     const page = await context.newPage();
-    await page.goto('/');
-    if (login) {
-      await press(page, /Google/);
-      await press(page, TEST_LOGINS[login]);
-      await page.getByRole('button', { name: /Google/ }).waitFor({ state: 'detached' });
-    }
+    const devTools = await context.newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SCREENS[screen].insets });
+    await page.goto(options.path ?? '/');
     return page;
+  }
+
+  private serveBundle(route: Route): Promise<void> {
+    const { pathname } = new URL(route.request().url());
+    const file = path.join(this.bundleDirectory, decodeURI(pathname));
+    const isAsset = path.extname(file) !== '' && existsSync(file);
+    return route.fulfill({ path: isAsset ? file : path.join(this.bundleDirectory, 'index.html') });
   }
 
   async stop(): Promise<void> {

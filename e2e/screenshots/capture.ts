@@ -1,20 +1,143 @@
-/** Usage: npm run screenshots -- [scene name pattern] [variant name pattern] */
+/**
+ * Usage: npm run screenshots -- [scene name pattern] [variant name pattern]
+ *
+ * Writes screenshots/<variant>/<scene>.png. The variants are light, dark, large-text and small,
+ * and for the first scene of each route and role: offline, loading, error and empty.
+ */
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from 'playwright-core';
 
 import { type PhoneOptions, Preview } from '../preview';
+import { enlargeText, listViolations } from './accessibility';
+import { answerWithError, answerWithLongestValues, neverAnswer } from './api-states';
 import type { Scene } from './scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const SETTLE_TIME_MS = 400;
+const WORKER_COUNT = 3;
+const UUID = /[0-9a-f-]{36}/g;
 
-const VARIANTS: Record<string, PhoneOptions> = {
-  light: { scheme: 'light' },
-  dark: { scheme: 'dark' },
-  small: { viewport: { width: 320, height: 568 } },
-};
+const [scenePattern = '', variantPattern = ''] = process.argv.slice(2);
+const capturedRoutes = new Set<string>();
+
+function isSelected(variant: string): boolean {
+  return new RegExp(variantPattern).test(variant);
+}
+
+function reportProblem(scene: Scene, problem: unknown): void {
+  console.error(`${scene.name}: ${problem}`);
+  process.exitCode = 1;
+}
+
+async function waitForContent(page: Page): Promise<void> {
+  await page.locator('#root [dir=auto]').first().waitFor({ state: 'attached' });
+  await page.waitForTimeout(SETTLE_TIME_MS);
+  await page.getByRole('progressbar', { name: 'Wczytywanie' }).first().waitFor({ state: 'hidden' });
+}
+
+async function saveScreenshot(page: Page, scene: Scene, variant: string): Promise<void> {
+  await page.waitForTimeout(SETTLE_TIME_MS);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${scene.name}.png`) });
+}
+
+async function saveBothSchemes(page: Page, scene: Scene, state: string): Promise<void> {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await saveScreenshot(page, scene, `${state}-${colorScheme}`);
+  }
+}
+
+async function usePhone(
+  preview: Preview,
+  scene: Scene,
+  options: PhoneOptions,
+  capture: (page: Page) => Promise<void>,
+): Promise<void> {
+  const page = await preview.openPhone({ login: scene.login, path: scene.path, ...options });
+  page.on('pageerror', (error) => reportProblem(scene, error.stack));
+  try {
+    await capture(page);
+  } catch (error) {
+    reportProblem(scene, error);
+    await saveScreenshot(page, scene, 'failed');
+  }
+  await page.context().unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().close();
+}
+
+async function captureStates(preview: Preview, scene: Scene, route: string): Promise<void> {
+  const canBeEmpty = scene.login === 'treasurer' && !route.match(UUID);
+  const states: [string, PhoneOptions | false][] = [
+    ['loading', { interceptApi: neverAnswer }],
+    ['error', { interceptApi: answerWithError }],
+    ['empty', canBeEmpty && { login: 'newTreasurer' }],
+  ];
+  for (const [state, options] of states) {
+    if (!options || !isSelected(state)) continue;
+    await usePhone(preview, scene, { path: route, ...options }, async (page) => {
+      if (state === 'loading') await page.getByRole('heading').first().waitFor();
+      else await waitForContent(page);
+      await saveBothSchemes(page, scene, state);
+    });
+  }
+}
+
+async function captureScene(preview: Preview, scene: Scene): Promise<void> {
+  let newRoute: string | undefined;
+  await usePhone(preview, scene, {}, async (page) => {
+    await scene.arrange?.(page);
+    await waitForContent(page);
+    const { pathname, search } = new URL(page.url());
+    const routeKey = `${scene.login} ${pathname.replace(UUID, '')}`;
+    if (scene.login && !capturedRoutes.has(routeKey)) newRoute = pathname + search;
+    capturedRoutes.add(routeKey);
+
+    for (const colorScheme of (['dark', 'light'] as const).filter(isSelected)) {
+      await page.emulateMedia({ colorScheme });
+      await saveScreenshot(page, scene, colorScheme);
+      for (const violation of await listViolations(page)) reportProblem(scene, violation);
+    }
+    if (newRoute && isSelected('offline')) {
+      await page.context().setOffline(true);
+      await saveBothSchemes(page, scene, 'offline');
+      await page.context().setOffline(false);
+    }
+    if (isSelected('large-text')) {
+      await page.emulateMedia({ colorScheme: 'light' });
+      await waitForContent(page);
+      await enlargeText(page);
+      await saveScreenshot(page, scene, 'large-text');
+    }
+  });
+
+  if (isSelected('small')) {
+    const options = { screen: 'small', interceptApi: answerWithLongestValues } as const;
+    await usePhone(preview, scene, options, async (page) => {
+      await scene.arrange?.(page);
+      await waitForContent(page);
+      await saveScreenshot(page, scene, 'small');
+    });
+  }
+  if (newRoute) await captureStates(preview, scene, newRoute);
+}
+
+async function createEmptyClass(preview: Preview): Promise<void> {
+  const { token } = await preview.signIn('newTreasurer');
+  await fetch(`${preview.apiUrl}/classes`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
+    body: JSON.stringify({
+      school: 'SP 7 w Toruniu',
+      label: '1A',
+      schoolYear: '2026/27',
+      startingBudget: 0,
+      bankAccount: '27114020040000300201355387',
+      accountHolder: 'Joanna Sowa',
+    }),
+  });
+}
 
 async function loadScenes(): Promise<Scene[]> {
   const files = await readdir(SCENE_DIRECTORY);
@@ -22,39 +145,22 @@ async function loadScenes(): Promise<Scene[]> {
   return modules.flatMap((module) => module.scenes);
 }
 
-async function waitForContent(page: Page): Promise<void> {
-  await page.waitForTimeout(SETTLE_TIME_MS);
-  await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
-  await page.waitForTimeout(SETTLE_TIME_MS);
-}
-
-async function captureScene(preview: Preview, scene: Scene, variant: string): Promise<void> {
-  const page = await preview.openPhone({ login: scene.login, ...VARIANTS[variant] });
-  page.on('pageerror', (error) => console.error(`${scene.name}: ${error.stack}`));
-  try {
-    if (scene.path) await page.goto(scene.path);
-    await scene.arrange?.(page);
-    await waitForContent(page);
-  } catch (error) {
-    console.error(`Scene ${scene.name} failed in variant ${variant}: ${error}`);
-    process.exitCode = 1;
-  }
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${scene.name}.png`) });
-  await page.context().close();
-}
-
-async function captureScenes(scenePattern = '', variantPattern = ''): Promise<void> {
+async function captureScenes(): Promise<void> {
   const scenes = (await loadScenes()).filter(({ name }) => name.match(scenePattern));
-  const variants = Object.keys(VARIANTS).filter((name) => name.match(variantPattern));
   const preview = await Preview.start();
+  const remainingScenes = scenes.values();
+
+  async function runWorker() {
+    for (const scene of remainingScenes) await captureScene(preview, scene);
+  }
+
   try {
-    for (const scene of scenes) {
-      await Promise.all(variants.map((variant) => captureScene(preview, scene, variant)));
-    }
+    await createEmptyClass(preview);
+    await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
   } finally {
     await preview.stop();
   }
-  console.log(`Saved ${scenes.length * variants.length} screenshots in screenshots/`);
+  console.log(`Captured ${scenes.length} scenes in screenshots/`);
 }
 
-void captureScenes(...process.argv.slice(2));
+void captureScenes();

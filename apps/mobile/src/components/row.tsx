@@ -61,21 +61,26 @@ interface CheckRowProps extends Omit<RowContentProps, 'leading'> {
 
 export function CheckRow({ isChecked, onToggle, ...content }: CheckRowProps) {
   const { colors } = useTheme();
-  // The row is the control, so the box takes no touches or focus of its own.
-  const checkbox = (
-    <View aria-hidden style={styles.passive}>
-      <Checkbox
-        value={isChecked}
-        // Its check mark is always white, so the fill is the darker green in both schemes.
-        color={isChecked ? lightColors.primary : colors.fieldBorder}
-        style={styles.checkbox}
-      />
-    </View>
-  );
   return (
-    <Touchable role="checkbox" aria-checked={isChecked} onPress={onToggle} style={styles.row}>
-      <RowContent {...content} leading={checkbox} />
-    </Touchable>
+    <View style={styles.checkRow}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isChecked}
+        onPress={onToggle}
+        style={[styles.row, styles.checkRowContent]}
+      >
+        <RowContent {...content} />
+      </Touchable>
+      {/* The row is the control, so the box lies over it and takes no touches. */}
+      <View aria-hidden style={styles.checkboxFrame}>
+        <Checkbox
+          value={isChecked}
+          // Its check mark is always white, so the fill is the darker green in both schemes.
+          color={isChecked ? lightColors.primary : colors.fieldBorder}
+          style={styles.checkbox}
+        />
+      </View>
+    </View>
   );
 }
 
@@ -110,6 +115,8 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-  passive: { pointerEvents: 'none' },
+  checkRow: { justifyContent: 'center' },
+  checkRowContent: { paddingLeft: 50 },
+  checkboxFrame: { position: 'absolute', left: 14, pointerEvents: 'none' },
   checkbox: { width: 24, height: 24, borderRadius: 6 },
 });
