@@ -20,6 +20,9 @@ export class ApiError extends Error {
 /** No answer came from the server. A write may or may not have been saved. */
 export class NetworkError extends Error {}
 
+/** The phone could not store a record or its files. */
+export class StorageError extends Error {}
+
 export function isNotFound(error: unknown): boolean {
   return error instanceof ApiError && (error.status === 404 || error.status === 403);
 }
@@ -31,5 +34,6 @@ export function isRetryable(error: unknown): boolean {
 
 export function getErrorMessage(error: unknown, t: TFunction): string {
   if (error instanceof ApiError) return error.message;
+  if (error instanceof StorageError) return t('offline.errors.storage');
   return error instanceof NetworkError ? t('common.errors.network') : t('common.errors.unexpected');
 }

@@ -4,7 +4,7 @@ import { CurrentClassContext } from '@/features/classes/current-class';
 import { generateId } from '@/lib/ids';
 import { useServices } from '@/services/provider';
 
-import { ANY_CLASS_KEY, CLASSES_KEY, getClassKey } from './query-client';
+import { refreshAfterWrite } from './refresh';
 import {
   sendWrite,
   type WriteBody,
@@ -25,7 +25,7 @@ export type Write = <Method extends WriteMethod, Path extends WritePath<Method>>
   },
 ) => Promise<WriteResult<Method, Path>>;
 
-/** The app's one way to change data. It resolves once the visible screens show the change. */
+/** Changes data at once, and so needs a connection. It resolves once the visible screens show the change. */
 export function useWrite(): Write {
   const { api, queryClient } = useServices();
   const classId = use(CurrentClassContext)?.id;
@@ -38,10 +38,7 @@ export function useWrite(): Write {
       ids: { classId, ...ids },
       body,
     });
-    await Promise.all([
-      queryClient.invalidateQueries({ queryKey: CLASSES_KEY }),
-      queryClient.invalidateQueries({ queryKey: classId ? getClassKey(classId) : ANY_CLASS_KEY }),
-    ]);
+    await refreshAfterWrite(queryClient, classId);
     return result as never;
   };
 }

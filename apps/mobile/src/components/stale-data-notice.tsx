@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n/use-format';
 import { getToday, getWarsawDay, TIME_ZONE } from '@/lib/dates';
+import { useIsOnline } from '@/offline/device-state';
 
 import { Notice } from './notice';
 import type { QueryState } from './query-states';
 
-/** Gives the age of data that could not be refreshed. */
+/** Gives the age of data while the phone is offline or the server does not answer. */
 export function StaleDataNotice({ query }: { query: QueryState<unknown> }) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
-  if (!query.error && !query.isPaused) return null;
+  const isOnline = useIsOnline();
+  if (isOnline && !query.error) return null;
 
   const updatedAt = new Date(query.dataUpdatedAt);
   const day = getWarsawDay(updatedAt);

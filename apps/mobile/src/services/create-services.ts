@@ -1,14 +1,25 @@
 import type { Adapters } from '@/adapters/types';
 import { createApiClient } from '@/api/client';
+import { getErrorMessage } from '@/api/errors';
 import { createQueryClient } from '@/api/query-client';
+import { refreshAfterWrite } from '@/api/refresh';
 import { createI18n, resolveLanguage } from '@/i18n';
+import { sendRecord } from '@/offline/send-record';
+import { createWriteQueue } from '@/offline/write-queue';
 import { createPreferencesStore } from '@/store/preferences-store';
 import { createSessionStore } from '@/store/session-store';
 
+import { createUserData } from './create-user-data';
+
 export type Services = ReturnType<typeof createServices>;
 
+interface ServiceOptions {
+  /** Replaces the queue's backoff. */
+  getRetryDelay?: (failureCount: number) => number;
+}
+
 /** Builds everything that lives as long as the app does. */
-export function createServices(adapters: Adapters) {
+export function createServices(adapters: Adapters, { getRetryDelay }: ServiceOptions = {}) {
   const session = createSessionStore(adapters.secureStorage);
   const preferences = createPreferencesStore();
   const queryClient = createQueryClient();
@@ -19,18 +30,34 @@ export function createServices(adapters: Adapters) {
     getLanguage: () => i18n.language,
     onTokenRefused: () => session.setState({ session: null, isExpired: true }),
   });
+  const queue = createWriteQueue({
+    fileStore: adapters.media,
+    sendRecord: (record, onProgress) => sendRecord({ api, adapters }, record, onProgress),
+    onSaved: (record) => refreshAfterWrite(queryClient, record.classId),
+    getErrorMessage: (error) => getErrorMessage(error, i18n.t),
+    getRetryDelay,
+  });
+  const userData = createUserData({ session, queryClient, queue, media: adapters.media });
 
   preferences.subscribe((state) => {
     const language = resolveLanguage(state.language);
     if (language !== i18n.language) void i18n.changeLanguage(language);
   });
-  session.subscribe((state, previousState) => {
-    if (previousState.session && !state.session) queryClient.clear();
-  });
 
   async function restoreState(): Promise<void> {
     await Promise.all([session.persist.rehydrate(), preferences.persist.rehydrate()]);
+    await userData.waitUntilLoaded();
   }
 
-  return { adapters, api, i18n, preferences, queryClient, session, restoreState };
+  return {
+    adapters,
+    api,
+    i18n,
+    preferences,
+    queryClient,
+    queue,
+    session,
+    start: userData.start,
+    restoreState,
+  };
 }

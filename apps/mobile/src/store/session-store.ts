@@ -10,6 +10,8 @@ interface SessionState {
   isExpired: boolean;
 }
 
+export type SessionStore = ReturnType<typeof createSessionStore>;
+
 export function createSessionStore(storage: SecureStorageAdapter) {
   return createStore<SessionState>()(
     persist((): SessionState => ({ session: null, isExpired: false }), {

@@ -5,8 +5,11 @@ import { useStore } from 'zustand';
 import { unwrapResponse } from '@/api/client';
 import type { Schemas, User } from '@/api/types';
 import { useWrite } from '@/api/use-write';
+import { waitAtMost } from '@/lib/timeout';
 import { useConfirm } from '@/lib/use-action';
 import { useServices } from '@/services/provider';
+
+const LOGOUT_TIMEOUT_MS = 1500;
 
 /** Undefined only in the render between signing out and the return to Sign-in. */
 export function useUser(): User | undefined {
@@ -23,20 +26,35 @@ export function useUpdateProfile() {
   };
 }
 
+/** Forget the session, with the user's cache, unsent records and files. It calls no server. */
+export function useEndSession() {
+  const { queue, session } = useServices();
+  return async (): Promise<void> => {
+    await queue.purge();
+    router.dismissTo('/');
+    session.setState({ session: null, isExpired: false });
+  };
+}
+
 export function useSignOut() {
   const { t } = useTranslation();
-  const { api, session } = useServices();
+  const { api, queue } = useServices();
   const confirm = useConfirm();
+  const endSession = useEndSession();
   return async (): Promise<void> => {
+    const count = queue.store.getState().records.length;
     const isConfirmed = await confirm({
       title: t('auth.signOutTitle'),
+      message: count > 0 ? t('offline.signOutWarning', { count }) : undefined,
       confirmLabel: t('auth.signOut'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    // First, so that nothing more is sent with a token that is about to be revoked.
+    await queue.purge();
     // Without a connection the token is only forgotten, and expires on the server by itself.
-    await unwrapResponse(api.POST('/auth/logout')).catch(() => undefined);
-    router.dismissTo('/');
-    session.setState({ session: null, isExpired: false });
+    const logout = unwrapResponse(api.POST('/auth/logout')).catch(() => undefined);
+    await waitAtMost(logout, LOGOUT_TIMEOUT_MS);
+    await endSession();
   };
 }

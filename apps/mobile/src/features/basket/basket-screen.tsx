@@ -21,18 +21,21 @@ import { MAX_AMOUNT } from '@/lib/money';
 import { goBack } from '@/lib/navigation';
 import { getFirstName, joinDetails } from '@/lib/text';
 import { useAction } from '@/lib/use-action';
+import { useRecordDraft } from '@/offline/use-create-record';
 import { useAdapters } from '@/services/provider';
 
-import { type BasketItem, isPayable, listBasketItems, sumBasket } from './basket-items';
+import { type BasketItem, isPayable, sumBasket } from './basket-items';
 import { buildTransferTitle } from './transfer';
 import { TransferDetails } from './transfer-details';
 import { TransferQr } from './transfer-qr';
+import { useBasketItems } from './use-basket-items';
 import { useClaimPayment } from './use-claim-payment';
 
 /** Everything is selected at first, or only the due that the user came from. */
 function useSelection(items: BasketItem[]) {
   const { dueId } = useLocalSearchParams<{ dueId?: string }>();
-  const [chosenKeys, setChosenKeys] = useState<string[]>();
+  const { draft } = useRecordDraft<string[]>('claim');
+  const [chosenKeys, setChosenKeys] = useState(draft);
   const defaultItems = items.filter((item) => !dueId || item.installment.dueId === dueId);
   const keys = chosenKeys ?? defaultItems.map((item) => item.key);
   return {
@@ -58,14 +61,13 @@ function ShareButton({ svg }: { svg: Svg }) {
 export function BasketScreen() {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
-  const { ownChildren, recipient } = useCurrentClass();
+  const { recipient } = useCurrentClass();
   const query = useQuery(getDashboardQuery(useClassScope()));
   const { isBusy, runAction } = useAction();
   const claimPayment = useClaimPayment();
   const [svg, setSvg] = useState<Svg | null>(null);
 
-  const installments = query.data?.familyInstallments ?? [];
-  const items = listBasketItems(installments, ownChildren).filter(isPayable);
+  const items = useBasketItems(query.data?.familyInstallments).filter(isPayable);
   const { selectedItems, toggle } = useSelection(items);
   const amount = sumBasket(selectedItems);
   const isValidAmount = amount > 0 && amount <= MAX_AMOUNT;

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCreateRecord } from '@/api/use-create-record';
-import { useToast } from '@/components/toast';
 import { useFormat } from '@/i18n/use-format';
-import { groupBy } from '@/lib/collections';
+import { groupBy, listUnique } from '@/lib/collections';
 import { getToday } from '@/lib/dates';
-import { deriveId, useNewId } from '@/lib/ids';
+import { deriveId } from '@/lib/ids';
 import { goBack } from '@/lib/navigation';
 import { useConfirm } from '@/lib/use-action';
+import { useCreateRecord, useRecordDraft, useShowSaveStatus } from '@/offline/use-create-record';
 
 import { type BasketItem, sumBasket } from './basket-items';
 import { buildTransferTitle } from './transfer';
@@ -17,9 +16,9 @@ export function useClaimPayment() {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showSaveStatus = useShowSaveStatus();
   const createClaim = useCreateRecord('claim');
-  const id = useNewId();
+  const { id } = useRecordDraft('claim');
 
   return async (items: BasketItem[]): Promise<void> => {
     const isConfirmed = await confirm({
@@ -37,8 +36,13 @@ export function useClaimPayment() {
       amount: sumBasket(childItems),
     }));
     const body = { id, payments, date: getToday(), transferTitle: buildTransferTitle(items) };
-    await createClaim({ id, body });
-    showToast(t('basket.claim.sent'));
+    const summary = {
+      title: t('offline.summaries.claim'),
+      details: listUnique(items.map((item) => item.installment.dueTitle)).join(', '),
+      amount: sumBasket(items),
+    };
+    const status = await createClaim({ id, body, summary, draft: items.map((item) => item.key) });
+    showSaveStatus(status, t('basket.claim.sent'));
     goBack();
   };
 }

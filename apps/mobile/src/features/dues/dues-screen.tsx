@@ -3,14 +3,19 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SheetAction } from '@/components/action-sheet';
 import type { ButtonProps } from '@/components/button';
 import { Chips } from '@/components/chips';
 import { QueryList } from '@/components/query-states';
 import { TabScreen } from '@/components/screen';
-import { isPayable, listBasketItems, sumBasket } from '@/features/basket/basket-items';
+import { isPayable, sumBasket } from '@/features/basket/basket-items';
+import { useBasketItems } from '@/features/basket/use-basket-items';
 import { useClassScope, useCurrentClass, useIsTreasurer } from '@/features/classes/current-class';
 import { getDashboardQuery } from '@/features/dashboard/queries';
+import { UnsentRows } from '@/features/offline/unsent-rows';
 import { useFormat } from '@/i18n/use-format';
+import type { QueuedRecord } from '@/offline/records';
+import { useUnsentRecords } from '@/offline/use-unsent-records';
 
 import { DueCard } from './due-card';
 import { type DueFilter, getDuesQuery } from './queries';
@@ -26,14 +31,30 @@ function useFilterOption(filter: DueFilter) {
 function useMainAction(): ButtonProps | undefined {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
-  const { role, ownChildren } = useCurrentClass();
-  const installments = useQuery(getDashboardQuery(useClassScope())).data?.familyInstallments ?? [];
+  const { role } = useCurrentClass();
+  const items = useBasketItems(
+    useQuery(getDashboardQuery(useClassScope())).data?.familyInstallments,
+  );
   if (role === 'treasurer') return { label: t('dues.new'), onPress: () => router.push('/due/new') };
 
-  const total = sumBasket(listBasketItems(installments, ownChildren).filter(isPayable));
+  const total = sumBasket(items.filter(isPayable));
   if (total === 0) return undefined;
   const label = t('basket.payAmount', { amount: formatAmount(total) });
   return { label, icon: 'qr-code', onPress: () => router.push('/pay') };
+}
+
+function UnsentDuesAndPayments() {
+  const { t } = useTranslation();
+
+  function listActions({ kind, id: dueId }: QueuedRecord): SheetAction[] {
+    if (kind !== 'due') return [];
+    const onPress = () => router.push({ pathname: '/payment/new', params: { dueId } });
+    return [{ label: t('payments.record'), icon: 'add', onPress }];
+  }
+
+  return (
+    <UnsentRows records={useUnsentRecords('due', 'payment', 'claim')} listActions={listActions} />
+  );
 }
 
 export function DuesScreen() {
@@ -55,7 +76,12 @@ export function DuesScreen() {
         items={query.data?.pages.flatMap((page) => page.results) ?? []}
         getKey={(due) => due.id}
         renderItem={(due) => <DueCard due={due} />}
-        header={<Chips options={options} value={filter} onChange={setFilter} />}
+        header={
+          <>
+            <Chips options={options} value={filter} onChange={setFilter} />
+            {filter === 'open' && <UnsentDuesAndPayments />}
+          </>
+        }
         empty={{
           icon: filter === 'overdue' ? 'checkmark-done' : 'wallet-outline',
           title: t(`dues.empty.${emptyKey}.title`),

@@ -4,37 +4,53 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
-import { useCreateRecord } from '@/api/use-create-record';
 import { Form } from '@/components/form/form';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Notice } from '@/components/notice';
 import { QueryGate } from '@/components/query-states';
 import { Screen } from '@/components/screen';
-import { useToast } from '@/components/toast';
 import { useClassScope } from '@/features/classes/current-class';
 import { useFormat } from '@/i18n/use-format';
 import { getToday } from '@/lib/dates';
-import { useNewId } from '@/lib/ids';
+import type { SaveStatus } from '@/offline/records';
+import { useCreateRecord, useRecordDraft, useShowSaveStatus } from '@/offline/use-create-record';
 
 import { ParticipantFields, TermsFields } from './due-fields';
-import { createDueSchema, getClonedDueValues, getNewDueValues } from './due-form-values';
+import {
+  createDueSchema,
+  type DueFormValues,
+  getClonedDueValues,
+  getNewDueValues,
+} from './due-form-values';
+import { getDueIcon } from './due-icon';
 import { getDueQuery } from './queries';
 
 function NewDueForm({ original }: { original?: Schemas['DueDetail'] }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const showToast = useToast();
+  const showSaveStatus = useShowSaveStatus();
   const createDue = useCreateRecord('due');
-  const id = useNewId();
+  const { id, draft } = useRecordDraft<DueFormValues>('due');
   const [defaultValues] = useState(() =>
     original ? getClonedDueValues(original, t('dues.copySuffix'), format) : getNewDueValues(),
   );
   const form = useAppForm({
     schema: createDueSchema(t, format),
     defaultValues,
-    save: (terms) => createDue({ id, body: { id, ...terms, clonedFromId: original?.id } }),
-    onSaved() {
-      showToast(t('dues.created'));
+    draft,
+    save: (terms): Promise<SaveStatus> =>
+      createDue({
+        id,
+        body: { id, ...terms, clonedFromId: original?.id },
+        summary: {
+          title: terms.title,
+          amount: terms.amountPerChild,
+          icon: getDueIcon(terms.title),
+        },
+        draft: form.getValues(),
+      }),
+    onSaved(status) {
+      showSaveStatus(status, t('dues.created'));
       router.dismissTo('/dues');
     },
   });

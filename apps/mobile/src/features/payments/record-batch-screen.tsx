@@ -3,22 +3,23 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useCreateRecord } from '@/api/use-create-record';
 import { ChecklistField, SelectField } from '@/components/form/choice-field';
 import { Form } from '@/components/form/form';
 import { useAppForm } from '@/components/form/use-app-form';
 import { QueryGate } from '@/components/query-states';
 import { Screen } from '@/components/screen';
 import { Caption } from '@/components/text';
-import { useToast } from '@/components/toast';
+import { useRecordableDebts } from '@/features/offline/unsent-debts';
 import { useFormat } from '@/i18n/use-format';
 import { groupBy } from '@/lib/collections';
-import { deriveId, useNewId } from '@/lib/ids';
+import { deriveId } from '@/lib/ids';
 import { sumAmounts } from '@/lib/money';
 import { goBack } from '@/lib/navigation';
 import { joinDetails } from '@/lib/text';
+import type { SaveStatus } from '@/offline/records';
+import { useCreateRecord, useRecordDraft, useShowSaveStatus } from '@/offline/use-create-record';
 
-import { type ClassDebts, filterUnclaimed, sumDebts, useClassDebts } from './debts';
+import { type ClassDebts, filterUnclaimed, sumDebts } from './debts';
 import {
   createPaymentDetailsSchema,
   getDefaultPaymentDetails,
@@ -47,30 +48,49 @@ function RecordBatchForm({ dueDebts }: { dueDebts: ClassDebts }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
   const createPayments = useCreateRecord('payment');
-  const showToast = useToast();
-  const id = useNewId();
+  const showSaveStatus = useShowSaveStatus();
 
   const listChosenPayments = (installmentId: string, childIds: string[]) =>
     listFullPayments(dueDebts, installmentId).filter(({ child }) => childIds.includes(child.id));
 
+  const schema = createPaymentDetailsSchema(t)
+    .extend({ installmentId: z.string(), childIds: z.array(z.string()) })
+    .refine(({ installmentId, childIds }) => listChosenPayments(installmentId, childIds).length, {
+      path: ['childIds'],
+      message: t('payments.errors.noChildren'),
+    });
+  const { id, draft } = useRecordDraft<z.input<typeof schema>>('payment');
   const form = useAppForm({
-    schema: createPaymentDetailsSchema(t)
-      .extend({ installmentId: z.string(), childIds: z.array(z.string()) })
-      .refine(({ installmentId, childIds }) => listChosenPayments(installmentId, childIds).length, {
-        path: ['childIds'],
-        message: t('payments.errors.noChildren'),
-      }),
+    schema,
+    draft,
     defaultValues: { ...getDefaultPaymentDetails(), installmentId: WHOLE_DUE, childIds: [] },
-    async save({ installmentId, childIds, ...details }) {
+    async save({
+      installmentId,
+      childIds,
+      ...details
+    }): Promise<{ status: SaveStatus; count: number }> {
       const payments = listChosenPayments(installmentId, childIds).map(({ child, ...payment }) => ({
         id: deriveId(id, child.id),
         childId: child.id,
         ...payment,
       }));
-      await createPayments({ id, body: { ...details, payments } });
-      showToast(t('payments.recorded', { count: payments.length }));
+      const count = payments.length;
+      const status = await createPayments({
+        id,
+        body: { ...details, payments },
+        summary: {
+          title: t('offline.summaries.payments', { count }),
+          details: dueDebts.debts[0]?.installment.dueTitle,
+          amount: sumAmounts(payments.map(({ amount }) => amount)),
+        },
+        draft: form.getValues(),
+      });
+      return { status, count };
     },
-    onSaved: goBack,
+    onSaved({ status, count }) {
+      showSaveStatus(status, t('payments.recorded', { count }));
+      goBack();
+    },
   });
   const { control } = form;
   const [installmentId, childIds] = useWatch({ control, name: ['installmentId', 'childIds'] });
@@ -117,7 +137,7 @@ export function RecordBatchScreen() {
   const { dueId } = useLocalSearchParams<{ dueId: string }>();
   return (
     <Screen title={t('payments.record')}>
-      <QueryGate query={useClassDebts()}>
+      <QueryGate query={useRecordableDebts()}>
         {({ children, debts }) => (
           <RecordBatchForm
             dueDebts={{ children, debts: debts.filter((debt) => debt.installment.dueId === dueId) }}

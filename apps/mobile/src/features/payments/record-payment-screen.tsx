@@ -3,24 +3,24 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useCreateRecord } from '@/api/use-create-record';
 import { ChecklistField, SelectField } from '@/components/form/choice-field';
 import { Form } from '@/components/form/form';
 import { AmountField } from '@/components/form/text-field';
 import { useAppForm } from '@/components/form/use-app-form';
 import { QueryGate } from '@/components/query-states';
 import { Screen } from '@/components/screen';
-import { useToast } from '@/components/toast';
 import { listChildOptions } from '@/features/children/queries';
 import { nameInstallment } from '@/features/dues/labels';
+import { listDueTitles, useRecordableDebts } from '@/features/offline/unsent-debts';
 import { useFormat } from '@/i18n/use-format';
-import { useNewId } from '@/lib/ids';
 import { parseAmountOrZero } from '@/lib/money';
 import { goBack } from '@/lib/navigation';
 import { createAmountSchema } from '@/lib/schemas';
 import { joinDetails } from '@/lib/text';
+import type { SaveStatus } from '@/offline/records';
+import { useCreateRecord, useRecordDraft, useShowSaveStatus } from '@/offline/use-create-record';
 
-import { type ClassDebts, filterUnclaimed, sumDebts, useClassDebts } from './debts';
+import { type ClassDebts, filterUnclaimed, sumDebts } from './debts';
 import {
   createPaymentDetailsSchema,
   getDefaultPaymentDetails,
@@ -33,8 +33,13 @@ function RecordPaymentForm({ classDebts: { children, debts } }: { classDebts: Cl
   const { formatAmount, formatAmountInput, formatDay } = useFormat();
   const params = useLocalSearchParams<{ childId?: string; dueId?: string }>();
   const createPayment = useCreateRecord('payment');
-  const showToast = useToast();
-  const id = useNewId();
+  const showSaveStatus = useShowSaveStatus();
+  const schema = createPaymentDetailsSchema(t).extend({
+    childId: z.string().min(1, t('payments.errors.noChild')),
+    installmentIds: z.array(z.string()),
+    amount: createAmountSchema(t),
+  });
+  const { id, draft } = useRecordDraft<z.input<typeof schema>>('payment');
 
   function listDefaultInstallmentIds(childId: string): string[] {
     return filterUnclaimed(debts, childId)
@@ -59,19 +64,24 @@ function RecordPaymentForm({ classDebts: { children, debts } }: { classDebts: Cl
   }
 
   const form = useAppForm({
-    schema: createPaymentDetailsSchema(t).extend({
-      childId: z.string().min(1, t('payments.errors.noChild')),
-      installmentIds: z.array(z.string()),
-      amount: createAmountSchema(t),
-    }),
+    schema,
     defaultValues: { ...getDefaultPaymentDetails(), ...getSelectionValues(params.childId ?? '') },
-    save: ({ childId, installmentIds, amount, ...details }) =>
+    draft,
+    save: ({ childId, installmentIds, amount, ...details }): Promise<SaveStatus> =>
       createPayment({
         id,
         body: { ...details, payments: [{ id, childId, installmentIds, amount }] },
+        summary: {
+          title: t('offline.summaries.payment', {
+            name: children.find((child) => child.id === childId)?.name,
+          }),
+          details: listDueTitles(debts, installmentIds),
+          amount,
+        },
+        draft: form.getValues(),
       }),
-    onSaved() {
-      showToast(t('payments.recorded', { count: 1 }));
+    onSaved(status) {
+      showSaveStatus(status, t('payments.recorded', { count: 1 }));
       goBack();
     },
   });
@@ -132,7 +142,7 @@ export function RecordPaymentScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('payments.record')}>
-      <QueryGate query={useClassDebts()}>
+      <QueryGate query={useRecordableDebts()}>
         {(classDebts) => <RecordPaymentForm classDebts={classDebts} />}
       </QueryGate>
     </Screen>

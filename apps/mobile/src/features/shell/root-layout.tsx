@@ -19,12 +19,14 @@ import { useStackOptions } from './use-stack-options';
 void SplashScreen.preventAutoHideAsync();
 
 function useIsReady(): boolean {
-  const { restoreState } = useServices();
+  const { start, restoreState } = useServices();
   const [isFontLoaded, fontError] = useFonts(fontAssets);
   const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {
+    const stop = start();
     void restoreState().finally(() => setIsRestored(true));
-  }, [restoreState]);
+    return stop;
+  }, [start, restoreState]);
   return isRestored && (isFontLoaded || !!fontError);
 }
 
