@@ -1,4 +1,5 @@
 from collections.abc import Callable, Mapping
+from copy import copy, deepcopy
 from typing import Any, ClassVar
 from uuid import UUID
 
@@ -16,7 +17,16 @@ from skarbik.common.errors import ForbiddenError
 
 
 class Serializer(serializers.Serializer[Any]):
-    pass
+    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+        """For output, copy the declared fields instead of constructing each one again."""
+        if hasattr(self.root, "initial_data"):
+            # An input field's constructor translates its error messages to the request's language.
+            return super().get_fields()
+        return {
+            # A list's `child` is bound to the list, so copies of the list cannot share it.
+            name: deepcopy(field) if hasattr(field, "child") else copy(field)
+            for name, field in self._declared_fields.items()
+        }
 
 
 class CreatedSerializer(Serializer):

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.urls import path
@@ -42,6 +43,14 @@ class HistoryValuesSerializer(Serializer):
     parents_see_expenses = serializers.BooleanField(required=False)
     parents_see_all_payments = serializers.BooleanField(required=False)
     teacher_can_post = serializers.BooleanField(required=False)
+
+    def to_representation(self, instance: dict[str, Any]) -> dict[str, Any]:
+        # The inherited method raises and catches two exceptions for every absent value.
+        return {
+            name: None if value is None else self.fields[name].to_representation(value)
+            for name, value in instance.items()
+            if name in self.fields
+        }
 
 
 class HistoryEntrySerializer(Serializer):
