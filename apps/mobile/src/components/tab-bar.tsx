@@ -1,8 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { floatingShadow, radius, size, spacing } from '@/theme/tokens';
-import { createStyles } from '@/theme/use-theme';
+import { createStyles, useTheme } from '@/theme/use-theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -22,31 +23,41 @@ export function useTabBarOffset(): number {
 
 export function TabBar({ items }: { items: TabBarItem[] }) {
   const styles = useStyles();
+  const { page } = useTheme().colors;
+  const bottom = useTabBarOffset();
   return (
-    <View role="tablist" style={[styles.bar, { bottom: useTabBarOffset() }]}>
-      {items.map(({ label, icon, isSelected, onPress }) => {
-        const color = isSelected ? 'success' : 'secondaryText';
-        return (
-          <Touchable
-            key={label}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={onPress}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Icon name={icon} color={color} size={22} />
-            <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <LinearGradient
+        colors={[`${page}00`, page]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: bottom + size.tabBar }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {items.map(({ label, icon, isSelected, onPress }) => {
+          const color = isSelected ? 'success' : 'secondaryText';
+          return (
+            <Touchable
+              key={label}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              onPress={onPress}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Icon name={icon} color={color} size={22} />
+              <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.md,
