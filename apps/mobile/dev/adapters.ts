@@ -1,7 +1,7 @@
 /** Each real adapter that runs here, and a stand-in where none can. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { NativeDatePicker } from '@/adapters/date-picker';
 import { nativeDialogs } from '@/adapters/dialogs';
@@ -40,5 +40,6 @@ export const devAdapters: Adapters = {
   calendar: devCalendar,
   push: devPush,
   secureStorage: isBrowser ? AsyncStorage : nativeSecureStorage,
+  setColorScheme: isBrowser ? () => undefined : Appearance.setColorScheme,
   sharing: isBrowser ? browserSharing : nativeSharing,
 };

@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import { env } from '@/config/env';
 
 import { NativeDatePicker } from './date-picker';
@@ -19,5 +21,6 @@ export const nativeAdapters: Adapters = {
   calendar: nativeCalendar,
   push: nativePush,
   secureStorage: nativeSecureStorage,
+  setColorScheme: Appearance.setColorScheme,
   sharing: nativeSharing,
 };

@@ -20,6 +20,10 @@ export interface Adapters {
   media: MediaAdapter;
   calendar: CalendarAdapter;
   push: PushAdapter;
+  /** Absent where crash reports are off. */
+  reportError?: (error: Error) => void;
   secureStorage: SecureStorageAdapter;
+  /** Applies the chosen theme to what the system draws, such as dialogs and the keyboard. */
+  setColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
   sharing: SharingAdapter;
 }

@@ -36,6 +36,7 @@ export function createTestAdapters() {
     calendar: createTestCalendar(),
     push: createTestPush(),
     secureStorage: createMemoryStorage(),
+    setColorScheme: jest.fn(),
     sharing: { shareText: jest.fn(), sharePng: jest.fn() },
   };
 }
