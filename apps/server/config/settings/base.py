@@ -65,7 +65,14 @@ DATABASES: dict[str, dict[str, Any]] = {
         "CONN_HEALTH_CHECKS": True,
     }
 }
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {"min_size": 2, "max_size": 10}
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 2,
+    "max_size": 10,
+    # Seconds that a request waits for a connection before it fails.
+    "timeout": 10,
+    # The delay between reconnections doubles. Starting over keeps it short in a long outage.
+    "reconnect_timeout": 5,
+}
 
 # Throttle counters live in the database, so that requests are served while Redis is down.
 CACHES = {
@@ -88,6 +95,8 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     # Without this, publishing retries the connection for six seconds inside the request.
     "max_retries": 0,
 }
+# By default a worker exits after 100 failed reconnections.
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TIMEZONE = TIME_ZONE
@@ -130,6 +139,7 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
 }
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
+CLASS_STORAGE_QUOTA_MB = env.int("CLASS_STORAGE_QUOTA_MB", default=2048)
 STORAGES: dict[str, dict[str, Any]] = {
     "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"}
 }
@@ -162,7 +172,7 @@ APPLE_TEAM_ID = ""
 APPLE_KEY_ID = ""
 APPLE_PRIVATE_KEY = ""
 
-LOGGING = {
+LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
     "handlers": {"console": {"class": "logging.StreamHandler"}},

@@ -2,18 +2,20 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
+from django.conf import settings
 from django.core.files.base import ContentFile, File
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Q, Sum
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
+from skarbik.common.body_limit import MEGABYTE
 from skarbik.common.errors import InvalidInputError
 from skarbik.common.records import check_ids_unused
 from skarbik.files.models import MAX_ATTACHMENT_COUNT, OwnerType, StoredFile
-from skarbik.files.uploads import FileContent, build_file_name, sanitize_upload
+from skarbik.files.uploads import FileContent, InvalidFileError, build_file_name, sanitize_upload
 
 UNOWNED_FILE_LIFETIME = timedelta(days=1)
 
@@ -33,6 +35,17 @@ def store_file(stored_file: StoredFile, content: FileContent) -> StoredFile:
     return stored_file
 
 
+def check_storage_quota(*, class_id: UUID, added_size: int) -> None:
+    files = StoredFile.objects.filter(school_class_id=class_id)
+    used_size = files.aggregate(size=Sum("size_bytes", default=0))["size"]
+    if used_size + added_size > settings.CLASS_STORAGE_QUOTA_MB * MEGABYTE:
+        message = _(
+            "This file does not fit in the class's %(limit)d MB of storage. Remove attachments "
+            "that are no longer needed. Their space is freed within a day."
+        ) % {"limit": settings.CLASS_STORAGE_QUOTA_MB}
+        raise InvalidFileError("storage_quota_exceeded", message)
+
+
 def upload_file(*, membership: Membership, id: UUID, file: "File[bytes]") -> StoredFile:
     """Store `file` with no owner. A retry with the same `id` returns the first upload."""
     # Decoding a photo takes a while, so it happens before the class is locked.
@@ -45,6 +58,7 @@ def upload_file(*, membership: Membership, id: UUID, file: "File[bytes]") -> Sto
         if first_upload := own_uploads.filter(id=id).first():
             return first_upload
         check_ids_unused(StoredFile, [id])
+        check_storage_quota(class_id=class_id, added_size=len(content.data))
         stored_file = StoredFile(
             id=id,
             school_class_id=class_id,

@@ -5,6 +5,7 @@ import struct
 import unicodedata
 from dataclasses import dataclass
 from io import BytesIO
+from threading import Lock
 
 from django.core.files.base import File
 from django.utils.translation import gettext as _
@@ -15,6 +16,8 @@ from skarbik.common.errors import InvalidInputError
 from skarbik.files.models import FILE_NAME_MAX_LENGTH, MimeType
 
 MAX_MEGAPIXELS = 50
+# Pillow needs memory for each row too, so a narrow image can exhaust it with few pixels.
+MAX_SIDE_LENGTH = 30_000
 JPEG_QUALITY = 88
 THUMBNAIL_SIZE = (400, 400)
 THUMBNAIL_QUALITY = 75
@@ -30,6 +33,9 @@ HEIC_SIGNATURE = re.compile(rb".{4}ftyp(heic|heix|hevc|heim|heis|mif1|msf1)", re
 EXTENSIONS = {MimeType.JPEG: ".jpg", MimeType.PNG: ".png", MimeType.PDF: ".pdf"}
 # Of an image's metadata, only these keys change how it looks.
 RETAINED_IMAGE_INFO = ("icc_profile", "transparency")
+
+# An image at MAX_MEGAPIXELS takes 200 MB for each copy, so a process decodes one at a time.
+decoding_lock = Lock()
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -70,6 +76,11 @@ def sanitize_upload(file: "File[bytes]") -> FileContent:
             raise CorruptFileError
         return FileContent(mime=mime, data=data)
 
+    with decoding_lock:
+        return sanitize_image(data, mime)
+
+
+def sanitize_image(data: bytes, mime: MimeType) -> FileContent:
     image = decode_image(data, mime)
     encoded_image = encode_image(image, mime, quality=JPEG_QUALITY)
     return FileContent(mime=mime, data=encoded_image, thumbnail=build_thumbnail(image))
@@ -92,6 +103,9 @@ def decode_image(data: bytes, mime: MimeType) -> Image.Image:
         # Only the header has been read so far, so an oversize image is refused without decoding.
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise TooManyPixelsError
+        if max(image.size) > MAX_SIDE_LENGTH:
+            message = _("A photo can be at most %(limit)d pixels wide or tall.")
+            raise InvalidFileError("too_many_pixels", message % {"limit": MAX_SIDE_LENGTH})
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError:
         raise TooManyPixelsError from None
@@ -108,8 +122,10 @@ def encode_image(image: Image.Image, mime: MimeType, *, quality: int) -> bytes:
 
 
 def build_thumbnail(image: Image.Image) -> bytes:
-    """Return a small JPEG of `image`, with transparent areas white."""
+    """Return a small JPEG of `image`, with transparent areas white, and close `image`."""
     foreground = image.convert("RGBA" if image.has_transparency_data else "RGB")
+    # Resizing makes another full-size copy, so the original's pixels are released first.
+    image.close()
     foreground.thumbnail(THUMBNAIL_SIZE)
     thumbnail = Image.new("RGB", foreground.size, "white")
     thumbnail.paste(foreground, mask=foreground.convert("RGBA"))

@@ -52,6 +52,7 @@ def test_type_is_detected_by_content(school, data, expected_mime, expected_name)
         pytest.param(encode_pdf()[:-100], "corrupt_file", id="truncated-pdf"),
         pytest.param(encode_png_with_declared_size(10_000, 5_001), "too_many_pixels", id="50mp"),
         pytest.param(encode_png_with_declared_size(20_000, 20_000), "too_many_pixels", id="400mp"),
+        pytest.param(encode_png_with_declared_size(1, 30_001), "too_many_pixels", id="narrow"),
     ],
 )
 def test_invalid_file_is_refused_with_its_cause(school, tmp_path, data, expected_code):
