@@ -17,7 +17,7 @@ from urllib.parse import urlsplit
 import redis
 
 from dev.database import drop_database, get_database_name
-from dev.settings import BASE_DIR, REDIS_URL
+from dev.settings import BASE_DIR
 
 STARTUP_TIMEOUT_SECONDS = 90
 
@@ -25,12 +25,13 @@ Environment = dict[str, str]
 
 
 @contextmanager
-def create_environment() -> Iterator[Environment]:
-    """Yield the environment variables of a new, seeded database."""
+def create_environment(**overrides: str) -> Iterator[Environment]:
+    """Yield the variables of a new, seeded database. `overrides` can name other servers."""
+    variables = os.environ | overrides
     name = f"skarbik_sandbox_{secrets.token_hex(4)}"
-    database_url = urlsplit(os.environ["DATABASE_URL"])._replace(path=f"/{name}").geturl()
+    database_url = urlsplit(variables["DATABASE_URL"])._replace(path=f"/{name}").geturl()
     with TemporaryDirectory() as media_directory:
-        environment = os.environ | {
+        environment = variables | {
             "DJANGO_SETTINGS_MODULE": "dev.settings",
             "DATABASE_URL": database_url,
             "MEDIA_ROOT": media_directory,
@@ -41,11 +42,13 @@ def create_environment() -> Iterator[Environment]:
             yield environment
         finally:
             drop_database(database_url)
-            delete_redis_keys(prefix=get_database_name(database_url))
+            delete_redis_keys(
+                redis_url=variables["REDIS_URL"], prefix=get_database_name(database_url)
+            )
 
 
-def delete_redis_keys(*, prefix: str) -> None:
-    with redis.Redis.from_url(REDIS_URL) as client:
+def delete_redis_keys(*, redis_url: str, prefix: str) -> None:
+    with redis.Redis.from_url(redis_url) as client:
         for key in client.scan_iter(f"{prefix}*"):
             client.delete(key)
 
@@ -79,12 +82,18 @@ def wait_for_port(port: int, process: subprocess.Popen[bytes]) -> None:
 
 
 @contextmanager
-def run_api(environment: Environment) -> Iterator[str]:
-    """Yield the URL of a new uvicorn process."""
-    port = get_free_port()
+def run_api_process(environment: Environment, port: int) -> Iterator[subprocess.Popen[bytes]]:
     arguments = ["uvicorn", "config.asgi:application", f"--port={port}", "--lifespan=off"]
     with run_module([*arguments, "--log-level=warning"], environment) as process:
         wait_for_port(port, process)
+        yield process
+
+
+@contextmanager
+def run_api(environment: Environment) -> Iterator[str]:
+    """Yield the URL of a new uvicorn process."""
+    port = get_free_port()
+    with run_api_process(environment, port):
         yield f"http://127.0.0.1:{port}"
 
 

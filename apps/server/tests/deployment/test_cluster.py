@@ -9,8 +9,9 @@ import psycopg
 import pytest
 
 from dev.sandbox import create_environment, run_api, run_module, run_worker
+from dev.services import run_redis, wait_until
 from tests.deployment.clients import RemoteClass, connect_socket, open_socket
-from tests.deployment.services import PrivateRedis, run_recording_server, wait_until
+from tests.deployment.services import run_recording_server
 
 SERVER_DISCONNECT = ("disconnect", "io server disconnect")
 
@@ -18,9 +19,7 @@ SERVER_DISCONNECT = ("disconnect", "io server disconnect")
 @pytest.fixture(scope="module")
 def cluster():
     with ExitStack() as stack:
-        redis = PrivateRedis()
-        redis.start()
-        stack.callback(redis.stop)
+        redis = stack.enter_context(run_redis())
         relay = stack.enter_context(run_recording_server())
         environment = stack.enter_context(create_environment()) | {
             "REDIS_URL": redis.url,

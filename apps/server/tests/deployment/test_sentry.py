@@ -6,8 +6,9 @@ import pytest
 import requests
 
 from dev.sandbox import run_api
+from dev.services import wait_until
 from tests.deployment.clients import TIMEOUT_SECONDS
-from tests.deployment.services import run_recording_server, wait_until
+from tests.deployment.services import run_recording_server
 from tests.deployment.test_production_settings import REQUIRED_VARIABLES
 
 PERSONAL_VALUE = "Kowalska"
