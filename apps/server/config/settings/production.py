@@ -45,7 +45,7 @@ LOGGING = {
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {
         "django": {"level": "ERROR"},
-        "skarbik": {"level": "INFO"},
+        "skarbik": {"level": env.str("LOG_LEVEL", default="INFO")},
         "uvicorn": {"propagate": True},
         # At INFO, these two log the client's address and the query string.
         "uvicorn.access": {"level": "WARNING"},
