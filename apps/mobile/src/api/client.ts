@@ -10,14 +10,18 @@ export type ApiClient = Client<paths>;
 
 interface ApiClientOptions {
   baseUrl: string;
+  timeoutMs?: number;
   getToken: () => string | undefined;
   getLanguage: () => string;
   onTokenRefused: () => void;
 }
 
-async function fetchWithTimeout(request: Request): Promise<Response> {
+async function fetchWithTimeout(
+  request: Request,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+): Promise<Response> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     return await fetch(request, { signal: controller.signal });
   } finally {
@@ -26,7 +30,10 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
-  const client = createClient<paths>({ baseUrl: options.baseUrl, fetch: fetchWithTimeout });
+  const client = createClient<paths>({
+    baseUrl: options.baseUrl,
+    fetch: (request) => fetchWithTimeout(request, options.timeoutMs),
+  });
   client.use({
     onRequest({ request }) {
       const token = options.getToken();

@@ -1,12 +1,13 @@
 /** The loading, error, missing and offline states of every screen that shows a query. */
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { onlineManager, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { getErrorMessage, isNotFound } from '@/api/errors';
 import { goBack } from '@/lib/navigation';
+import { waitAtMost } from '@/lib/timeout';
 import { spacing } from '@/theme/tokens';
 
 import { RowSegment } from './card';
@@ -16,6 +17,8 @@ import { ScrollBody, useRefreshProps } from './scroll-body';
 import { Skeleton } from './skeleton';
 import { Column } from './stack';
 import { StaleDataNotice } from './stale-data-notice';
+
+const SPINNER_TIMEOUT_MS = 15_000;
 
 export interface QueryState<Data> extends Pick<
   UseQueryResult,
@@ -27,6 +30,11 @@ export interface QueryState<Data> extends Pick<
 
 function hasData<Data>(query: QueryState<Data>): query is QueryState<Data> & { data: Data } {
   return query.data !== undefined && !isNotFound(query.error);
+}
+
+/** A refetch without a connection stays paused, and must not keep the spinner turning. */
+function refreshQuery(query: QueryState<unknown>): Promise<unknown> {
+  return waitAtMost(query.refetch(), onlineManager.isOnline() ? SPINNER_TIMEOUT_MS : 0);
 }
 
 /** What stands in for a query that has no data to show. */
@@ -73,7 +81,7 @@ export function QueryGate<Data>({ query, children }: QueryProps<Data>) {
 /** A scrolling page with pull to refresh. A failed refetch keeps the data. */
 export function QueryView<Data>({ query, children }: QueryProps<Data>) {
   return (
-    <ScrollBody onRefresh={() => query.refetch()}>
+    <ScrollBody onRefresh={() => refreshQuery(query)}>
       {hasData(query) ? (
         <>
           <StaleDataNotice query={query} />
@@ -103,7 +111,7 @@ interface QueryListProps<Item> {
 }
 
 export function QueryList<Item>({ query, layout = 'cards', ...props }: QueryListProps<Item>) {
-  const refreshProps = useRefreshProps(() => query.refetch());
+  const refreshProps = useRefreshProps(() => refreshQuery(query));
   const items = isNotFound(query.error) ? [] : props.items;
 
   const renderItem: ListRenderItem<Item> = ({ item, index }) => {

@@ -41,6 +41,8 @@ export async function persistCache(
   // The library removes an unreadable cache before it throws, so the app starts with none.
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
   if (signal.aborted) return;
+  // Changes made while the app was closed sent no event.
+  void queryClient.invalidateQueries({ refetchType: 'none' });
 
   const unsubscribe = persistQueryClientSubscribe({
     ...options,

@@ -1,7 +1,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { isNotFound } from '@/api/errors';
-import { CLASSES_KEY, getClassKey } from '@/api/query-client';
+import { ANY_CLASS_KEY, CLASSES_KEY, getClassKey } from '@/api/query-client';
 import type { SchoolClass } from '@/api/types';
 
 function hasLostAccess(previous: SchoolClass, current: SchoolClass | undefined): boolean {
@@ -28,7 +28,7 @@ export function purgeOnLostAccess(queryClient: QueryClient, onPurged: () => void
   return queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated') return;
     const { action, query } = event;
-    const isClassQuery = query.queryKey[0] === getClassKey('')[0];
+    const isClassQuery = query.queryKey[0] === ANY_CLASS_KEY[0];
     if (isClassQuery && action.type === 'error' && isNotFound(action.error)) {
       void queryClient.invalidateQueries({ queryKey: CLASSES_KEY }, { cancelRefetch: false });
     }

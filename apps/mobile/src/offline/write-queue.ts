@@ -125,7 +125,9 @@ export function createWriteQueue({
     store.setState({ awaitedId: record.id });
     showRecord(record);
     void sendPending();
-    return (await waitAtMost(outcome, FORM_TIMEOUT_MS)) ?? { status: 'pending' };
+    const promptOutcome = await waitAtMost(outcome, FORM_TIMEOUT_MS);
+    // A record that has left the queue is saved, even if the screens are still being refreshed.
+    return promptOutcome ?? { status: findRecord(record.id) ? 'pending' : 'saved' };
   }
 
   /**

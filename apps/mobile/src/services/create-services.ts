@@ -14,18 +14,20 @@ import { createUserData } from './create-user-data';
 export type Services = ReturnType<typeof createServices>;
 
 interface ServiceOptions {
+  requestTimeoutMs?: number;
   /** Replaces the queue's backoff. */
   getRetryDelay?: (failureCount: number) => number;
 }
 
 /** Builds everything that lives as long as the app does. */
-export function createServices(adapters: Adapters, { getRetryDelay }: ServiceOptions = {}) {
+export function createServices(adapters: Adapters, options: ServiceOptions = {}) {
   const session = createSessionStore(adapters.secureStorage);
   const preferences = createPreferencesStore();
   const queryClient = createQueryClient();
   const i18n = createI18n();
   const api = createApiClient({
     baseUrl: adapters.apiUrl,
+    timeoutMs: options.requestTimeoutMs,
     getToken: () => session.getState().session?.token,
     getLanguage: () => i18n.language,
     onTokenRefused: () => session.setState({ session: null, isExpired: true }),
@@ -35,18 +37,19 @@ export function createServices(adapters: Adapters, { getRetryDelay }: ServiceOpt
     sendRecord: (record, onProgress) => sendRecord({ api, adapters }, record, onProgress),
     onSaved: (record) => refreshAfterWrite(queryClient, record.classId),
     getErrorMessage: (error) => getErrorMessage(error, i18n.t),
-    getRetryDelay,
+    getRetryDelay: options.getRetryDelay,
   });
   const userData = createUserData({ session, queryClient, queue, media: adapters.media });
 
   preferences.subscribe((state) => {
+    adapters.setColorScheme(state.theme === 'system' ? 'unspecified' : state.theme);
     const language = resolveLanguage(state.language);
     if (language !== i18n.language) void i18n.changeLanguage(language);
   });
 
   async function restoreState(): Promise<void> {
     await Promise.all([session.persist.rehydrate(), preferences.persist.rehydrate()]);
-    await userData.waitUntilLoaded();
+    await userData.finishLoading();
   }
 
   return {

@@ -69,5 +69,12 @@ export function createUserData({ session, queryClient, queue, media }: UserDataO
     return () => cleanups.forEach((cleanup) => cleanup());
   }
 
-  return { start, waitUntilLoaded: () => loading };
+  /** Call once the stored session is restored. */
+  async function finishLoading(): Promise<void> {
+    void media.clearCache();
+    // The app may have been killed between the end of a session and its purge.
+    await (session.getState().session ? loading : removeStoredCaches());
+  }
+
+  return { start, finishLoading };
 }

@@ -83,7 +83,7 @@ test.each([
   await openApp((await arrangeParent()).parent);
   await press('Pay');
 
-  await press(new RegExp(`^${label}`));
+  await press(new RegExp(label));
 
   expect(Clipboard.setStringAsync).toHaveBeenLastCalledWith(expectedText);
 });

@@ -30,7 +30,7 @@ function CopyRow({ label, text, copiedText = text, copyLabel }: CopyRowProps) {
   const { runAction } = useAction();
   return (
     <Touchable
-      aria-label={`${copyLabel}: ${text}`}
+      aria-label={`${label} ${text}. ${copyLabel}`}
       onPress={() => runAction(() => Clipboard.setStringAsync(copiedText), t('common.copied'))}
       style={styles.row}
     >

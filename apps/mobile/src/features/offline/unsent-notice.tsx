@@ -1,26 +1,48 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '@/components/notice';
-import { isFailed } from '@/offline/records';
+import { isFailed, type QueuedRecord } from '@/offline/records';
 import { useAllUnsentRecords } from '@/offline/use-unsent-records';
+import { spacing } from '@/theme/tokens';
+import { createStyles } from '@/theme/use-theme';
 
-/** Leads to the unsent records while there are any. */
-export function UnsentNotice() {
+function UnsentNotice({ records }: { records: QueuedRecord[] }) {
   const { t } = useTranslation();
-  const records = useAllUnsentRecords();
   const failedCount = records.filter(isFailed).length;
-  if (records.length === 0) return null;
+  const openList = () => router.push('/unsent');
+  if (failedCount > 0) {
+    const message = t('offline.failedCount', { count: failedCount });
+    return <Notice tone="danger" message={message} onPress={openList} />;
+  }
+  const message = t('offline.pendingCount', { count: records.length });
+  return <Notice tone="info" icon="cloud-upload-outline" message={message} onPress={openList} />;
+}
+
+/** Puts a link to the unsent records above `children` while there are any. */
+export function UnsentNoticeLayout({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const records = useAllUnsentRecords();
+  const hasNotice = records.length > 0;
   return (
-    <Notice
-      tone={failedCount > 0 ? 'danger' : 'info'}
-      icon={failedCount > 0 ? 'alert-circle-outline' : 'cloud-upload-outline'}
-      message={
-        failedCount > 0
-          ? t('offline.failedCount', { count: failedCount })
-          : t('offline.pendingCount', { count: records.length })
-      }
-      onPress={() => router.push('/unsent')}
-    />
+    <View style={styles.layout}>
+      {hasNotice && (
+        <View style={[styles.notice, { paddingTop: insets.top + spacing.xs }]}>
+          <UnsentNotice records={records} />
+        </View>
+      )}
+      <SafeAreaInsetsContext value={hasNotice ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </View>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  layout: { flex: 1, backgroundColor: colors.page },
+  notice: { paddingHorizontal: spacing.lg },
+}));

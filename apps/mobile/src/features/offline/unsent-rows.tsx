@@ -41,7 +41,12 @@ export function UnsentBadge({ record }: { record: QueuedRecord }) {
   return <Badge {...badge} />;
 }
 
-function UnsentRow({ record, actions }: { record: QueuedRecord; actions: SheetAction[] }) {
+interface UnsentRowProps {
+  record: QueuedRecord;
+  actions?: SheetAction[];
+}
+
+export function UnsentRow({ record, actions = [] }: UnsentRowProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const recordActions = useUnsentActions(record);
@@ -95,7 +100,7 @@ export function UnsentRows<Item extends QueuedRecord>(props: UnsentRowsProps<Ite
   return (
     <RowGroup>
       {props.records.map((record) => (
-        <UnsentRow key={record.id} record={record} actions={props.listActions?.(record) ?? []} />
+        <UnsentRow key={record.id} record={record} actions={props.listActions?.(record)} />
       ))}
     </RowGroup>
   );

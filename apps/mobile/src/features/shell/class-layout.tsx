@@ -6,6 +6,7 @@ import { QueryGate } from '@/components/query-states';
 import { Screen } from '@/components/screen';
 import { CurrentClassContext } from '@/features/classes/current-class';
 import { getClassesQuery } from '@/features/classes/queries';
+import { ClassPrefetch } from '@/features/offline/prefetch';
 import { useServices } from '@/services/provider';
 
 import { useStackOptions } from './use-stack-options';
@@ -31,6 +32,7 @@ export function ClassLayout() {
   return (
     <CurrentClassContext key={schoolClass.id} value={schoolClass}>
       <Stack screenOptions={stackOptions} />
+      <ClassPrefetch />
     </CurrentClassContext>
   );
 }

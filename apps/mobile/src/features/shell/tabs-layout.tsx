@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TabBar } from '@/components/tab-bar';
 import { listVisibleTabs } from '@/config/tabs';
 import { useCurrentClass } from '@/features/classes/current-class';
+import { UnsentNoticeLayout } from '@/features/offline/unsent-notice';
 
 function RoleTabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -19,6 +20,8 @@ function RoleTabBar({ state, navigation }: BottomTabBarProps) {
 
 export function TabsLayout() {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <RoleTabBar {...props} />} />
+    <UnsentNoticeLayout>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <RoleTabBar {...props} />} />
+    </UnsentNoticeLayout>
   );
 }

@@ -9,12 +9,18 @@ import { createServices } from '@/services/create-services';
 import { ServicesProvider } from '@/services/provider';
 
 import { createTestAdapters } from './adapters';
+import { setConnected } from '../../network';
 
 beforeEach(async () => {
   // A real server answers at any time, so updates outside act() are expected here.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  setConnected(true);
   await AsyncStorage.clear();
 });
+
+export async function setOnline(isOnline) {
+  await act(async () => setConnected(isOnline));
+}
 
 export function launchApp({ adapters = createTestAdapters(), location = '/' } = {}) {
   const services = createServices(adapters);
