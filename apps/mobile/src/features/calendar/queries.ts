@@ -44,6 +44,8 @@ export function getEventQuery({ api, classId }: ClassScope, eventId: string) {
 export function getCancellationQuery({ api, classId }: ClassScope, eventId: string) {
   return queryOptions({
     queryKey: getClassKey(classId, 'event', eventId, 'cancellation'),
+    // The proposed refunds become a form's values, so a cached copy must never be shown.
+    gcTime: 0,
     queryFn: () =>
       unwrapResponse(
         api.GET('/classes/{classId}/events/{eventId}/cancellation', {

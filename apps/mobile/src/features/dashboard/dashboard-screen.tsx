@@ -1,49 +1,88 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { RowGroup } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
 import { QueryView } from '@/components/query-states';
 import { Row } from '@/components/row';
 import { TabScreen } from '@/components/screen';
 import { Amount } from '@/components/text';
 import { IconTile } from '@/components/tile';
-import { listBasketItems } from '@/features/basket/basket-items';
+import { useBasketItems } from '@/features/basket/use-basket-items';
 import { useClassScope, useCurrentClass } from '@/features/classes/current-class';
 
+import { ChildAccounts, FamilyCredits } from './child-accounts';
 import { ClassSwitcher } from './class-switcher';
 import { ChildLinkNotice, FamilySection, FamilySummary } from './family-summary';
+import { LatestAnnouncement } from './latest-announcement';
+import { NextEvents } from './next-events';
+import { NotificationBell } from './notification-bell';
 import { getDashboardQuery } from './queries';
 import { TreasurerSummary } from './treasurer-summary';
 
-function MoneySummary({ dashboard }: { dashboard: Schemas['Dashboard'] }) {
+function BalanceRow({ total }: { total: number }) {
   const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <Row
+        leading={<IconTile icon="wallet-outline" />}
+        title={t('dashboard.balance')}
+        subtitle={total < 0 && t('dashboard.negativeBalance')}
+        trailing={<Amount value={total} />}
+        onPress={() => router.navigate('/expenses')}
+      />
+    </RowGroup>
+  );
+}
+
+function NoNews() {
+  const { t } = useTranslation();
+  const { canPost } = useCurrentClass().permissions;
+  const postAction = { label: t('board.new'), onPress: () => router.push('/announcement/new') };
+  return (
+    <EmptyState
+      icon="calendar-outline"
+      title={t('dashboard.noNews.title')}
+      message={t('dashboard.noNews.message')}
+      action={canPost ? postAction : undefined}
+    />
+  );
+}
+
+function DashboardContent({ dashboard }: { dashboard: Schemas['Dashboard'] }) {
   const { ownChildren } = useCurrentClass();
-  const { balance, treasurer, familyInstallments } = dashboard;
-  const items = listBasketItems(familyInstallments, ownChildren);
+  const { balance, treasurer, familyCredits, nextEvents, latestAnnouncement } = dashboard;
+  const items = useBasketItems(dashboard.familyInstallments);
+  const news = (
+    <>
+      <NextEvents events={nextEvents} />
+      {latestAnnouncement && <LatestAnnouncement announcement={latestAnnouncement} />}
+    </>
+  );
 
   if (balance && treasurer) {
     return (
       <>
         <TreasurerSummary balance={balance} overview={treasurer} />
+        {news}
         <FamilySection items={items} />
+        <ChildAccounts />
+        <FamilyCredits credits={familyCredits} />
       </>
     );
   }
+  const hasChildren = ownChildren.length > 0;
   return (
     <>
-      {ownChildren.length > 0 && <FamilySummary items={items} />}
+      {hasChildren && <FamilySummary items={items} />}
       <ChildLinkNotice />
-      {balance && (
-        <RowGroup>
-          <Row
-            leading={<IconTile icon="wallet-outline" />}
-            title={t('dashboard.balance')}
-            subtitle={balance.total < 0 && t('dashboard.negativeBalance')}
-            trailing={<Amount value={balance.total} />}
-          />
-        </RowGroup>
-      )}
+      <FamilyCredits credits={familyCredits} />
+      {balance && <BalanceRow total={balance.total} />}
+      {news}
+      {!hasChildren && nextEvents.length === 0 && !latestAnnouncement && <NoNews />}
+      <ChildAccounts />
     </>
   );
 }
@@ -51,8 +90,13 @@ function MoneySummary({ dashboard }: { dashboard: Schemas['Dashboard'] }) {
 export function DashboardScreen() {
   const query = useQuery(getDashboardQuery(useClassScope()));
   return (
-    <TabScreen header={<ClassSwitcher />}>
-      <QueryView query={query}>{(dashboard) => <MoneySummary dashboard={dashboard} />}</QueryView>
+    <TabScreen
+      header={<ClassSwitcher />}
+      actions={<NotificationBell unreadCount={query.data?.unreadNotificationCount ?? 0} />}
+    >
+      <QueryView query={query}>
+        {(dashboard) => <DashboardContent dashboard={dashboard} />}
+      </QueryView>
     </TabScreen>
   );
 }

@@ -39,6 +39,15 @@ export function TreasurerSummary({ balance, overview }: TreasurerSummaryProps) {
             onPress={() => router.push('/children')}
           />
         )}
+        {overview.billedWithdrawals.map(({ eventId, eventTitle, dueId, childId, childName }) => (
+          <Row
+            key={`${eventId}:${childId}`}
+            leading={<IconTile icon="warning-outline" tone="warning" />}
+            title={t('dashboard.billedWithdrawal', { name: childName })}
+            subtitle={t('dashboard.billedWithdrawalHint', { title: eventTitle })}
+            onPress={() => router.push(`/due/${dueId}`)}
+          />
+        ))}
       </RowGroup>
       <QuickActions />
       <SetupGuide overview={overview} />

@@ -1,3 +1,3 @@
 export function createTestCalendar() {
-  return {};
+  return { openEventForm: jest.fn().mockResolvedValue('opened') };
 }

@@ -1,0 +1,1 @@
+export { EditAnnouncementScreen as default } from '@/features/board/edit-announcement-screen';

@@ -1,0 +1,1 @@
+export { AnnouncementScreen as default } from '@/features/board/announcement-screen';

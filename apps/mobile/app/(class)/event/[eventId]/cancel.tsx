@@ -1,0 +1,1 @@
+export { CancelEventScreen as default } from '@/features/calendar/cancel-event-screen';

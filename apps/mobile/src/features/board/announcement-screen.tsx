@@ -1,0 +1,104 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import type { Schemas } from '@/api/types';
+import { Button } from '@/components/button';
+import { Card, RowGroup } from '@/components/card';
+import { QueryGate, QueryPlaceholder } from '@/components/query-states';
+import { Screen } from '@/components/screen';
+import { ScrollBody } from '@/components/scroll-body';
+import { Section } from '@/components/section';
+import { StaleDataNotice } from '@/components/stale-data-notice';
+import { Text } from '@/components/text';
+import { useClassScope } from '@/features/classes/current-class';
+import { AttachmentList } from '@/features/files/attachment-list';
+import { UnsentRows } from '@/features/offline/unsent-rows';
+import { useUnsentRecords } from '@/offline/use-unsent-records';
+
+import { AuthorLine } from './announcement-card';
+import { AnnouncementMenu } from './announcement-menu';
+import { CommentComposer } from './comment-composer';
+import { CommentRow } from './comment-row';
+import { getAnnouncementQuery, getCommentsQuery } from './queries';
+
+function AnnouncementBody({ announcement }: { announcement: Schemas['Announcement'] }) {
+  return (
+    <Card>
+      <AuthorLine announcement={announcement} />
+      <Text variant="heading" role="heading" selectable>
+        {announcement.title}
+      </Text>
+      <Text selectable>{announcement.body}</Text>
+      <AttachmentList attachments={announcement.attachments} />
+    </Card>
+  );
+}
+
+/** Pages arrive newest first, and a conversation reads oldest first. */
+function Comments({ announcementId }: { announcementId: string }) {
+  const { t } = useTranslation();
+  const query = useInfiniteQuery(getCommentsQuery(useClassScope(), announcementId));
+  const comments = query.data?.pages.flatMap((page) => page.results).reverse();
+  const unsentComments = useUnsentRecords('comment').filter(
+    ({ ids }) => ids.announcementId === announcementId,
+  );
+  return (
+    <Section title={t('board.comments.title')}>
+      {!comments && <QueryPlaceholder query={query} />}
+      {comments?.length === 0 && unsentComments.length === 0 && (
+        <Text color="secondaryText">{t('board.comments.empty')}</Text>
+      )}
+      {query.hasNextPage && (
+        <Button
+          variant="plain"
+          label={t('board.comments.showEarlier')}
+          isBusy={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+      <RowGroup>
+        {comments?.map((comment) => (
+          <CommentRow key={comment.id} comment={comment} />
+        ))}
+      </RowGroup>
+      <UnsentRows records={unsentComments} />
+    </Section>
+  );
+}
+
+export function AnnouncementScreen() {
+  const { t } = useTranslation();
+  const { announcementId } = useLocalSearchParams<{ announcementId: string }>();
+  const scope = useClassScope();
+  const query = useQuery(getAnnouncementQuery(scope, announcementId));
+  const commentsQuery = useInfiniteQuery(getCommentsQuery(scope, announcementId));
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const refetchAll = () => Promise.all([query.refetch(), commentsQuery.refetch()]);
+
+  return (
+    <Screen
+      title={t('board.announcement')}
+      actions={query.data && <AnnouncementMenu announcement={query.data} />}
+    >
+      <QueryGate query={query}>
+        {(announcement) => (
+          <>
+            <ScrollBody ref={scrollRef} onRefresh={refetchAll}>
+              <StaleDataNotice query={query} />
+              <AnnouncementBody announcement={announcement} />
+              <Comments announcementId={announcementId} />
+            </ScrollBody>
+            <CommentComposer
+              announcement={announcement}
+              // The new row is laid out in the next frame.
+              onSent={() => requestAnimationFrame(() => scrollRef.current?.scrollToEnd())}
+            />
+          </>
+        )}
+      </QueryGate>
+    </Screen>
+  );
+}

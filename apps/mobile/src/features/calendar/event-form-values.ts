@@ -1,0 +1,139 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import type { Schemas } from '@/api/types';
+import { attachmentsSchema } from '@/features/files/attachments';
+import { generateId } from '@/lib/ids';
+import { parseAmountOrZero } from '@/lib/money';
+import { createAmountSchema, createOptionalTextSchema, createTextSchema } from '@/lib/schemas';
+import { parseWallTime, splitWallTime, toWallTime } from '@/lib/wall-time';
+
+import { EVENT_TYPES, type EventDetail } from './events';
+
+export const DUE_CHOICES = ['none', 'new', 'existing'] as const;
+
+const TITLE_MAX_LENGTH = 60;
+const PLACE_MAX_LENGTH = 120;
+const DESCRIPTION_MAX_LENGTH = 4000;
+const MAX_CAPACITY = 60;
+
+/** Times are wall times. An empty `capacity`, `signupDeadline` or `linkedDueId` means none. */
+function createEventShape(t: TFunction) {
+  return z.object({
+    type: z.enum(EVENT_TYPES),
+    title: createTextSchema(t, TITLE_MAX_LENGTH),
+    start: z.string(),
+    end: z.string(),
+    place: createOptionalTextSchema(t, PLACE_MAX_LENGTH),
+    description: createOptionalTextSchema(t, DESCRIPTION_MAX_LENGTH),
+    capacity: z.string().trim(),
+    signupDeadline: z.string(),
+    dueChoice: z.enum(DUE_CHOICES),
+    linkedDueId: z.string(),
+    newDue: z.object({
+      id: z.string(),
+      installmentId: z.string(),
+      amountPerChild: z.string(),
+      deadline: z.string(),
+    }),
+    attachments: attachmentsSchema,
+  });
+}
+
+export type EventFormValues = z.infer<ReturnType<typeof createEventShape>>;
+
+function isValidCapacity(text: string): boolean {
+  return /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= MAX_CAPACITY;
+}
+
+export function createEventSchema(t: TFunction) {
+  return createEventShape(t).superRefine((values, context) => {
+    const addIssue = (path: string, message: string) =>
+      context.addIssue({ code: 'custom', path: path.split('.'), message });
+
+    if (values.end < values.start) addIssue('end', t('calendar.editor.errors.end'));
+    // The remaining fields are hidden for other types, so their values must not block saving.
+    if (values.type !== 'trip') return;
+
+    if (values.capacity && !isValidCapacity(values.capacity)) {
+      addIssue('capacity', t('calendar.editor.errors.capacity', { maxCapacity: MAX_CAPACITY }));
+    }
+    if (values.signupDeadline > values.start) {
+      addIssue('signupDeadline', t('calendar.editor.errors.signupDeadline'));
+    }
+    if (values.dueChoice === 'existing' && !values.linkedDueId) {
+      addIssue('linkedDueId', t('calendar.editor.errors.linkedDue'));
+    }
+    const amountIssue = createAmountSchema(t).safeParse(values.newDue.amountPerChild).error
+      ?.issues[0];
+    if (values.dueChoice === 'new' && amountIssue) {
+      addIssue('newDue.amountPerChild', amountIssue.message);
+    }
+  });
+}
+
+export function getNewEventValues(day: string): EventFormValues {
+  return {
+    type: 'trip',
+    title: '',
+    start: `${day}T09:00`,
+    end: `${day}T11:00`,
+    place: '',
+    description: '',
+    capacity: '',
+    signupDeadline: '',
+    dueChoice: 'none',
+    linkedDueId: '',
+    newDue: { id: generateId(), installmentId: generateId(), amountPerChild: '', deadline: day },
+    attachments: [],
+  };
+}
+
+export function getStoredEventValues(event: EventDetail): EventFormValues {
+  const start = toWallTime(event.start);
+  return {
+    ...getNewEventValues(splitWallTime(start).day),
+    type: event.type,
+    title: event.title,
+    start,
+    end: toWallTime(event.end),
+    place: event.place,
+    description: event.description,
+    capacity: event.capacity?.toString() ?? '',
+    signupDeadline: event.signupDeadline ? toWallTime(event.signupDeadline) : '',
+    dueChoice: event.linkedDue ? 'existing' : 'none',
+    linkedDueId: event.linkedDue?.id ?? '',
+    attachments: event.attachments,
+  };
+}
+
+function formatInstant(wallTime: string): string {
+  return parseWallTime(wallTime).toISOString();
+}
+
+function buildNewDue({ title, newDue }: EventFormValues): Schemas['EventDueInputRequest'] {
+  const { id, installmentId, deadline } = newDue;
+  const amount = parseAmountOrZero(newDue.amountPerChild);
+  const installments = [{ id: installmentId, amount, dueDate: deadline }];
+  return { id, title, amountPerChild: amount, deadline, installments };
+}
+
+/** Only a trip's form shows the due, so any other event keeps `storedDueId`. */
+export function buildEventTerms(values: EventFormValues, storedDueId: string | null = null) {
+  const { title, place, description, capacity, signupDeadline, dueChoice } = values;
+  const terms = {
+    title,
+    start: formatInstant(values.start),
+    end: formatInstant(values.end),
+    place,
+    description,
+  };
+  if (values.type !== 'trip') return { ...terms, linkedDueId: storedDueId };
+  return {
+    ...terms,
+    capacity: capacity ? Number(capacity) : null,
+    signupDeadline: signupDeadline ? formatInstant(signupDeadline) : null,
+    linkedDueId: dueChoice === 'existing' ? values.linkedDueId : null,
+    newDue: dueChoice === 'new' ? buildNewDue(values) : null,
+  };
+}

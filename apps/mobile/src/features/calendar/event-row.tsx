@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/badge';
+import { Row } from '@/components/row';
+import { useIsTreasurer } from '@/features/classes/current-class';
+import { useFormat } from '@/i18n/use-format';
+
+import { AnswerBadge, RegistrationBadge } from './badges';
+import { DateTile } from './date-tile';
+import { type EventSummary, isActiveRegistration } from './events';
+import { describeEvent } from './labels';
+import { useOwnAnswer } from './use-attendance';
+
+/** Return the one status that matters most to this user, if there is any. */
+function useEventBadge(event: EventSummary): ReactNode {
+  const { t } = useTranslation();
+  const isTreasurer = useIsTreasurer();
+  const { answer, isPending } = useOwnAnswer(event);
+  const registrations = event.familyRegistrations.filter(isActiveRegistration);
+  const registration = registrations.find(({ state }) => state === 'requested') ?? registrations[0];
+
+  if (event.cancelled) {
+    return <Badge icon="close-circle" tone="danger" label={t('calendar.cancelled')} />;
+  }
+  if (answer && isPending) {
+    const label = t(`calendar.meeting.answers.${answer}`);
+    return <Badge icon="cloud-upload-outline" tone="neutral" label={label} />;
+  }
+  if (answer) return <AnswerBadge answer={answer} />;
+  if (isTreasurer && event.requestedCount > 0) {
+    const label = t('calendar.trip.requestCount', { count: event.requestedCount });
+    return <Badge icon="hourglass-outline" tone="info" label={label} />;
+  }
+  return registration && <RegistrationBadge state={registration.state} />;
+}
+
+export function EventRow({ event }: { event: EventSummary }) {
+  const { t } = useTranslation();
+  return (
+    <Row
+      leading={<DateTile instant={event.start} />}
+      title={event.title}
+      subtitle={describeEvent(event, t, useFormat())}
+      trailing={useEventBadge(event)}
+      onPress={() => router.push(`/event/${event.id}`)}
+    />
+  );
+}
