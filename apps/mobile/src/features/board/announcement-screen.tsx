@@ -1,8 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/button';
@@ -75,7 +73,6 @@ export function AnnouncementScreen() {
   const scope = useClassScope();
   const query = useQuery(getAnnouncementQuery(scope, announcementId));
   const commentsQuery = useInfiniteQuery(getCommentsQuery(scope, announcementId));
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const refetchAll = () => Promise.all([query.refetch(), commentsQuery.refetch()]);
 
   return (
@@ -86,16 +83,12 @@ export function AnnouncementScreen() {
       <QueryGate query={query}>
         {(announcement) => (
           <>
-            <ScrollBody ref={scrollRef} onRefresh={refetchAll}>
+            <ScrollBody onRefresh={refetchAll}>
               <StaleDataNotice query={query} />
               <AnnouncementBody announcement={announcement} />
               <Comments announcementId={announcementId} />
             </ScrollBody>
-            <CommentComposer
-              announcement={announcement}
-              // The new row is laid out in the next frame.
-              onSent={() => requestAnimationFrame(() => scrollRef.current?.scrollToEnd())}
-            />
+            <CommentComposer announcement={announcement} />
           </>
         )}
       </QueryGate>

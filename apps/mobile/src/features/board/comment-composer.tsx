@@ -9,23 +9,19 @@ import { useDiscardGuard } from '@/components/form/form';
 import { Footer } from '@/components/screen';
 import { generateId } from '@/lib/ids';
 import { useAction } from '@/lib/use-action';
-import { useRecordDraft } from '@/offline/use-create-record';
+import { useRecordDraft, useShowSaveStatus } from '@/offline/use-create-record';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import { type CommentValues, createCommentSchema } from './schemas';
 import { useCreateComment } from './use-create-comment';
 
-interface CommentComposerProps {
-  announcement: Schemas['Announcement'];
-  onSent: () => void;
-}
-
-export function CommentComposer({ announcement, onSent }: CommentComposerProps) {
+export function CommentComposer({ announcement }: { announcement: Schemas['Announcement'] }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const fieldStyles = useFieldStyles();
   const createComment = useCreateComment(announcement);
+  const showSaveStatus = useShowSaveStatus();
   const { isBusy, runAction } = useAction();
   const { id, draft } = useRecordDraft<CommentValues>('comment');
   const [text, setText] = useState(draft?.body ?? '');
@@ -34,10 +30,10 @@ export function CommentComposer({ announcement, onSent }: CommentComposerProps) 
   useDiscardGuard(body !== '');
 
   async function sendComment() {
-    await createComment(draft ? id : generateId(), body, { body });
+    const status = await createComment(draft ? id : generateId(), body, { body });
     // What was typed while the comment was being sent stays in the field.
     setText((currentText) => currentText.replace(text, ''));
-    onSent();
+    showSaveStatus(status, t('board.comments.posted'));
   }
 
   return (
