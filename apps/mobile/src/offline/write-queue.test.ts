@@ -27,7 +27,7 @@ function buildRecord(id, fields = {}) {
 }
 
 async function openQueue(userId = 'anna') {
-  const sendRecord = jest.fn(async (_record) => {});
+  const sendRecord = jest.fn(async () => {});
   const fileStore = {
     keepFile: async (file) => ({ ...file, isKept: true }),
     deleteFile: jest.fn(),

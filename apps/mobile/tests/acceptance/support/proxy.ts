@@ -31,7 +31,7 @@ function answerWithError(response, status) {
 export async function startProxy() {
   const proxy = {
     url: '',
-    chooseFault: (_request) => undefined,
+    chooseFault: () => undefined,
     /** The idempotency keys that the server accepted, in order of first acceptance. */
     acceptedKeys: new Set(),
   };
