@@ -49,7 +49,10 @@ function launchChromium(): Promise<Browser> {
   const executablePath =
     process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
   // The page is served by request interception, which Chromium does not count as a local address.
-  return chromium.launch({ executablePath, args: ['--disable-features=LocalNetworkAccessChecks'] });
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-gpu', '--disable-features=LocalNetworkAccessChecks'],
+  });
 }
 
 export class Preview {
