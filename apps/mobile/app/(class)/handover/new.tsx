@@ -1,0 +1,1 @@
+export { NewHandoverScreen as default } from '@/features/handovers/new-handover-screen';

@@ -1,0 +1,27 @@
+import { buildListItems } from './list-items';
+
+const createRecord = (id, date) => ({ id, body: { date } });
+
+test('an unsent expense leads its own month', () => {
+  const expenses = [
+    { id: 'january', date: '2027-01-07' },
+    { id: 'december', date: '2026-12-20' },
+  ];
+
+  const items = buildListItems(expenses, [createRecord('unsent', '2026-12-01')]);
+
+  expect(items).toMatchObject([
+    { id: 'january', month: '2027-01-01', isFirst: true, isLast: true },
+    { id: 'unsent', month: '2026-12-01', isFirst: true, isLast: false },
+    { id: 'december', month: '2026-12-01', isFirst: false, isLast: true },
+  ]);
+});
+
+test('an unsent expense that the server already has is listed once', () => {
+  const items = buildListItems(
+    [{ id: 'a', date: '2027-01-07' }],
+    [createRecord('a', '2027-01-07')],
+  );
+
+  expect(items).toHaveLength(1);
+});

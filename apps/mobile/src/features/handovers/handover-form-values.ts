@@ -1,0 +1,63 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import type { Child } from '@/features/children/queries';
+import { type Debt, filterUnclaimed, sumDebts } from '@/features/payments/debts';
+import { createAmountSchema, createOptionalTextSchema } from '@/lib/schemas';
+
+const GIVER_NAME_MAX_LENGTH = 70;
+
+/** The `giverMembershipId` of a giver whose name is typed. */
+export const TYPED_GIVER = '';
+
+export function createHandoverSchema(t: TFunction) {
+  const paymentSchema = z.object({
+    childId: z.string().min(1, t('payments.errors.noChild')),
+    installmentIds: z.array(z.string()),
+    amount: createAmountSchema(t),
+  });
+  return z
+    .object({
+      payments: z.array(paymentSchema),
+      giverMembershipId: z.string(),
+      giverName: createOptionalTextSchema(t, GIVER_NAME_MAX_LENGTH),
+      receiverMembershipId: z.string(),
+      date: z.string(),
+    })
+    .refine((values) => values.giverMembershipId !== TYPED_GIVER || values.giverName !== '', {
+      path: ['giverName'],
+      message: t('common.errors.required'),
+    });
+}
+
+export type HandoverFormValues = z.input<ReturnType<typeof createHandoverSchema>>;
+
+/** Return the child's unclaimed installments of `dueId`, or else of every open due. */
+export function listDefaultInstallmentIds(debts: Debt[], childId: string, dueId?: string) {
+  return filterUnclaimed(debts, childId)
+    .map((debt) => debt.installment)
+    .filter((installment) =>
+      dueId ? installment.dueId === dueId : installment.dueStatus === 'open',
+    )
+    .map((installment) => installment.id);
+}
+
+export function getOwedAmount(debts: Debt[], childId: string, installmentIds: string[]): number {
+  const childDebts = filterUnclaimed(debts, childId);
+  return sumDebts(childDebts.filter((debt) => installmentIds.includes(debt.installment.id)));
+}
+
+export function listGuardians(children: Child[], childId: string): Child['links'] {
+  return children.find(({ id }) => id === childId)?.links.filter((link) => link.approved) ?? [];
+}
+
+/** Return an active child outside `childIds` who shares a guardian with the first of them. */
+export function findSibling(children: Child[], childIds: string[]): Child | undefined {
+  const guardianIds = listGuardians(children, childIds[0] ?? '').map((link) => link.membershipId);
+  return children.find(
+    ({ id, active }) =>
+      active &&
+      !childIds.includes(id) &&
+      listGuardians(children, id).some((link) => guardianIds.includes(link.membershipId)),
+  );
+}

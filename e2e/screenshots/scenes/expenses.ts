@@ -1,0 +1,60 @@
+import type { Page } from 'playwright-core';
+
+import { enterText, press } from '../../preview';
+import type { Scene } from '../scene';
+
+const treasurerList = { login: 'treasurer', path: '/expenses' } as const;
+
+const openExpense = (page: Page) => press(page, 'Papier ksero i markery');
+
+async function pressInExpense(page: Page, name: string | RegExp) {
+  await openExpense(page);
+  await press(page, name);
+}
+
+export const scenes: Scene[] = [
+  { name: 'expenses', ...treasurerList },
+  {
+    name: 'expenses-search',
+    ...treasurerList,
+    async arrange(page) {
+      await press(page, 'Szukaj');
+      await press(page, 'Prezenty', 'radio');
+    },
+  },
+  { name: 'expense', ...treasurerList, arrange: openExpense },
+  { name: 'expense-edit', ...treasurerList, arrange: (page) => pressInExpense(page, 'Edytuj') },
+  {
+    name: 'expense-void',
+    ...treasurerList,
+    arrange: (page) => pressInExpense(page, 'Anuluj wydatek'),
+  },
+  { name: 'expense-photo', ...treasurerList, arrange: (page) => pressInExpense(page, /^Otwórz/) },
+  {
+    name: 'expense-new',
+    login: 'treasurer',
+    path: '/expense/new',
+    async arrange(page) {
+      await enterText(page, 'Nazwa', 'Brystol i farby');
+      await enterText(page, 'Kwota', '80');
+      const buffer = await page.screenshot();
+      const fileChooser = page.waitForEvent('filechooser');
+      await press(page, 'Dodaj załącznik');
+      await press(page, 'Wybierz plik');
+      await (
+        await fileChooser
+      ).setFiles([
+        { name: 'zrzut.png', mimeType: 'image/png', buffer },
+        { name: 'Faktura 12.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4') },
+        { name: 'lista.txt', mimeType: 'text/plain', buffer: Buffer.from('Farby') },
+      ]);
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'expense-attach',
+    login: 'treasurer',
+    path: '/expense/new',
+    arrange: (page) => press(page, 'Dodaj załącznik'),
+  },
+];
