@@ -13,6 +13,7 @@ import { QueryList } from '@/components/query-states';
 import { TabScreen } from '@/components/screen';
 import { GroupLabel } from '@/components/section';
 import { useClassScope, useCurrentClass, useIsTreasurer } from '@/features/classes/current-class';
+import { UploadProgress } from '@/features/files/upload-progress';
 import { UnsentRow } from '@/features/offline/unsent-rows';
 import { useFormat } from '@/i18n/use-format';
 import { DATE_LOCALES, parseDay } from '@/lib/dates';
@@ -38,7 +39,12 @@ function ListItem({ item }: { item: ExpenseListItem }) {
         {'expense' in item ? (
           <ExpenseRow expense={item.expense} />
         ) : (
-          <UnsentRow key={item.id} record={item.record} />
+          <>
+            <UnsentRow key={item.id} record={item.record} />
+            {item.record.files.map((file) => (
+              <UploadProgress key={file.id} file={file} style={styles.progress} />
+            ))}
+          </>
         )}
       </RowSegment>
     </View>
@@ -134,5 +140,6 @@ export function ExpensesScreen() {
 
 const styles = StyleSheet.create({
   monthLabel: { paddingBottom: spacing.sm },
+  progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   monthEnd: { paddingBottom: spacing.md },
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/icon';
-import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useServices } from '@/services/provider';
@@ -13,6 +12,7 @@ import { createStyles } from '@/theme/use-theme';
 
 import { type FormAttachment, getFileKey, isLocalFile, PDF_MIME } from './attachments';
 import { useUploadProgress } from './upload';
+import { UploadProgress } from './upload-progress';
 import { openAttachment, useOpenLocalFile } from './use-open-document';
 
 const TILE_SIZE = 88;
@@ -34,8 +34,7 @@ export function AttachmentTile(props: { attachment: FormAttachment; onRemove?: (
   const styles = useStyles();
   const openLocalFile = useOpenLocalFile();
   const source = useThumbnailSource(attachment);
-  const progress = useUploadProgress(getFileKey(attachment));
-  const isUploading = progress !== undefined;
+  const isUploading = useUploadProgress(getFileKey(attachment)) !== undefined;
   const { name } = attachment;
 
   return (
@@ -54,17 +53,7 @@ export function AttachmentTile(props: { attachment: FormAttachment; onRemove?: (
         {/* The disk cache would keep a protected image after sign-out. */}
         {source && <Image source={source} cachePolicy="memory" style={StyleSheet.absoluteFill} />}
       </Touchable>
-      {isUploading && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('files.uploading', { name })}
-          aria-valuenow={Math.round(100 * progress)}
-          style={styles.progress}
-        >
-          <ProgressBar value={progress} total={1} />
-        </View>
-      )}
+      <UploadProgress file={attachment} style={styles.progress} />
       {onRemove && !isUploading && (
         <Touchable
           aria-label={t('files.remove', { name })}

@@ -5,11 +5,12 @@ import { API_URL, callApi, getDay } from './server';
 /** Resolve to the key of `file`, uploaded by the treasurer. */
 async function uploadFile(school, file) {
   const media = createTestMedia();
-  const { body } = await media.postFile(await media.writeFile(file.bytes, file), {
+  const { status, body } = await media.postFile(await media.writeFile(file.bytes, file), {
     url: `${API_URL}/files`,
     headers: { Authorization: `Bearer ${school.treasurer.token}` },
     fields: { classId: school.id },
   });
+  if (status !== 201) throw new Error(`POST /files answered ${status}: ${body}`);
   return JSON.parse(body).fileKey;
 }
 

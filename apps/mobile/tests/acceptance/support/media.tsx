@@ -2,7 +2,6 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-
 import { View } from 'react-native';
 
 import { replaceExtension } from '@/lib/file-names';
@@ -21,7 +20,7 @@ export function createPhoto(name = 'receipt.jpg') {
 }
 
 export function createPdf(name = 'invoice.pdf') {
-  return { name, mime: 'application/pdf', bytes: Buffer.from('%PDF-1.4\n%%EOF\n') };
+  return { name, mime: 'application/pdf', bytes: Buffer.from('%PDF-1.4\nstartxref\n0\n%%EOF\n') };
 }
 
 function encodeMultipart(boundary, fields, file, bytes) {
