@@ -51,7 +51,9 @@ export function AttachmentTile(props: { attachment: FormAttachment; onRemove?: (
           {name}
         </Text>
         {/* The disk cache would keep a protected image after sign-out. */}
-        {source && <Image source={source} cachePolicy="memory" style={StyleSheet.absoluteFill} />}
+        {source && (
+          <Image alt="" source={source} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        )}
       </Touchable>
       <UploadProgress file={attachment} style={styles.progress} />
       {onRemove && !isUploading && (
