@@ -5,11 +5,13 @@ from functools import wraps
 from typing import Any, Concatenate, ParamSpec, TypeVar
 from uuid import UUID
 
-from django.db import transaction
+from django.db import IntegrityError, transaction
 from django.utils.translation import gettext as _
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.status import HTTP_204_NO_CONTENT
 
+from skarbik.accounts.models import User
 from skarbik.api.models import IdempotencyRecord
 from skarbik.api.views import ApiView
 from skarbik.common.errors import ConflictError, InvalidInputError
@@ -35,10 +37,7 @@ def idempotent(handler: Handler[ViewT, PathParameters]) -> Handler[ViewT, PathPa
             return handler(view, request, *args, **kwargs)
 
         request_hash = hash_request(request)
-        # The unique index makes a concurrent duplicate wait here until the first one commits.
-        record, is_created = IdempotencyRecord.objects.get_or_create(
-            user=view.user, key=parse_key(request), defaults={"request_hash": request_hash}
-        )
+        record, is_created = reserve_key(view.user, parse_key(request), request_hash=request_hash)
         if record.request_hash != request_hash:
             message = _("This was already sent with different details.")
             raise ConflictError("idempotency_key_reused", message)
@@ -46,14 +45,29 @@ def idempotent(handler: Handler[ViewT, PathParameters]) -> Handler[ViewT, PathPa
             return Response(record.response_body, status=record.response_status)
 
         response = handler(view, request, *args, **kwargs)
-        record.response_status = response.status_code
-        record.response_body = response.data
-        record.save(update_fields=["response_status", "response_body"])
+        if response.status_code != record.response_status:
+            record.response_status = response.status_code
+            record.response_body = response.data
+            record.save(update_fields=["response_status", "response_body"])
         return response
 
     # Read by ApiSchema, which documents the header.
     handle_once.is_idempotent = True  # type: ignore[attr-defined]
     return handle_once
+
+
+def reserve_key(user: User, key: UUID, *, request_hash: str) -> tuple[IdempotencyRecord, bool]:
+    """Like `get_or_create`, but inserts first, since nearly every key is new."""
+    try:
+        # The unique index makes a concurrent duplicate wait here until the first one commits.
+        with transaction.atomic():
+            # Most writes answer 204, and then the record needs no update.
+            record = IdempotencyRecord.objects.create(
+                user=user, key=key, request_hash=request_hash, response_status=HTTP_204_NO_CONTENT
+            )
+    except IntegrityError:
+        return IdempotencyRecord.objects.get(user=user, key=key), False
+    return record, True
 
 
 def parse_key(request: Request) -> UUID:

@@ -1,12 +1,12 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Count, OuterRef, QuerySet, Subquery
-from django.db.models.functions import Coalesce
+from django.db.models import OuterRef, QuerySet
 
 from skarbik.board.models import Announcement, Comment
 from skarbik.classes.access import can_post
 from skarbik.classes.models import Membership
+from skarbik.common.queries import build_count_subquery, build_once
 from skarbik.common.records import get_or_not_found
 from skarbik.files.models import OwnerType, StoredFile
 from skarbik.files.selectors import get_attachments_by_owner
@@ -39,19 +39,15 @@ def can_delete_post(membership: Membership, post: Announcement | Comment) -> boo
     return post.author_id == membership.user_id or membership.is_treasurer
 
 
+@build_once
+def build_announcement_query() -> QuerySet[Announcement]:
+    comment_count = build_count_subquery(Comment.objects.filter(announcement=OuterRef("pk")))
+    return Announcement.objects.select_related("author").annotate(comment_count=comment_count)
+
+
 def filter_announcements(membership: Membership) -> QuerySet[Announcement]:
     """Return the class's announcements with their authors and `comment_count`."""
-    comment_counts = (
-        Comment.objects.filter(announcement=OuterRef("pk"))
-        .values("announcement")
-        .annotate(count=Count("*"))
-        .values("count")
-    )
-    return (
-        Announcement.objects.filter(school_class_id=membership.school_class_id)
-        .select_related("author")
-        .annotate(comment_count=Coalesce(Subquery(comment_counts), 0))
-    )
+    return build_announcement_query().filter(school_class_id=membership.school_class_id)
 
 
 def get_announcement(*, membership: Membership, announcement_id: UUID) -> Announcement:

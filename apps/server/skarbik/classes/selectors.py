@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from typing import Any
 from uuid import UUID
 
 from django.db.models import Exists, OuterRef, Prefetch, Q, QuerySet
@@ -19,21 +20,23 @@ def get_membership(*, user: User, class_id: UUID) -> Membership:
     return membership
 
 
-def prefetch_child_links(memberships: QuerySet[Membership]) -> QuerySet[Membership]:
+def build_links_prefetch(to_attr: str | None = None) -> "Prefetch[Any]":
     links = ChildLink.objects.select_related("child").order_by("child__name")
-    return memberships.prefetch_related(Prefetch("child_links", links))
+    return Prefetch("child_links", links, to_attr=to_attr)
 
 
 def list_members(*, membership: Membership) -> QuerySet[Membership]:
+    """Return the class's members, each with its `sorted_links`."""
     members = filter_members(membership.school_class_id).select_related("user")
-    return prefetch_child_links(members).order_by("user__display_name", "created_at")
+    return members.prefetch_related(build_links_prefetch("sorted_links")).order_by(
+        "user__display_name", "created_at"
+    )
 
 
 def list_memberships(*, user: User) -> list[Membership]:
     """Return the user's memberships with their classes and child links loaded."""
-    memberships = list(
-        prefetch_child_links(user.memberships.select_related("school_class")).order_by("created_at")
-    )
+    query = user.memberships.select_related("school_class").prefetch_related(build_links_prefetch())
+    memberships = list(query.order_by("created_at"))
     for membership in memberships:
         membership.child_ids = [
             link.child_id for link in membership.child_links.all() if link.approved
@@ -54,10 +57,11 @@ def list_sole_treasurer_classes(*, user: User) -> QuerySet[SchoolClass]:
 
 
 def list_children_with_links(*, membership: Membership) -> QuerySet[Child]:
+    """Return the class's children, each with its `sorted_links`."""
     links = ChildLink.objects.select_related("membership__user").order_by("created_at")
     return (
         Child.objects.filter(school_class_id=membership.school_class_id)
-        .prefetch_related(Prefetch("links", links))
+        .prefetch_related(Prefetch("links", links, to_attr="sorted_links"))
         .order_by("name", "transfer_label")
     )
 

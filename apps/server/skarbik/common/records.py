@@ -1,4 +1,4 @@
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -21,6 +21,16 @@ def check_ids_unused(model: type[Model], ids: Collection[UUID], *, field: str = 
     """Refuse client-supplied `ids` that repeat or that `model` already has."""
     if len(set(ids)) < len(ids) or model._default_manager.filter(pk__in=ids).exists():
         raise ConflictError("duplicate_id", _("This item has already been saved."), field=field)
+
+
+def update_rows(model: type[ModelT], rows: Iterable[ModelT], fields: list[str]) -> None:
+    """Save `fields` of `rows`, which the caller has read under the class lock.
+
+    An upsert, because `bulk_update` builds a CASE branch for every row and field.
+    """
+    model._default_manager.bulk_create(
+        rows, update_conflicts=True, unique_fields=["id"], update_fields=fields
+    )
 
 
 def check_version(*, stored_version: int, edited_version: int) -> None:

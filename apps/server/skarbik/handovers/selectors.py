@@ -28,7 +28,7 @@ def filter_handovers(
     child_id: UUID | None = None,
     due_id: UUID | None = None,
 ) -> QuerySet[CashHandover]:
-    """Return the visible handovers with their people, receipt, payments and installments loaded."""
+    """Return the visible handovers with `sorted_payments`, and those with `sorted_installments`."""
     handovers = filter_visible_handovers(membership)
     if state:
         handovers = handovers.filter(state=state)
@@ -40,7 +40,8 @@ def filter_handovers(
     payments = Payment.objects.select_related("child").order_by("child__name")
     installments = Installment.objects.select_related("due").order_by("due__number", "index")
     return handovers.select_related("giver", "receiver", "receipt_file").prefetch_related(
-        Prefetch("payments", payments), Prefetch("payments__installments", installments)
+        Prefetch("payments", payments, to_attr="sorted_payments"),
+        Prefetch("sorted_payments__installments", installments, to_attr="sorted_installments"),
     )
 
 

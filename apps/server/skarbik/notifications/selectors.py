@@ -2,6 +2,7 @@ from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from skarbik.accounts.models import User
 from skarbik.classes.models import Membership, Role
+from skarbik.common.queries import build_once
 from skarbik.notifications.models import Notification, NotificationKind
 
 TREASURER_KINDS = [
@@ -12,18 +13,22 @@ TREASURER_KINDS = [
 ]
 
 
-def filter_notifications(*, user: User) -> QuerySet[Notification]:
-    """Return what the user received in current memberships and may still read in their roles."""
+@build_once
+def build_readable_query() -> QuerySet[Notification]:
     memberships = Membership.objects.filter(
-        user=user,
+        user_id=OuterRef("user_id"),
         school_class_id=OuterRef("school_class_id"),
         created_at__lte=OuterRef("created_at"),
     )
     return Notification.objects.filter(
         Q(Exists(memberships), ~Q(kind__in=TREASURER_KINDS))
-        | Exists(memberships.filter(role=Role.TREASURER)),
-        user=user,
+        | Exists(memberships.filter(role=Role.TREASURER))
     )
+
+
+def filter_notifications(*, user: User) -> QuerySet[Notification]:
+    """Return what the user received in current memberships and may still read in their roles."""
+    return build_readable_query().filter(user=user)
 
 
 def count_unread_notifications(*, user: User) -> int:

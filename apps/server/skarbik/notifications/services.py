@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from skarbik.accounts.models import User
 from skarbik.classes.models import Membership
+from skarbik.common.queries import build_once
 from skarbik.common.records import get_or_not_found
 from skarbik.notifications.models import Delivery, DeliveryKind, Notification, NotificationKind
 from skarbik.notifications.preferences import build_channel_conditions
@@ -34,6 +35,14 @@ def notify_members(
     )
 
 
+@build_once
+def build_channel_query(kind: NotificationKind) -> QuerySet[Membership, tuple[Any, ...]]:
+    """Each row has a membership's id and user id, and whether push and mail reach the member."""
+    conditions = build_channel_conditions(kind)
+    members = Membership.objects.annotate(by_push=conditions.push, by_mail=conditions.mail)
+    return members.values_list("id", "user_id", "by_push", "by_mail")
+
+
 def create_notifications(
     *,
     class_id: UUID,
@@ -43,12 +52,9 @@ def create_notifications(
     parameters: dict[str, Any],
 ) -> int:
     """Store a notification per recipient with its pending push and mail, in three queries."""
-    conditions = build_channel_conditions(kind)
-    rows = recipients.annotate(by_push=conditions.push, by_mail=conditions.mail).values_list(
-        "id", "user_id", "by_push", "by_mail"
-    )
+    rows = build_channel_query(kind).filter(id__in=recipients)
     notifications, deliveries = [], []
-    for membership_id, user_id, by_push, by_mail in set(rows):
+    for membership_id, user_id, by_push, by_mail in rows:
         notification = Notification(
             user_id=user_id,
             school_class_id=class_id,

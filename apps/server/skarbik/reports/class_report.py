@@ -5,7 +5,7 @@ from django.db.models import Sum
 
 from skarbik.billing.models import Allocation
 from skarbik.classes.models import SchoolClass
-from skarbik.reports.balance import get_balance
+from skarbik.reports.balance import list_closing_balances
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -42,8 +42,8 @@ class ClassReport:
 
 def get_class_report(school_class: SchoolClass, *, start_date: date, end_date: date) -> ClassReport:
     """Both `start_date` and `end_date` are included."""
-    opening = get_balance(school_class, until=start_date - timedelta(days=1))
-    closing = get_balance(school_class, until=end_date)
+    opening_date = start_date - timedelta(days=1)
+    opening, closing = list_closing_balances(school_class, [opening_date, end_date])
     due_incomes = list_due_incomes(school_class, start_date=start_date, end_date=end_date)
     allocated_amount = sum(income.amount for income in due_incomes)
     return ClassReport(

@@ -1,19 +1,20 @@
 from dataclasses import dataclass
+from typing import Any
 
-from django.db.models import Count, Q
+from django.db.models import OuterRef, Q, QuerySet
 
-from skarbik.billing.selectors.claims import ClaimTotals, get_claim_totals
+from skarbik.billing.selectors.claims import filter_claimed_payments
 from skarbik.billing.selectors.credit import ChildTotals, list_child_totals
 from skarbik.billing.selectors.unpaid import (
     UnpaidInstallment,
-    get_outstanding_amount,
+    build_outstanding_expression,
     list_family_installments,
 )
 from skarbik.board.models import Announcement
 from skarbik.board.selectors import get_latest_announcement
 from skarbik.classes.access import can_see_expenses
-from skarbik.classes.models import Child, Membership
-from skarbik.classes.selectors import filter_active_children, filter_members
+from skarbik.classes.models import Child, ChildLink, Membership, SchoolClass
+from skarbik.common.queries import build_count_subquery, build_once, build_sum_subquery
 from skarbik.events.models import Registration
 from skarbik.events.selectors.events import EventSummary, list_next_events
 from skarbik.events.selectors.registrations import filter_billed_withdrawals
@@ -26,7 +27,8 @@ NEXT_EVENT_COUNT = 3
 @dataclass(frozen=True, kw_only=True)
 class TreasurerOverview:
     outstanding_amount: int
-    claims: ClaimTotals
+    claim_count: int
+    claimed_amount: int
     pending_link_count: int
     has_dues: bool
     member_count: int
@@ -58,22 +60,29 @@ def get_dashboard(*, membership: Membership) -> Dashboard:
 
 
 def list_family_credits(membership: Membership) -> list[ChildTotals]:
-    children = Child.objects.filter(id__in=membership.child_ids).order_by("name")
-    return [totals for totals in list_child_totals(children) if totals.credit]
+    all_totals = list_child_totals(Q(id__in=membership.child_ids))
+    return [totals for totals in all_totals if totals.credit]
+
+
+@build_once
+def build_overview_query() -> QuerySet[SchoolClass, Any]:
+    class_id = OuterRef("pk")
+    claimed_payments = filter_claimed_payments(class_id)
+    pending_links = ChildLink.objects.filter(membership__school_class=class_id, approved=False)
+    return SchoolClass.objects.values(
+        outstanding_amount=build_outstanding_expression(),
+        claim_count=build_count_subquery(claimed_payments, "claim_id"),
+        claimed_amount=build_sum_subquery(claimed_payments, "amount"),
+        pending_link_count=build_count_subquery(pending_links),
+        member_count=build_count_subquery(Membership.objects.filter(school_class=class_id)),
+        child_count=build_count_subquery(Child.objects.filter(school_class=class_id, active=True)),
+    )
 
 
 def get_treasurer_overview(membership: Membership) -> TreasurerOverview:
     class_id = membership.school_class_id
-    counts = filter_members(class_id).aggregate(
-        member_count=Count("id", distinct=True),
-        pending_link_count=Count("child_links", filter=Q(child_links__approved=False)),
-    )
     return TreasurerOverview(
-        outstanding_amount=get_outstanding_amount(class_id),
-        claims=get_claim_totals(class_id),
-        pending_link_count=counts["pending_link_count"],
+        **build_overview_query().get(id=class_id),
         has_dues=membership.school_class.last_due_number > 0,
-        member_count=counts["member_count"],
-        child_count=filter_active_children(class_id).count(),
         billed_withdrawals=list(filter_billed_withdrawals(class_id)),
     )

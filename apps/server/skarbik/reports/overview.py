@@ -8,7 +8,7 @@ from django.db.models import F, Q, Sum
 from django.utils import timezone
 
 from skarbik.billing.models import Charge, Due, DueStatus
-from skarbik.billing.selectors.credit import list_child_totals
+from skarbik.billing.selectors.credit import list_class_totals
 from skarbik.billing.status import ChargeStatus
 from skarbik.classes.models import Child, SchoolClass
 
@@ -54,7 +54,7 @@ def get_overview(school_class: SchoolClass, *, school_year: str | None = None) -
     cells_by_child = get_cells_by_child(dues)
 
     rows = []
-    for totals in list_child_totals(school_class.children.order_by("name", "transfer_label")):
+    for totals in list_class_totals(school_class.id):
         cells = cells_by_child[totals.child.id]
         if not (totals.child.active or cells or totals.credit):
             continue

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from django.utils.translation import gettext as _
 
 from skarbik.billing.models.payments import PENDING_STATES
-from skarbik.billing.selectors.credit import list_child_totals
+from skarbik.billing.selectors.credit import list_class_totals
 from skarbik.classes.models import Child, SchoolClass
 from skarbik.common.money import format_amount
 from skarbik.reports.balance import get_balance
@@ -41,7 +41,7 @@ class Settlement:
 def get_settlement(school_class: SchoolClass) -> Settlement:
     """Refund every credit, then divide the rest equally among the active children."""
     balance = get_balance(school_class).total
-    all_totals = list_child_totals(school_class.children.order_by("name", "transfer_label"))
+    all_totals = list_class_totals(school_class.id)
     refund_total = sum(totals.credit for totals in all_totals)
     payout_total = max(balance - refund_total, 0)
     shortfall = max(refund_total - balance, 0)

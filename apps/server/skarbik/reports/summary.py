@@ -3,11 +3,11 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 
 from skarbik.classes.models import SchoolClass
-from skarbik.reports.balance import get_balance
+from skarbik.reports.balance import list_closing_balances
 from skarbik.reports.class_report import CategorySpending, list_category_spending
 from skarbik.reports.school_years import SchoolYear, get_school_year
 
-# Each month costs a query, and one mistyped year in a record's date would add hundreds.
+# One mistyped year in a record's date would otherwise add hundreds of months to the chart.
 MAX_MONTH_COUNT = 24
 
 
@@ -30,19 +30,20 @@ class Summary:
 
 def get_summary(school_class: SchoolClass, *, school_year: str | None = None) -> Summary:
     year = get_school_year(school_class, school_year)
-    opening = get_balance(school_class, until=year.start_date - timedelta(days=1))
-    balances = {
-        day: get_balance(school_class, until=day)
-        for day in list_month_ends(year.start_date, year.end_date)[-MAX_MONTH_COUNT:]
-    }
-    closing = balances[year.end_date]
+    month_ends = list_month_ends(year.start_date, year.end_date)[-MAX_MONTH_COUNT:]
+    opening_date = year.start_date - timedelta(days=1)
+    opening, *balances = list_closing_balances(school_class, [opening_date, *month_ends])
+    closing = balances[-1]
     return Summary(
         school_year=year,
         opening_balance=opening.total,
         closing_balance=closing.total,
         inflow=closing.inflow - opening.inflow,
         outflow=closing.outflow - opening.outflow,
-        months=[MonthBalance(date=day, balance=balance.total) for day, balance in balances.items()],
+        months=[
+            MonthBalance(date=day, balance=balance.total)
+            for day, balance in zip(month_ends, balances, strict=True)
+        ],
         spending=list_category_spending(
             school_class, start_date=year.start_date, end_date=year.end_date
         ),

@@ -2,7 +2,7 @@ import pytest
 
 from dev.seed.dues import seed_dues
 from dev.seed.people import seed_people
-from skarbik.billing.selectors.claims import get_claim_totals
+from skarbik.billing.selectors.claims import list_open_claims
 from skarbik.billing.selectors.credit import list_credits
 from skarbik.billing.selectors.unpaid import list_family_installments
 
@@ -22,7 +22,7 @@ def list_owed_amounts(guardian):
 def test_test_logins_have_something_to_pay_and_confirm(people):
     assert list_owed_amounts(people.guardians["Zofia Kowalska"]) == [60_00, 35_00]
     assert list_owed_amounts(people.guardians["Maja Lis"]) == [60_00, 60_00, 35_00, 35_00]
-    assert get_claim_totals(people.treasurer.school_class_id).count == 3
+    assert len(list_open_claims(membership=people.treasurer)) == 3
 
 
 def test_seed_has_overpayment_and_money_to_refund(people):

@@ -10,7 +10,7 @@ from tests.factories import get_day, make_member
 @pytest.mark.parametrize(
     ("role", "path", "expected_query_count"),
     [
-        ("treasurer", "dashboard", 12),
+        ("treasurer", "dashboard", 9),
         ("parent", "dashboard", 10),
         ("teacher", "dashboard", 6),
         ("treasurer", "events", 4),

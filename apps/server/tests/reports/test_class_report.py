@@ -6,7 +6,7 @@ import pytest
 from skarbik.billing.models import RefundKind
 from skarbik.billing.services.corrections import void_payment
 from skarbik.expenses.services import void_expense
-from skarbik.reports.balance import get_balance
+from skarbik.reports.balance import list_closing_balances
 from skarbik.reports.class_report import get_class_report
 from tests.billing.factories import (
     fetch_json,
@@ -74,7 +74,7 @@ def test_totals_equal_the_ledger_for_random_periods(school, seed):
         assert outflow == report.outflow == -sum(amount for amount in amounts if amount < 0)
         assert report.unallocated_amount >= 0
         assert report.closing_balance == report.opening_balance + inflow - outflow
-        assert report.closing_balance == get_balance(school_class, until=end).total
+        assert report.closing_balance == list_closing_balances(school_class, [end])[0].total
 
 
 def test_report_has_totals_and_no_child_name(school):

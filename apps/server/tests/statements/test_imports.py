@@ -23,6 +23,7 @@ from tests.factories import (
     make_children,
     make_claim,
     make_due,
+    make_member,
     make_payment,
 )
 from tests.statements.factories import (
@@ -380,7 +381,26 @@ def test_booking_has_constant_query_count(school, django_assert_num_queries, tra
     body = {"transfers": preview_bookings(school, *rows)}
     client = create_client(school.treasurer)
 
-    with django_assert_num_queries(22):
+    with django_assert_num_queries(21):
         response = client.post(f"{school.url}/statements", body, "json")
 
     assert response.json()["bookedCount"] == transfer_count
+
+
+@pytest.mark.parametrize(("claim_count", "expected_query_count"), [(1, 0), (28, 0)])
+def test_each_further_claim_adds_only_its_notification_queries(
+    school, django_assert_num_queries, claim_count, expected_query_count
+):
+    children = make_children(school.treasurer, ["Ola Lis"] * claim_count)
+    due = make_due(school)
+    for child in children:
+        make_claim(make_member(school.load_class(), children=[child]), child, due, 120_00)
+    rows = [build_row(f"D1 {child.transfer_label}", "120") for child in children]
+    body = {"transfers": preview_bookings(school, *rows)}
+    client = create_client(school.treasurer)
+
+    with django_assert_num_queries(expected_query_count):
+        response = client.post(f"{school.url}/statements", body, "json")
+
+    assert response.json()["bookedAmount"] == claim_count * 120_00
+    assert list_paid_amounts(children[-1], due) == [60_00, 60_00]

@@ -55,7 +55,7 @@ class ChildSerializer(Serializer):
     name = serializers.CharField()
     transfer_label = serializers.CharField()
     active = serializers.BooleanField()
-    links = ChildLinkSerializer(many=True)
+    links = ChildLinkSerializer(many=True, source="sorted_links")
 
 
 class ChildListView(ClassView):

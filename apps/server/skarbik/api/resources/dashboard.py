@@ -30,8 +30,8 @@ class BilledWithdrawalSerializer(Serializer):
 
 class TreasurerOverviewSerializer(Serializer):
     outstanding_amount = serializers.IntegerField()
-    claim_count = serializers.IntegerField(source="claims.count")
-    claimed_amount = serializers.IntegerField(source="claims.amount")
+    claim_count = serializers.IntegerField()
+    claimed_amount = serializers.IntegerField()
     pending_link_count = serializers.IntegerField()
     has_dues = serializers.BooleanField()
     member_count = serializers.IntegerField()

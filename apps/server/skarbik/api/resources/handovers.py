@@ -47,7 +47,7 @@ class HandoverPaymentSerializer(Serializer):
     child_name = serializers.CharField(source="child.name")
     amount = serializers.IntegerField()
     state = serializers.ChoiceField(PaymentState.choices)
-    installments = InstallmentLabelSerializer(many=True)
+    installments = InstallmentLabelSerializer(many=True, source="sorted_installments")
 
 
 class HandoverSerializer(Serializer):
@@ -57,7 +57,7 @@ class HandoverSerializer(Serializer):
     date = serializers.DateField()
     giver_name = serializers.CharField()
     receiver_name = serializers.CharField(source="receiver.display_name")
-    payments = HandoverPaymentSerializer(many=True)
+    payments = HandoverPaymentSerializer(many=True, source="sorted_payments")
     receipt_number = serializers.CharField(allow_null=True)
     receipt_state = serializers.ChoiceField(ReceiptState.choices)
     receipt_file = AttachmentSerializer(allow_null=True)

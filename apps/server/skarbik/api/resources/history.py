@@ -46,9 +46,10 @@ class HistoryValuesSerializer(Serializer):
 
     def to_representation(self, instance: dict[str, Any]) -> dict[str, Any]:
         # The inherited method raises and catches two exceptions for every absent value.
+        values = {"receipt_number": None} | instance
         return {
             name: None if value is None else self.fields[name].to_representation(value)
-            for name, value in instance.items()
+            for name, value in values.items()
             if name in self.fields
         }
 

@@ -27,7 +27,7 @@ class MemberSerializer(Serializer):
     display_name = serializers.CharField(source="user.display_name")
     role = serializers.ChoiceField(Role.choices)
     joined_at = serializers.DateTimeField(source="created_at")
-    child_links = MemberChildLinkSerializer(many=True)
+    child_links = MemberChildLinkSerializer(many=True, source="sorted_links")
 
 
 class MemberUpdateSerializer(Serializer):

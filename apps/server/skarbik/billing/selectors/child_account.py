@@ -2,11 +2,15 @@ from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Prefetch
+from django.db.models import Prefetch, Q
 from django.utils import timezone
 
 from skarbik.billing.models import Allocation, Due, DueStatus, Payment, PaymentState, Refund
-from skarbik.billing.selectors.credit import ChildTotals, filter_visible_children, list_child_totals
+from skarbik.billing.selectors.credit import (
+    ChildTotals,
+    build_visible_children_filter,
+    list_child_totals,
+)
 from skarbik.billing.selectors.due_detail import InstallmentLine, build_installment_lines
 from skarbik.billing.selectors.dues import ChildLine, build_child_line
 from skarbik.classes.models import Child, Membership
@@ -35,7 +39,7 @@ class ChildAccount:
 
 def get_child_account(*, membership: Membership, child_id: UUID) -> ChildAccount:
     """Return every due, payment and refund of one child, newest first."""
-    matching_totals = list_child_totals(filter_visible_children(membership).filter(id=child_id))
+    matching_totals = list_child_totals(build_visible_children_filter(membership) & Q(id=child_id))
     if not matching_totals:
         raise NotFoundError
     [totals] = matching_totals

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Count, Prefetch, QuerySet, Sum
+from django.db.models import OuterRef, Prefetch, QuerySet
 
 from skarbik.billing.models import Claim, Installment, Payment, PaymentState
 from skarbik.classes.models import Membership
@@ -19,13 +19,7 @@ class OpenClaim:
     payments: list[ClaimedPayment]
 
 
-@dataclass(frozen=True, kw_only=True)
-class ClaimTotals:
-    count: int
-    amount: int
-
-
-def filter_claimed_payments(class_id: UUID) -> QuerySet[Payment]:
+def filter_claimed_payments(class_id: UUID | OuterRef) -> QuerySet[Payment]:
     return Payment.objects.filter(school_class_id=class_id, state=PaymentState.CLAIMED)
 
 
@@ -48,10 +42,3 @@ def list_open_claims(*, membership: Membership) -> list[OpenClaim]:
             ClaimedPayment(payment=payment, installments=list(payment.installments.all()))
         )
     return list(claims.values())
-
-
-def get_claim_totals(class_id: UUID) -> ClaimTotals:
-    totals = filter_claimed_payments(class_id).aggregate(
-        claim_count=Count("claim_id", distinct=True), total_amount=Sum("amount", default=0)
-    )
-    return ClaimTotals(count=totals["claim_count"], amount=totals["total_amount"])

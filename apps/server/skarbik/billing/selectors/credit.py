@@ -1,15 +1,14 @@
 """Credit is a child's confirmed money that is neither allocated nor refunded."""
 
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, QuerySet
-from django.db.models.expressions import CombinedExpression
-from django.db.models.functions import Coalesce
+from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from skarbik.billing.models import Charge, Payment, PaymentState, Refund, RefundKind
-from skarbik.billing.selectors.sums import build_sum_subquery
 from skarbik.classes.models import Child, Membership
+from skarbik.common.queries import build_once, build_sum_subquery
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -26,60 +25,57 @@ class ChildTotals:
         return self.credit > 0 and (self.has_flagged_payment or not self.child.active)
 
 
-def filter_confirmed_payments() -> QuerySet[Payment]:
-    """A subquery for a query on `Child`, as are the expressions below."""
-    return Payment.objects.filter(child=OuterRef("pk"), state=PaymentState.CONFIRMED)
-
-
-def build_paid_expression() -> Coalesce:
-    return build_sum_subquery(filter_confirmed_payments(), "amount")
-
-
-def build_refunded_expression() -> Coalesce:
+@build_once
+def build_totals_query() -> QuerySet[Any]:
+    payments = Payment.objects.filter(child=OuterRef("pk"), state=PaymentState.CONFIRMED)
+    charges = Charge.objects.filter(child=OuterRef("pk"))
     refunds = Refund.objects.filter(child=OuterRef("pk"), kind=RefundKind.REFUND, voided=False)
-    return build_sum_subquery(refunds, "amount")
+    return Child.objects.annotate(
+        paid_amount=build_sum_subquery(payments, "amount"),
+        allocated_amount=build_sum_subquery(charges, "paid_amount"),
+        refunded_amount=build_sum_subquery(refunds, "amount"),
+        has_flagged_payment=Exists(payments.filter(flagged_for_refund=True)),
+    ).order_by("name", "transfer_label")
 
 
-def build_credit_expression() -> CombinedExpression:
-    allocated = build_sum_subquery(Charge.objects.filter(child=OuterRef("pk")), "paid_amount")
-    return build_paid_expression() - allocated - build_refunded_expression()
-
-
-def list_child_totals(children: QuerySet[Child]) -> list[ChildTotals]:
+def list_child_totals(condition: Q) -> list[ChildTotals]:
+    """Return the totals of the children that match `condition`, by name."""
     return [
         ChildTotals(
             child=child,
             paid_amount=child.paid_amount,
             refunded_amount=child.refunded_amount,
-            credit=child.credit,
+            credit=child.paid_amount - child.allocated_amount - child.refunded_amount,
             has_flagged_payment=child.has_flagged_payment,
         )
-        for child in children.annotate(
-            paid_amount=build_paid_expression(),
-            refunded_amount=build_refunded_expression(),
-            credit=build_credit_expression(),
-            has_flagged_payment=Exists(filter_confirmed_payments().filter(flagged_for_refund=True)),
-        )
+        for child in build_totals_query().filter(condition)
     ]
 
 
+def list_class_totals(class_id: UUID) -> list[ChildTotals]:
+    return list_child_totals(Q(school_class_id=class_id))
+
+
 def get_child_totals(child_id: UUID) -> ChildTotals:
-    [totals] = list_child_totals(Child.objects.filter(id=child_id))
+    [totals] = list_child_totals(Q(id=child_id))
     return totals
 
 
 def get_credit_by_child(class_id: UUID) -> dict[UUID, int]:
     """Return the credit of every child of the class, zero included."""
-    children = Child.objects.filter(school_class_id=class_id)
-    return dict(children.values_list("id", build_credit_expression()))
+    return {totals.child.id: totals.credit for totals in list_class_totals(class_id)}
+
+
+def build_visible_children_filter(membership: Membership) -> Q:
+    """Match the children whose money the member may see."""
+    is_in_class = Q(school_class_id=membership.school_class_id)
+    return is_in_class if membership.is_treasurer else is_in_class & Q(id__in=membership.child_ids)
 
 
 def filter_visible_children(membership: Membership) -> QuerySet[Child]:
-    """Return the children whose money the member may see."""
-    children = Child.objects.filter(school_class_id=membership.school_class_id)
-    return children if membership.is_treasurer else children.filter(id__in=membership.child_ids)
+    return Child.objects.filter(build_visible_children_filter(membership))
 
 
 def list_credits(*, membership: Membership) -> list[ChildTotals]:
-    children = filter_visible_children(membership).order_by("name", "transfer_label")
-    return [totals for totals in list_child_totals(children) if totals.credit]
+    all_totals = list_child_totals(build_visible_children_filter(membership))
+    return [totals for totals in all_totals if totals.credit]

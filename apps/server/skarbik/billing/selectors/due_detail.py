@@ -2,14 +2,13 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
-from typing import TypedDict
 from uuid import UUID
 
-from django.db.models import OuterRef, Q, Subquery
+from django.db.models import Q
 from django.utils import timezone
 
-from skarbik.billing.models import Allocation, Charge, Due, Installment, Payment, PaymentState
-from skarbik.billing.selectors.credit import build_credit_expression, filter_visible_children
+from skarbik.billing.models import Charge, Due, Installment, Payment, PaymentState
+from skarbik.billing.selectors.credit import list_child_totals
 from skarbik.billing.selectors.dues import (
     ChildLine,
     DueProgress,
@@ -19,7 +18,7 @@ from skarbik.billing.selectors.dues import (
 )
 from skarbik.billing.status import ChargeStatus, get_public_status, get_status
 from skarbik.classes.access import can_see_all_statuses
-from skarbik.classes.models import Child, Membership
+from skarbik.classes.models import Membership
 from skarbik.common.records import get_or_not_found
 
 
@@ -27,12 +26,6 @@ from skarbik.common.records import get_or_not_found
 class InstallmentLine:
     charge: Charge
     status: ChargeStatus
-
-
-class ParticipantExtras(TypedDict):
-    private_amount: int | None
-    last_payment_method: str | None
-    credit: int
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -63,15 +56,23 @@ def get_due_detail(*, membership: Membership, due_id: UUID) -> DueDetail:
     due = get_or_not_found(filter_visible_dues(membership).select_related("event"), id=due_id)
     installments = list(due.installments.all())
     today = timezone.localdate()
-    extras_by_child = get_participant_extras(membership, due)
+    charges_by_child = group_charges_by_child(membership, due, installments)
+    private_amounts = get_private_amounts(due)
+    payment_methods = get_last_payment_methods(due)
 
     participants, classmates = [], []
-    for child, charges in group_charges_by_child(membership, due, installments).items():
+    for totals in list_child_totals(Q(id__in=list(charges_by_child))):
+        child = totals.child
+        charges = charges_by_child[child.id]
         if membership.is_treasurer or child.id in membership.child_ids:
-            lines = build_installment_lines(charges, today=today)
-            line = build_child_line(child, charges, today=today)
-            extras = extras_by_child[child.id]
-            participants.append(ParticipantDetail(**vars(line), **extras, installments=lines))
+            participant = ParticipantDetail(
+                **vars(build_child_line(child, charges, today=today)),
+                installments=build_installment_lines(charges, today=today),
+                private_amount=private_amounts.get(child.id),
+                last_payment_method=payment_methods.get(child.id),
+                credit=totals.credit,
+            )
+            participants.append(participant)
         else:
             status = get_public_status(charges, deadline=due.deadline, today=today)
             classmates.append(ClassmateStatus(name=child.name, status=status))
@@ -93,34 +94,28 @@ def build_installment_lines(charges: Sequence[Charge], *, today: date) -> list[I
     ]
 
 
-def get_participant_extras(membership: Membership, due: Due) -> dict[UUID, ParticipantExtras]:
-    participants = due.participants.filter(child=OuterRef("pk"))
-    allocations = Allocation.objects.filter(
-        payment__child=OuterRef("pk"), installment__due=due
-    ).order_by("-payment__date", "-payment__created_at")
-    rows = filter_visible_children(membership).values_list(
-        "id",
-        Subquery(participants.values("private_amount")),
-        Subquery(allocations.values("payment__method")[:1]),
-        build_credit_expression(),
-    )
-    return {
-        child_id: {"private_amount": amount, "last_payment_method": method, "credit": credit}
-        for child_id, amount, method, credit in rows
-    }
+def get_private_amounts(due: Due) -> dict[UUID, int | None]:
+    participants = due.participants.filter(private_amount__isnull=False)
+    return dict(participants.values_list("child_id", "private_amount"))
+
+
+def get_last_payment_methods(due: Due) -> dict[UUID, str]:
+    payments = Payment.objects.filter(allocations__installment__due=due)
+    # A child's later row replaces the earlier one.
+    return dict(payments.order_by("date", "created_at").values_list("child_id", "method"))
 
 
 def group_charges_by_child(
     membership: Membership, due: Due, installments: list[Installment]
-) -> dict[Child, list[Charge]]:
-    charges = due.charges.select_related("child").order_by("child__name", "installment__index")
+) -> dict[UUID, list[Charge]]:
+    charges = due.charges.all()
     if not can_see_all_statuses(membership):
         charges = charges.filter(child_id__in=membership.child_ids)
     installments_by_id = {installment.id: installment for installment in installments}
     charges_by_child = defaultdict(list)
-    for charge in charges:
+    for charge in sorted(charges, key=lambda item: installments_by_id[item.installment_id].index):
         charge.installment = installments_by_id[charge.installment_id]
-        charges_by_child[charge.child].append(charge)
+        charges_by_child[charge.child_id].append(charge)
     return charges_by_child
 
 

@@ -2,6 +2,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from typing import Any
 from uuid import UUID
 
 from django.db import models
@@ -11,6 +12,7 @@ from django.utils import timezone
 from skarbik.billing.models import Charge, Due, DueStatus
 from skarbik.billing.status import ChargeStatus, get_status
 from skarbik.classes.models import Child, Membership
+from skarbik.common.queries import build_once
 
 UNPAID = Q(paid_amount__lt=F("amount"))
 
@@ -81,22 +83,23 @@ def filter_dues(
     return dues
 
 
-def get_progress_by_due(dues: Sequence[Due]) -> dict[UUID, DueProgress]:
+@build_once
+def build_progress_query(today: date) -> QuerySet[Charge, Any]:
     is_claimed = Q(open_claim__isnull=False)
-    is_overdue = UNPAID & Q(installment__due_date__lt=timezone.localdate())
-    rows = (
-        Charge.objects.filter(due__in=dues)
-        .values("due_id")
-        .annotate(
-            participant_count=Count("child_id", distinct=True),
-            unpaid_count=Count("child_id", distinct=True, filter=UNPAID),
-            claimed_count=Count("child_id", distinct=True, filter=is_claimed),
-            overdue_count=Count("child_id", distinct=True, filter=is_overdue),
-            expected_amount=Sum("amount"),
-            collected_amount=Sum("paid_amount"),
-            claimed_amount=Sum(F("amount") - F("paid_amount"), filter=is_claimed, default=0),
-        )
+    is_overdue = UNPAID & Q(installment__due_date__lt=today)
+    return Charge.objects.values("due_id").annotate(
+        participant_count=Count("child_id", distinct=True),
+        unpaid_count=Count("child_id", distinct=True, filter=UNPAID),
+        claimed_count=Count("child_id", distinct=True, filter=is_claimed),
+        overdue_count=Count("child_id", distinct=True, filter=is_overdue),
+        expected_amount=Sum("amount"),
+        collected_amount=Sum("paid_amount"),
+        claimed_amount=Sum(F("amount") - F("paid_amount"), filter=is_claimed, default=0),
     )
+
+
+def get_progress_by_due(dues: Sequence[Due]) -> dict[UUID, DueProgress]:
+    rows = build_progress_query(timezone.localdate()).filter(due__in=dues)
     return {due.id: DueProgress() for due in dues} | {
         row["due_id"]: DueProgress(
             participant_count=row["participant_count"],

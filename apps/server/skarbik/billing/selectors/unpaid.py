@@ -1,11 +1,13 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import F, QuerySet, Sum
+from django.db.models import F, OuterRef, QuerySet
+from django.db.models.functions import Coalesce
 
 from skarbik.billing.models import Charge, DueStatus, Installment
 from skarbik.billing.selectors.dues import UNPAID
 from skarbik.classes.models import Membership
+from skarbik.common.queries import build_sum_subquery
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -21,7 +23,7 @@ class UnpaidInstallment:
     debts: list[Debt]
 
 
-def filter_unpaid_charges(class_id: UUID) -> QuerySet[Charge]:
+def filter_unpaid_charges(class_id: UUID | OuterRef) -> QuerySet[Charge]:
     return Charge.objects.filter(UNPAID, due__school_class_id=class_id)
 
 
@@ -53,7 +55,7 @@ def group_by_installment(charges: QuerySet[Charge]) -> list[UnpaidInstallment]:
     ]
 
 
-def get_outstanding_amount(class_id: UUID) -> int:
-    charges = filter_unpaid_charges(class_id).filter(due__status=DueStatus.OPEN)
-    total: int = charges.aggregate(total=Sum(F("amount") - F("paid_amount"), default=0))["total"]
-    return total
+def build_outstanding_expression() -> Coalesce:
+    """For a query on `SchoolClass`: what is still owed in its open dues."""
+    charges = filter_unpaid_charges(OuterRef("pk")).filter(due__status=DueStatus.OPEN)
+    return build_sum_subquery(charges, F("amount") - F("paid_amount"))

@@ -7,6 +7,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from skarbik.billing.models import Allocation, Charge, Payment
+from skarbik.common.records import update_rows
 
 
 def sort_oldest_first(charges: Iterable[Charge]) -> list[Charge]:
@@ -41,7 +42,7 @@ def allocate_amounts(sources: Sequence[tuple[Payment, int, Sequence[Charge]]]) -
                 Allocation(payment=payment, installment_id=charge.installment_id, amount=amount)
             )
     Allocation.objects.bulk_create(allocations)
-    Charge.objects.bulk_update(changed_charges, ["paid_amount"])
+    update_rows(Charge, changed_charges, ["paid_amount"])
     return allocations
 
 
@@ -74,13 +75,15 @@ def list_newest_first(allocations: QuerySet[Allocation]) -> list[Allocation]:
 
 def reduce_allocations(reductions: Sequence[tuple[Allocation, int]]) -> None:
     """Take the given amount off each allocation and its charge."""
+    if not reductions:
+        return
     amounts_by_key: Counter[tuple[UUID, UUID]] = Counter()
     for allocation, amount in reductions:
         allocation.amount -= amount
         amounts_by_key[allocation.payment.child_id, allocation.installment_id] += amount
     allocations = [allocation for allocation, _ in reductions]
     Allocation.objects.filter(id__in=[item.id for item in allocations if not item.amount]).delete()
-    Allocation.objects.bulk_update([item for item in allocations if item.amount], ["amount"])
+    update_rows(Allocation, [item for item in allocations if item.amount], ["amount"])
 
     charges = Charge.objects.filter(
         child_id__in={child_id for child_id, _ in amounts_by_key},
@@ -88,7 +91,7 @@ def reduce_allocations(reductions: Sequence[tuple[Allocation, int]]) -> None:
     )
     for charge in charges:
         charge.paid_amount -= amounts_by_key[charge.child_id, charge.installment_id]
-    Charge.objects.bulk_update(charges, ["paid_amount"])
+    update_rows(Charge, charges, ["paid_amount"])
 
 
 def select_reductions(

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import date
 from typing import TypedDict
 from uuid import UUID
@@ -24,7 +25,7 @@ from skarbik.classes.models import Membership
 from skarbik.classes.selectors import filter_members, filter_treasurers
 from skarbik.common.errors import ConflictError, InvalidInputError, NotFoundError
 from skarbik.common.money import MAX_AMOUNT, format_amount
-from skarbik.common.records import check_ids_unused, get_or_not_found
+from skarbik.common.records import check_ids_unused, get_or_not_found, update_rows
 from skarbik.notifications.models import NotificationKind
 from skarbik.notifications.services import notify_members
 from skarbik.realtime.publisher import ClassEvent, publish_class_event
@@ -33,6 +34,15 @@ from skarbik.realtime.publisher import ClassEvent, publish_class_event
 class CorrectionInput(TypedDict):
     payment_id: UUID
     amount: int
+
+
+@dataclass(frozen=True, kw_only=True)
+class Confirmation:
+    """The claimed `payments` of one claim, with the `date` and amounts that the bank shows."""
+
+    payments: Sequence[Payment]
+    date: date | None
+    corrections: Sequence[CorrectionInput]
 
 
 def check_claimable(resolved_charges: Sequence[Sequence[Charge]]) -> None:
@@ -110,23 +120,35 @@ def confirm_claim(
     """Confirm every payment of the claim, with the `date` and amounts that the bank shows."""
     if date:
         check_not_future(date)
-    claim = lock_claim(membership, claim_id)
-    payments = get_claimed_payments(claim)
-    amounts = {correction["payment_id"]: correction["amount"] for correction in corrections}
-    if not amounts.keys() <= {payment.id for payment in payments}:
+    payments = get_claimed_payments(lock_claim(membership, claim_id))
+    confirm_claims(
+        membership, [Confirmation(payments=payments, date=date, corrections=corrections)]
+    )
+
+
+def confirm_claims(actor: Membership, confirmations: Sequence[Confirmation]) -> None:
+    """Confirm several claims as one batch. The caller holds the class lock."""
+    payments = [payment for confirmation in confirmations for payment in confirmation.payments]
+    old_values = {payment.id: get_audit_values(payment) for payment in payments}
+    for confirmation in confirmations:
+        apply_corrections(confirmation)
+    allocate_payments(list_chosen_charges(payments))
+    close_claims(payments, state=PaymentState.CONFIRMED)
+    audit_payments(
+        payments, actor=actor, action=AuditAction.PAYMENT_CONFIRMED, old_values=old_values
+    )
+    for confirmation in confirmations:
+        notify_claimant(confirmation.payments, actor=actor, kind=NotificationKind.CLAIM_CONFIRMED)
+
+
+def apply_corrections(confirmation: Confirmation) -> None:
+    amounts = {item["payment_id"]: item["amount"] for item in confirmation.corrections}
+    if not amounts.keys() <= {payment.id for payment in confirmation.payments}:
         message = _("This payment is not part of the claim.")
         raise InvalidInputError("unknown_payment", message, field="corrections")
-
-    old_values = {payment.id: get_audit_values(payment) for payment in payments}
-    for payment in payments:
+    for payment in confirmation.payments:
         payment.amount = amounts.get(payment.id, payment.amount)
-        payment.date = date or payment.date
-    allocate_payments(list_chosen_charges(payments))
-    close_claim(claim, payments, state=PaymentState.CONFIRMED)
-    audit_payments(
-        payments, actor=membership, action=AuditAction.PAYMENT_CONFIRMED, old_values=old_values
-    )
-    notify_claimant(claim, payments, actor=membership, kind=NotificationKind.CLAIM_CONFIRMED)
+        payment.date = confirmation.date or payment.date
 
 
 @transaction.atomic
@@ -135,9 +157,9 @@ def reject_claim(*, membership: Membership, claim_id: UUID, reason: str) -> None
     payments = get_claimed_payments(claim)
     for payment in payments:
         payment.reason = reason
-    close_claim(claim, payments, state=PaymentState.REJECTED)
+    close_claims(payments, state=PaymentState.REJECTED)
     audit_payments(payments, actor=membership, action=AuditAction.PAYMENT_REJECTED)
-    notify_claimant(claim, payments, actor=membership, kind=NotificationKind.CLAIM_REJECTED)
+    notify_claimant(payments, actor=membership, kind=NotificationKind.CLAIM_REJECTED)
 
 
 @transaction.atomic
@@ -146,7 +168,7 @@ def withdraw_claim(*, membership: Membership, claim_id: UUID) -> None:
     if claim.created_by_id != membership.user_id:
         raise NotFoundError
     payments = get_claimed_payments(claim)
-    close_claim(claim, payments, state=PaymentState.WITHDRAWN)
+    close_claims(payments, state=PaymentState.WITHDRAWN)
     audit_payments(payments, actor=membership, action=AuditAction.PAYMENT_WITHDRAWN)
 
 
@@ -162,19 +184,23 @@ def get_claimed_payments(claim: Claim) -> list[Payment]:
     return payments
 
 
-def close_claim(claim: Claim, payments: Sequence[Payment], *, state: PaymentState) -> None:
+def close_claims(payments: Sequence[Payment], *, state: PaymentState) -> None:
+    """`payments` are all the claimed payments of one or more claims."""
     for payment in payments:
         payment.state = state
-    Payment.objects.bulk_update(payments, ["state", "amount", "date", "reason"])
-    claim.charges.update(open_claim=None)
+    update_rows(Payment, payments, ["state", "amount", "date", "reason"])
+    claim_ids = {payment.claim_id for payment in payments}
+    Charge.objects.filter(open_claim_id__in=claim_ids).update(open_claim=None)
     # An edit that merges installments can leave two open claims on one charge.
     mark_claimed_charges([payment.child_id for payment in payments])
-    publish_class_event(claim.school_class_id, ClassEvent.PAYMENT_CHANGED)
+    publish_class_event(payments[0].school_class_id, ClassEvent.PAYMENT_CHANGED)
 
 
 def notify_claimant(
-    claim: Claim, payments: Sequence[Payment], *, actor: Membership, kind: NotificationKind
+    payments: Sequence[Payment], *, actor: Membership, kind: NotificationKind
 ) -> None:
+    claim = payments[0].claim
+    assert claim is not None
     notify_members(
         actor=actor,
         recipients=filter_members(claim.school_class_id).filter(user_id=claim.created_by_id),

@@ -52,8 +52,9 @@ def void_payment(*, membership: Membership, payment_id: UUID, reason: str) -> No
 def cover_refunds(child_id: UUID) -> None:
     """Take what was refunded from a voided payment off the child's other payments instead."""
     deficit = -get_child_totals(child_id).credit
-    allocations = list_newest_first(Allocation.objects.filter(payment__child_id=child_id))
-    reduce_allocations(select_reductions(allocations, deficit))
+    if deficit > 0:
+        allocations = list_newest_first(Allocation.objects.filter(payment__child_id=child_id))
+        reduce_allocations(select_reductions(allocations, deficit))
 
 
 @transaction.atomic

@@ -9,7 +9,7 @@ from skarbik.classes.models import Child, Membership, Role
 from skarbik.classes.selectors import filter_members
 from skarbik.common.errors import NotFoundError
 from skarbik.events.models import AttendanceAnswer, Event, EventType
-from skarbik.events.selectors.events import EventSummary, filter_events, summarize_events
+from skarbik.events.selectors.events import EventSummary, filter_counted_events, summarize_events
 from skarbik.events.selectors.registrations import (
     RegistrationLine,
     list_eligible_children,
@@ -48,7 +48,7 @@ class EventDetail(EventSummary):
 
 
 def get_event_detail(*, membership: Membership, event_id: UUID) -> EventDetail:
-    events = filter_events(membership).filter(id=event_id).select_related("linked_due")
+    events = filter_counted_events(membership).filter(id=event_id).select_related("linked_due")
     summaries = summarize_events(membership, events)
     if not summaries:
         raise NotFoundError

@@ -2,14 +2,16 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
+from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, OuterRef, Q, QuerySet, Subquery
+from django.db.models import OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from skarbik.classes.models import Membership
 from skarbik.common.errors import InvalidInputError
+from skarbik.common.queries import build_count_subquery, build_once
 from skarbik.common.records import get_or_not_found
 from skarbik.events.models import Attendance, Event, Registration, RegistrationState
 
@@ -44,7 +46,7 @@ def list_events(*, membership: Membership, start_date: date, end_date: date) -> 
         raise InvalidInputError("invalid_range", message, field="end_date")
 
     range_start = get_start_of_day(start_date)
-    events = filter_events(membership).filter(
+    events = filter_counted_events(membership).filter(
         # An event that ends at midnight does not extend into the day that begins then.
         Q(end__gt=range_start) | Q(start__gte=range_start),
         start__lt=get_start_of_day(end_date + timedelta(days=1)),
@@ -54,20 +56,33 @@ def list_events(*, membership: Membership, start_date: date, end_date: date) -> 
 
 def list_next_events(*, membership: Membership, limit: int) -> list[EventSummary]:
     """Includes the events in progress."""
-    events = filter_events(membership).filter(cancelled=False, end__gte=timezone.now())
+    events = filter_counted_events(membership).filter(cancelled=False, end__gte=timezone.now())
     return summarize_events(membership, events, limit=limit)
 
 
+@build_once
+def build_count_query() -> QuerySet[Any]:
+    registrations = Registration.objects.filter(event=OuterRef("pk"))
+    return Event.objects.annotate(
+        confirmed_count=build_count_subquery(
+            registrations.filter(state=RegistrationState.CONFIRMED)
+        ),
+        requested_count=build_count_subquery(
+            registrations.filter(state=RegistrationState.REQUESTED)
+        ),
+    ).order_by("start", "created_at")
+
+
+def filter_counted_events(membership: Membership) -> QuerySet[Any]:
+    """Return the class's events with the counts that `summarize_events` reads, earliest first."""
+    return build_count_query().filter(school_class_id=membership.school_class_id)
+
+
 def summarize_events(
-    membership: Membership, events: QuerySet[Event], *, limit: int | None = None
+    membership: Membership, events: QuerySet[Any], *, limit: int | None = None
 ) -> list[EventSummary]:
     own_attendance = Attendance.objects.filter(event=OuterRef("pk"), membership=membership)
-    annotated_events = events.annotate(
-        confirmed_count=build_registration_count(RegistrationState.CONFIRMED),
-        requested_count=build_registration_count(RegistrationState.REQUESTED),
-        own_answer=Subquery(own_attendance.values("answer")),
-    )
-    rows = list(annotated_events.order_by("start", "created_at")[:limit])
+    rows = list(events.annotate(own_answer=Subquery(own_attendance.values("answer")))[:limit])
     registrations = get_family_registrations_by_event(membership, rows)
     return [
         EventSummary(
@@ -79,10 +94,6 @@ def summarize_events(
         )
         for event in rows
     ]
-
-
-def build_registration_count(state: RegistrationState) -> Count:
-    return Count("registrations", filter=Q(registrations__state=state))
 
 
 def get_family_registrations_by_event(

@@ -6,6 +6,7 @@ from django.db.models import Exists, OuterRef, QuerySet, Sum
 from skarbik.billing.models import Charge, DueParticipant, DueStatus
 from skarbik.classes.models import Child, Membership
 from skarbik.classes.selectors import filter_active_children
+from skarbik.common.queries import build_once
 from skarbik.events.models import ACTIVE_STATES, Event, Registration, RegistrationState
 
 
@@ -69,18 +70,19 @@ def list_eligible_children(*, membership: Membership, event: Event) -> list[Chil
     return [child for child in children if can_act_for_child(membership, child.id)]
 
 
-def filter_billed_withdrawals(class_id: UUID) -> QuerySet[Registration]:
-    """Return the withdrawn and declined sign-ups whose child is still in the trip's open due."""
+@build_once
+def build_billed_withdrawal_query() -> QuerySet[Registration]:
     participants = DueParticipant.objects.filter(
         due=OuterRef("event__linked_due"), child=OuterRef("child"), removed=False
     )
     return (
-        Registration.objects.filter(
-            Exists(participants),
-            event__school_class_id=class_id,
-            event__linked_due__status=DueStatus.OPEN,
-        )
+        Registration.objects.filter(Exists(participants), event__linked_due__status=DueStatus.OPEN)
         .exclude(state__in=ACTIVE_STATES)
         .select_related("event", "child")
         .order_by("event__start", "child__name")
     )
+
+
+def filter_billed_withdrawals(class_id: UUID) -> QuerySet[Registration]:
+    """Return the withdrawn and declined sign-ups whose child is still in the trip's open due."""
+    return build_billed_withdrawal_query().filter(event__school_class_id=class_id)

@@ -14,7 +14,7 @@ from django.utils.translation import gettext as _
 from skarbik.billing.models import Payment, PaymentMethod, PaymentState
 from skarbik.billing.selectors.claims import filter_claimed_payments
 from skarbik.billing.services.allocations import allocate_payments
-from skarbik.billing.services.claims import CorrectionInput, confirm_claim
+from skarbik.billing.services.claims import Confirmation, CorrectionInput, confirm_claims
 from skarbik.billing.services.incomes import record_income
 from skarbik.billing.services.payments import (
     PaymentInput,
@@ -121,25 +121,28 @@ def book_payments(membership: Membership, bookings: Sequence[Booking]) -> None:
 
 def book_claims(membership: Membership, bookings: Sequence[Booking]) -> dict[int, list[UUID]]:
     """Confirm each booking's claim, and return its payment ids by booking index."""
-    amounts_by_claim: dict[UUID | None, dict[UUID, int]] = defaultdict(dict)
-    for payment in filter_claimed_payments(membership.school_class_id):
-        amounts_by_claim[payment.claim_id][payment.id] = payment.amount
+    if not bookings:
+        return {}
+    payments_by_claim = defaultdict(list)
+    for payment in filter_claimed_payments(membership.school_class_id).select_related("claim"):
+        payments_by_claim[payment.claim_id].append(payment)
 
-    payment_ids = {}
+    payment_ids, confirmations = {}, []
     for booking in bookings:
-        amounts = amounts_by_claim.pop(booking.claim_id, None)
-        if amounts is None or booking.claim_id is None:
+        payments = payments_by_claim.pop(booking.claim_id, None)
+        if payments is None:
             message = _("This reported payment is no longer waiting. Load the statement again.")
             raise ConflictError("claim_not_open", message, field=booking.get_path("claim_id"))
+        amounts = {payment.id: payment.amount for payment in payments}
         amounts.update({item["payment_id"]: item["amount"] for item in booking.corrections})
         check_total(booking, sum(amounts.values()), field_name="corrections")
-        confirm_claim(
-            membership=membership,
-            claim_id=booking.claim_id,
-            date=booking.ledger_date,
-            corrections=booking.corrections,
+        confirmations.append(
+            Confirmation(
+                payments=payments, date=booking.ledger_date, corrections=booking.corrections
+            )
         )
         payment_ids[booking.index] = list(amounts)
+    confirm_claims(membership, confirmations)
     return payment_ids
 
 
