@@ -43,6 +43,7 @@ def populate_class(school):
     populate_expenses_and_handovers(school, due, text)
     populate_events_and_board(school, due, f"{text} <{user.email}>")
     populate_statements(school, due, text)
+    school.load_class().past_years.create(name="2025/26", label="2B", end_date=get_day(-200))
 
 
 def populate_account(school):

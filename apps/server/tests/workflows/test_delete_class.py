@@ -54,7 +54,7 @@ def test_deleting_a_class_keeps_another_class(school):
 
 def test_deleting_a_class_closes_its_sockets(school, monkeypatch):
     publish = Mock()
-    monkeypatch.setattr("skarbik.workflows.delete_class.publish_on_commit", publish)
+    monkeypatch.setattr("skarbik.realtime.publisher.publish_on_commit", publish)
 
     send_deletion(school)
 
