@@ -13,6 +13,7 @@ import { goBack } from '@/lib/navigation';
 
 import { createNameListSchema, toChildInputs } from './name-list';
 import { NameListField } from './name-list-field';
+import { OpenDuesField } from './open-dues-field';
 
 export function AddChildrenScreen() {
   const { t } = useTranslation();
@@ -28,12 +29,13 @@ export function AddChildrenScreen() {
         (names) => names.length > 0,
         t('children.errors.empty'),
       ),
+      dueIds: z.array(z.string()),
     }),
-    defaultValues: { children: '' },
-    draft: { children: carriedNames },
-    async save({ children }) {
+    defaultValues: { children: '', dueIds: [] },
+    draft: { children: carriedNames, dueIds: [] },
+    async save({ children, dueIds }) {
       await write('post', '/classes/{classId}/children', {
-        body: { children: toChildInputs(children, id) },
+        body: { children: toChildInputs(children, id), dueIds },
         idempotencyKey: id,
       });
       showToast(t('children.added', { count: children.length }));
@@ -46,6 +48,7 @@ export function AddChildrenScreen() {
       <Form form={form} submitLabel={t('children.addSubmit')}>
         {!!carriedNames && <Notice tone="info" message={t('children.list.carriedOver')} />}
         <NameListField control={form.control} name="children" />
+        <OpenDuesField control={form.control} name="dueIds" />
       </Form>
     </Screen>
   );

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '@/components/action-sheet';
 import { Button } from '@/components/button';
+import { Chips } from '@/components/chips';
 import { QueryList } from '@/components/query-states';
 import { Row } from '@/components/row';
 import { Footer, Screen } from '@/components/screen';
@@ -13,49 +13,54 @@ import { Avatar } from '@/components/tile';
 import { useClassScope } from '@/features/classes/current-class';
 
 import { LinkRequests } from './link-requests';
-import { type Child, getChildrenQuery } from './queries';
-import { useGuardianActions } from './use-guardian-actions';
+import { type Child, getChildrenQuery, listGuardianNames } from './queries';
+
+const FILTERS = ['active', 'inactive'] as const;
 
 function ChildRow({ child }: { child: Child }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const actions = useGuardianActions(child);
-  const guardianNames = child.links.filter((link) => link.approved).map((link) => link.displayName);
   return (
-    <>
-      <Row
-        leading={<Avatar name={child.name} />}
-        title={child.name}
-        subtitle={guardianNames.join(', ') || t('children.noGuardian')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        title={child.name}
-        actions={actions}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <Row
+      leading={<Avatar name={child.name} tone={child.active ? undefined : 'neutral'} />}
+      title={child.name}
+      subtitle={listGuardianNames(child).join(', ') || t('children.noGuardian')}
+      onPress={() => router.push(`/child/${child.id}`)}
+    />
   );
 }
 
 export function ChildrenScreen() {
   const { t } = useTranslation();
   const query = useQuery(getChildrenQuery(useClassScope()));
-  const children = query.data ?? [];
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('active');
+  const allChildren = query.data ?? [];
+  const children = {
+    active: allChildren.filter(({ active }) => active),
+    inactive: allChildren.filter(({ active }) => !active),
+  };
+  const hasInactiveChildren = children.inactive.length > 0;
+  const options = FILTERS.map((value) => ({
+    value,
+    label: `${t(`children.filters.${value}`)} ${children[value].length}`,
+  }));
+
   return (
     <Screen title={t('children.title')}>
       <QueryList
         query={query}
         layout="rows"
-        items={children}
+        items={hasInactiveChildren ? children[filter] : allChildren}
         getKey={(child) => child.id}
         renderItem={(child) => <ChildRow child={child} />}
         header={
-          children.length > 0 && (
+          allChildren.length > 0 && (
             <>
-              <LinkRequests classChildren={children} />
-              <GroupLabel>{t('children.count', { count: children.length })}</GroupLabel>
+              <LinkRequests classChildren={allChildren} />
+              {hasInactiveChildren ? (
+                <Chips options={options} value={filter} onChange={setFilter} />
+              ) : (
+                <GroupLabel>{t('children.count', { count: allChildren.length })}</GroupLabel>
+              )}
             </>
           )
         }

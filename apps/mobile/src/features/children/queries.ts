@@ -15,8 +15,25 @@ export function getChildrenQuery({ api, classId }: ClassScope) {
   });
 }
 
-export function listChildOptions(children: Child[]): Option<string>[] {
+export function getChildAccountQuery({ api, classId }: ClassScope, childId: string) {
+  return queryOptions({
+    queryKey: getClassKey(classId, 'child-account', childId),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/classes/{classId}/children/{childId}/account', {
+          params: { path: { classId, childId } },
+        }),
+      ),
+  });
+}
+
+export function listGuardianNames(child: Child): string[] {
+  return child.links.filter((link) => link.approved).map((link) => link.displayName);
+}
+
+/** Return the active children, and the child with `selectedId` even after leaving the class. */
+export function listChildOptions(children: Child[], selectedId?: string): Option<string>[] {
   return children
-    .filter(({ active }) => active)
+    .filter(({ id, active }) => active || id === selectedId)
     .map(({ id, name }) => ({ value: id, label: name }));
 }

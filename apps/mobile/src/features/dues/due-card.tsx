@@ -14,15 +14,21 @@ import { getFirstName, joinDetails } from '@/lib/text';
 
 import { getDueIcon } from './due-icon';
 import { describeTerms } from './labels';
-import { StatusBadge } from './status-badge';
+import { ClosedBadge, StatusBadge } from './status-badge';
 
-function ProgressBadge({ progress }: { progress: Schemas['DueProgress'] }) {
+interface ProgressProps {
+  progress: Schemas['DueProgress'];
+  isClosed: boolean;
+}
+
+function ProgressBadge({ progress, isClosed }: ProgressProps) {
   const { t } = useTranslation();
   const { claimedCount, overdueCount, paidCount, participantCount } = progress;
   if (claimedCount > 0) {
     const label = t('dues.claimedCount', { claimedCount });
     return <Badge tone="info" icon="hourglass-outline" label={label} />;
   }
+  if (isClosed) return <ClosedBadge />;
   if (overdueCount > 0) {
     const label = t('dues.overdueCount', { overdueCount });
     return <Badge tone="danger" icon="alert-circle" label={label} />;
@@ -31,7 +37,7 @@ function ProgressBadge({ progress }: { progress: Schemas['DueProgress'] }) {
   return <Badge tone="success" icon="checkmark-circle" label={t('dues.collectedAll')} />;
 }
 
-function ClassProgress({ progress }: { progress: Schemas['DueProgress'] }) {
+function ClassProgress({ progress, isClosed }: ProgressProps) {
   const { t } = useTranslation();
   return (
     <Column gap="sm">
@@ -42,13 +48,13 @@ function ClassProgress({ progress }: { progress: Schemas['DueProgress'] }) {
       />
       <Inline justify="space-between" gap="xs" wrap>
         <Caption>{t('dues.paidCount', { ...progress })}</Caption>
-        <ProgressBadge progress={progress} />
+        <ProgressBadge progress={progress} isClosed={isClosed} />
       </Inline>
     </Column>
   );
 }
 
-function FamilyLine({ line }: { line: Schemas['ChildLine'] }) {
+function FamilyLine({ due, line }: { due: Schemas['DueSummary']; line: Schemas['ChildLine'] }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
   const remainder = t('dues.remaining', { amount: formatAmount(line.remainingAmount) });
@@ -57,7 +63,7 @@ function FamilyLine({ line }: { line: Schemas['ChildLine'] }) {
       <Caption>
         {joinDetails(getFirstName(line.childName), line.remainingAmount > 0 && remainder)}
       </Caption>
-      <StatusBadge status={line.status} claimId={line.claimId} />
+      <StatusBadge status={line.status} claimId={line.claimId} dueStatus={due.status} />
     </Inline>
   );
 }
@@ -78,9 +84,9 @@ export function DueCard({ due }: { due: Schemas['DueSummary'] }) {
         subtitle={describeTerms(due, t, format)}
         trailing={<Amount value={due.amountPerChild} />}
       />
-      {due.progress && <ClassProgress progress={due.progress} />}
+      {due.progress && <ClassProgress progress={due.progress} isClosed={due.status === 'closed'} />}
       {due.familyLines.map((line) => (
-        <FamilyLine key={line.childId} line={line} />
+        <FamilyLine key={line.childId} due={due} line={line} />
       ))}
     </Card>
   );

@@ -2,16 +2,24 @@ import { useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { Schemas } from '@/api/types';
 import { ChecklistField, SegmentsField } from '@/components/form/choice-field';
 import { DateField } from '@/components/form/date-field';
 import { AmountField, TextField } from '@/components/form/text-field';
+import { EventField } from '@/features/calendar/event-field';
 import { getChildrenQuery, listChildOptions } from '@/features/children/queries';
 import { useClassScope } from '@/features/classes/current-class';
 import { getToday } from '@/lib/dates';
 
 import { type DueForm, InstallmentFields, useInstallmentEdits } from './installment-fields';
 
-export function TermsFields({ form }: { form: DueForm }) {
+interface TermsFieldsProps {
+  form: DueForm;
+  /** The event that the edited due is linked to. */
+  linkedEvent?: Schemas['LinkedEvent'] | null;
+}
+
+export function TermsFields({ form, linkedEvent }: TermsFieldsProps) {
   const { t } = useTranslation();
   const { control } = form;
   const { splitAmount, moveLastDate } = useInstallmentEdits(form);
@@ -38,6 +46,7 @@ export function TermsFields({ form }: { form: DueForm }) {
         onChange={moveLastDate}
       />
       <InstallmentFields form={form} />
+      <EventField control={control} name="eventId" linkedEvent={linkedEvent} isForDue />
     </>
   );
 }

@@ -22,6 +22,7 @@ function createDueShape(t: TFunction) {
     ),
     mode: z.enum(['all', 'optIn']),
     childIds: z.array(z.string()),
+    eventId: z.string().transform((eventId) => eventId || null),
   });
 }
 
@@ -56,31 +57,62 @@ export function getNewDueValues(): DueFormValues {
     installments: [{ id: generateId(), amount: '', dueDate: deadline }],
     mode: 'all',
     childIds: [],
+    eventId: '',
   };
 }
 
 type StoredDue = Pick<
   Schemas['DueDetail'],
-  'title' | 'amountPerChild' | 'deadline' | 'mode' | 'installments'
+  'title' | 'amountPerChild' | 'deadline' | 'mode' | 'installments' | 'event'
 >;
 
-export function getClonedDueValues(
+type EditableTerms = Omit<Schemas['DueEditRequest'], 'version'>;
+
+export function getStoredDueValues(
   due: StoredDue,
-  suffix: string,
   { formatAmountInput }: Pick<Format, 'formatAmountInput'>,
 ): DueFormValues {
   return {
-    title: due.title.slice(0, TITLE_MAX_LENGTH - suffix.length).trimEnd() + suffix,
+    title: due.title,
     amountPerChild: formatAmountInput(due.amountPerChild),
     deadline: due.deadline,
-    installments: due.installments.map(({ amount, dueDate }) => ({
-      id: generateId(),
+    installments: due.installments.map(({ id, amount, dueDate }) => ({
+      id,
       amount: formatAmountInput(amount),
       dueDate,
     })),
     mode: due.mode,
     childIds: [],
+    eventId: due.event?.id ?? '',
   };
+}
+
+export function getClonedDueValues(
+  due: StoredDue,
+  suffix: string,
+  format: Pick<Format, 'formatAmountInput'>,
+): DueFormValues {
+  const values = getStoredDueValues(due, format);
+  return {
+    ...values,
+    title: due.title.slice(0, TITLE_MAX_LENGTH - suffix.length).trimEnd() + suffix,
+    installments: values.installments.map((installment) => ({ ...installment, id: generateId() })),
+    eventId: '',
+  };
+}
+
+/** Return only what an edit can change. */
+export function pickTerms(due: EditableTerms): EditableTerms {
+  return {
+    title: due.title,
+    amountPerChild: due.amountPerChild,
+    deadline: due.deadline,
+    installments: due.installments.map(({ id, amount, dueDate }) => ({ id, amount, dueDate })),
+  };
+}
+
+export function hasSameTerms(first: EditableTerms, second: EditableTerms): boolean {
+  return JSON.stringify(pickTerms(first)) === JSON.stringify(pickTerms(second));
 }
 
 /** Space `count` dates evenly from today, so that the last one is the deadline. */

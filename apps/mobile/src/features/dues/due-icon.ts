@@ -2,7 +2,7 @@ import type { IconName } from '@/components/icon';
 import { foldText } from '@/lib/text';
 
 const ICONS_BY_PATTERN: [RegExp, IconName][] = [
-  [/teatr|kino|muze|bilet|koncert|theat|cinema|ticket/, 'ticket-outline'],
+  [/teatr|\bkin[oa]|muze|bilet|koncert|theat|cinema|ticket/, 'ticket-outline'],
   [/wyciecz|wyjazd|zielona szk|autokar|oboz|trip|camp/, 'bus-outline'],
   [/prezent|mikolaj|pacz|kwiat|upomin|gift|present/, 'gift-outline'],
   [/material|plasty|przybor|papier|ksero|suppl/, 'color-palette-outline'],

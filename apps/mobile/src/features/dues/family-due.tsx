@@ -4,31 +4,28 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/button';
-import { RowGroup, SummaryCard } from '@/components/card';
-import { Notice } from '@/components/notice';
+import { Card, RowGroup, SummaryCard } from '@/components/card';
 import { QueryView } from '@/components/query-states';
-import { Row } from '@/components/row';
+import { Row, RowContent } from '@/components/row';
 import { Footer, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { SummaryFigure } from '@/components/summary-figure';
-import { Avatar } from '@/components/tile';
-import {
-  type BasketItem,
-  isPayable,
-  listBasketItems,
-  sumBasket,
-} from '@/features/basket/basket-items';
+import { Avatar, IconTile } from '@/components/tile';
+import { type BasketItem, isPayable, sumBasket } from '@/features/basket/basket-items';
 import { buildTransferTitle } from '@/features/basket/transfer';
 import { TransferDetails } from '@/features/basket/transfer-details';
+import { useBasketItems } from '@/features/basket/use-basket-items';
 import { useClassScope, useCurrentClass } from '@/features/classes/current-class';
 import { getDashboardQuery } from '@/features/dashboard/queries';
 import { FamilyPaymentRow } from '@/features/payments/family-payment-row';
+import { UnsentDuePayments } from '@/features/payments/unsent-payments';
 import { useFormat } from '@/i18n/use-format';
 import { sumAmounts } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 
 import { InstallmentRows } from './installment-rows';
 import { describeTerms } from './labels';
+import { LinkedEventRow } from './linked-event-row';
 import { StatusBadge } from './status-badge';
 
 type Due = Schemas['DueDetail'];
@@ -38,18 +35,37 @@ function FamilyDueContent({ due, payableItems }: { due: Due; payableItems: Baske
   const format = useFormat();
   const { recipient } = useCurrentClass();
   const perChild = t('dues.perChild', { amount: format.formatAmount(due.amountPerChild) });
+  const terms = joinDetails(perChild, describeTerms(due, t, format));
   return (
     <>
-      <SummaryCard>
-        <SummaryFigure
-          label={t('dues.leftToPay')}
-          amount={sumAmounts(due.participants.map((line) => line.remainingAmount))}
-          caption={joinDetails(perChild, describeTerms(due, t, format))}
-        />
-      </SummaryCard>
-      {due.status === 'closed' && <Notice message={t('dues.closedNotice')} />}
+      {due.status === 'closed' ? (
+        <Card>
+          <RowContent
+            leading={<IconTile icon="lock-closed-outline" tone="neutral" />}
+            title={t('dues.closedNotice')}
+            subtitle={terms}
+          />
+        </Card>
+      ) : (
+        <SummaryCard>
+          <SummaryFigure
+            label={t('dues.leftToPay')}
+            amount={sumAmounts(due.participants.map((line) => line.remainingAmount))}
+            caption={terms}
+          />
+        </SummaryCard>
+      )}
+      {due.event && <LinkedEventRow event={due.event} />}
+      <UnsentDuePayments due={due} />
       {due.participants.map((participant) => (
-        <Section key={participant.childId} title={participant.childName}>
+        <Section
+          key={participant.childId}
+          title={participant.childName}
+          action={{
+            label: t('children.account.open'),
+            onPress: () => router.push(`/child/${participant.childId}`),
+          }}
+        >
           <InstallmentRows due={due} participant={participant} />
         </Section>
       ))}
@@ -81,7 +97,7 @@ function FamilyDueContent({ due, payableItems }: { due: Due; payableItems: Baske
                 key={index}
                 leading={<Avatar name={name} />}
                 title={name}
-                trailing={<StatusBadge status={status} />}
+                trailing={<StatusBadge status={status} dueStatus={due.status} />}
               />
             ))}
           </RowGroup>
@@ -94,10 +110,9 @@ function FamilyDueContent({ due, payableItems }: { due: Due; payableItems: Baske
 export function FamilyDue({ query }: { query: UseQueryResult<Due> }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
-  const { ownChildren } = useCurrentClass();
-  const installments = useQuery(getDashboardQuery(useClassScope())).data?.familyInstallments ?? [];
+  const installments = useQuery(getDashboardQuery(useClassScope())).data?.familyInstallments;
   const dueId = query.data?.id;
-  const payableItems = listBasketItems(installments, ownChildren).filter(
+  const payableItems = useBasketItems(installments).filter(
     (item) => isPayable(item) && item.installment.dueId === dueId,
   );
 

@@ -34,7 +34,9 @@ export function InstallmentRows({ due, participant }: InstallmentRowsProps) {
               isPartlyPaid && t('dues.remaining', { amount: formatAmount(line.remainingAmount) }),
               t('dues.until', { day: formatDay(dueDate) }),
             )}
-            trailing={<StatusBadge status={line.status} claimId={line.claimId} />}
+            trailing={
+              <StatusBadge status={line.status} claimId={line.claimId} dueStatus={due.status} />
+            }
           />
         );
       })}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,54 +7,56 @@ import { ActionSheet } from '@/components/action-sheet';
 import { Row } from '@/components/row';
 import { Avatar } from '@/components/tile';
 import { type Format, useFormat } from '@/i18n/use-format';
+import { joinDetails } from '@/lib/text';
 
 import { InstallmentRows } from './installment-rows';
+import { PrivateAmountSheet } from './private-amount-sheet';
 import { StatusBadge } from './status-badge';
+import { useParticipantActions } from './use-participant-actions';
 
 type Participant = Schemas['Participant'];
 
 function describeParticipant(participant: Participant, t: TFunction, { formatAmount }: Format) {
-  const { amount, claimedAmount, remainingAmount } = participant;
+  const { amount, claimedAmount, remainingAmount, lastPaymentMethod } = participant;
   if (claimedAmount > 0) return t('dues.claimed', { amount: formatAmount(claimedAmount) });
   if (remainingAmount > 0) return t('dues.remaining', { amount: formatAmount(remainingAmount) });
-  return formatAmount(amount);
+  const method = lastPaymentMethod && t(`payments.methods.${lastPaymentMethod}`).toLowerCase();
+  return joinDetails(formatAmount(amount), method);
 }
 
 export function ParticipantRow(props: { due: Schemas['DueDetail']; participant: Participant }) {
   const { due, participant } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const [isOpen, setIsOpen] = useState(false);
-  const { childId, childName, status, claimId, remainingAmount, claimedAmount } = participant;
+  const [openSheet, setOpenSheet] = useState<'actions' | 'amount' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const actions = useParticipantActions({
+    dueId: due.id,
+    participant,
+    onEditAmount: () => setOpenSheet('amount'),
+  });
+  const { childName, status, claimId, privateAmount } = participant;
   return (
     <>
       <Row
         leading={<Avatar name={childName} />}
         title={childName}
-        subtitle={describeParticipant(participant, t, format)}
-        trailing={<StatusBadge status={status} claimId={claimId} />}
-        onPress={() => setIsOpen(true)}
+        subtitle={joinDetails(
+          describeParticipant(participant, t, format),
+          privateAmount !== null && t('dues.privateAmount.marker'),
+        )}
+        trailing={<StatusBadge status={status} claimId={claimId} dueStatus={due.status} />}
+        onPress={() => setOpenSheet('actions')}
       />
       <ActionSheet
         title={childName}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          claimId !== null && {
-            label: t('payments.claims.review'),
-            icon: 'hourglass-outline',
-            onPress: () => router.push({ pathname: '/claims', params: { claimId } }),
-          },
-          remainingAmount > claimedAmount && {
-            label: t('payments.record'),
-            icon: 'cash-outline',
-            onPress: () =>
-              router.push({ pathname: '/payment/new', params: { childId, dueId: due.id } }),
-          },
-        ]}
+        actions={actions}
+        isOpen={openSheet === 'actions'}
+        onClose={closeSheet}
       >
         <InstallmentRows due={due} participant={participant} />
       </ActionSheet>
+      {openSheet === 'amount' && <PrivateAmountSheet {...props} onClose={closeSheet} />}
     </>
   );
 }

@@ -4,20 +4,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
-import { ActionMenu } from '@/components/action-sheet';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Chips } from '@/components/chips';
+import { Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
 import { QueryList } from '@/components/query-states';
 import { Footer, Screen } from '@/components/screen';
 import { Column, Inline } from '@/components/stack';
 import { Amount, Caption } from '@/components/text';
+import { UnsentDuePayments } from '@/features/payments/unsent-payments';
 import { useFormat } from '@/i18n/use-format';
 import { joinDetails } from '@/lib/text';
 
+import { DueMenu } from './due-menu';
 import { describeTerms } from './labels';
+import { LinkedEventRow } from './linked-event-row';
 import { ParticipantRow } from './participant-row';
+import { RemindButton } from './remind-button';
 
 type Due = Schemas['DueDetail'];
 
@@ -52,23 +56,6 @@ function CollectionCard({ due, progress }: { due: Due; progress: Schemas['DuePro
   );
 }
 
-function DueMenu({ due }: { due: Due }) {
-  const { t } = useTranslation();
-  return (
-    <ActionMenu
-      title={due.title}
-      actions={[
-        {
-          label: t('dues.clone'),
-          description: t('dues.cloneHint'),
-          icon: 'copy-outline',
-          onPress: () => router.push({ pathname: '/due/new', params: { cloneId: due.id } }),
-        },
-      ]}
-    />
-  );
-}
-
 export function TreasurerDue({ query }: { query: UseQueryResult<Due> }) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
@@ -79,6 +66,8 @@ export function TreasurerDue({ query }: { query: UseQueryResult<Due> }) {
     unpaid: all.filter(({ status }) => status !== 'paid'),
     paid: all.filter(({ status }) => status === 'paid'),
   };
+  const canRemind =
+    due?.status === 'open' && all.some((line) => line.remainingAmount > line.claimedAmount);
   const options = FILTERS.map((value) => ({
     value,
     label: `${t(`dues.participantFilters.${value}`)} ${participants[value].length}`,
@@ -91,11 +80,18 @@ export function TreasurerDue({ query }: { query: UseQueryResult<Due> }) {
         layout="rows"
         items={participants[filter]}
         getKey={(participant) => participant.childId}
-        renderItem={(participant) => <ParticipantRow due={due!} participant={participant} />}
+        renderItem={(participant) => (
+          <ParticipantRow key={participant.childId} due={due!} participant={participant} />
+        )}
         header={
           due?.progress && (
             <>
+              {due.status === 'closed' && (
+                <Notice icon="lock-closed" message={t('dues.closedTreasurerNotice')} />
+              )}
               <CollectionCard due={due} progress={due.progress} />
+              {due.event && <LinkedEventRow event={due.event} />}
+              <UnsentDuePayments due={due} />
               <Chips options={options} value={filter} onChange={setFilter} />
             </>
           )
@@ -104,15 +100,26 @@ export function TreasurerDue({ query }: { query: UseQueryResult<Due> }) {
           icon: filter === 'unpaid' ? 'checkmark-done' : 'people-outline',
           title: t(`dues.noParticipants.${filter}.title`),
           message: t(`dues.noParticipants.${filter}.message`),
+          action:
+            filter === 'all'
+              ? {
+                  label: t('dues.participants.add'),
+                  onPress: () => router.push(`/due/${due?.id}/participants`),
+                }
+              : undefined,
         }}
       />
       {due && participants.unpaid.length > 0 && (
         <Footer>
-          <Button
-            icon="add"
-            label={t('payments.record')}
-            onPress={() => router.push({ pathname: '/payment/batch', params: { dueId: due.id } })}
-          />
+          <Inline gap="sm" align="stretch">
+            {canRemind && <RemindButton dueId={due.id} />}
+            <Button
+              grow
+              icon="add"
+              label={t('payments.record')}
+              onPress={() => router.push({ pathname: '/payment/batch', params: { dueId: due.id } })}
+            />
+          </Inline>
         </Footer>
       )}
     </Screen>

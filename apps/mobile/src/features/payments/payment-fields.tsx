@@ -32,6 +32,7 @@ export function getDefaultPaymentDetails() {
 /** The fields of `createPaymentDetailsSchema`. */
 export function PaymentDetailsFields<Values extends FieldValues>(props: {
   control: Control<Values, unknown, unknown>;
+  dateLabel?: string;
 }) {
   const { t } = useTranslation();
   return (
@@ -45,7 +46,7 @@ export function PaymentDetailsFields<Values extends FieldValues>(props: {
       <DateField
         control={props.control}
         name={'date' as FieldPath<Values>}
-        label={t('payments.date')}
+        label={props.dateLabel ?? t('payments.date')}
         maximumDay={getToday()}
       />
       <TextField

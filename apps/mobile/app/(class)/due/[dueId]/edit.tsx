@@ -1,0 +1,1 @@
+export { EditDueScreen as default } from '@/features/dues/edit-due-screen';

@@ -1,0 +1,1 @@
+export { AddParticipantsScreen as default } from '@/features/dues/add-participants-screen';

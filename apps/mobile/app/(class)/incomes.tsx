@@ -1,0 +1,1 @@
+export { IncomesScreen as default } from '@/features/ledger/incomes-screen';
