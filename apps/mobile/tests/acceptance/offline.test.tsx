@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, expectText, openApp, press, setOnline, signIn } from './support/app';
+import { attachFiles, fillExpenseForm } from './support/expenses';
 import { createPdf } from './support/media';
 import {
   buildExpense,
@@ -21,6 +22,7 @@ import {
   createDue,
   createUser,
   getBalance,
+  getDay,
 } from './support/server';
 
 /** The board is the last list to be prefetched. */
@@ -62,6 +64,28 @@ async function arrangeRefusedDue() {
   await press('1 entry could not be sent');
   return { school, services };
 }
+
+test('AC12 an offline expense is pending, outlives a restart, and syncs on reconnecting', async () => {
+  const school = await createClass();
+  const { adapters } = await openOffline(school.treasurer);
+  await fillExpenseForm('80.00');
+  await attachFiles(adapters, 'Take a photo');
+  await press('Save expense');
+  await expectText('Pending');
+
+  const { services } = restartApp(adapters);
+  await press('Expenses', 'tab');
+  await expectText('Pending');
+  await expectText('500.00 PLN');
+  await setOnline(true);
+  await waitUntilSent(services);
+
+  await expectText('420.00 PLN');
+  expect(screen.queryByText('Pending')).toBeNull();
+  expect(await listAll(school, 'expenses')).toMatchObject([
+    { amount: 80_00, attachments: [{ name: 'receipt.jpg' }] },
+  ]);
+});
 
 describe('the queue', () => {
   test('a payment against a due that is still queued arrives after it', async () => {
@@ -172,6 +196,48 @@ describe('the cache', () => {
 
     await expectText('Payment report');
     expect(screen.queryByText('Pay 60.00 PLN')).toBeNull();
+  });
+
+  test('a warm cache shows the Dashboard and every tab before any request returns', async () => {
+    const school = await createClass();
+    const post = (path, body) => callApi(school.treasurer, 'POST', `${school.path}/${path}`, body);
+    await createDue(school, { title: 'Theatre' });
+    await post('expenses', buildExpense(school, 'Paint').body);
+    await post('announcements', { title: 'Welcome', body: 'Hello' });
+    const times = { start: `${getDay(0)}T10:00:00Z`, end: `${getDay(1)}T10:00:00Z` };
+    await post('events', { title: 'Open day', type: 'other', ...times });
+    const { adapters, proxy } = await openAppWithProxy(school.treasurer);
+    await waitUntilCached('announcements');
+    proxy.chooseFault = () => 'stall';
+
+    restartApp(adapters);
+
+    await expectText('490.00 PLN');
+    const titles = { Dues: 'Theatre', Expenses: 'Paint', Calendar: 'Open day', Board: 'Welcome' };
+    for (const [tab, title] of Object.entries(titles)) {
+      await press(tab, 'tab');
+      await expectText(title);
+    }
+  });
+
+  test('losing access to expenses removes them from the phone', async () => {
+    const school = await createClass();
+    const setVisibility = (version, parentsSeeExpenses) =>
+      callApi(school.treasurer, 'PATCH', school.path, { version, parentsSeeExpenses });
+    await setVisibility(1, true);
+    await callApi(
+      school.treasurer,
+      'POST',
+      `${school.path}/expenses`,
+      buildExpense(school, 'Paint').body,
+    );
+    const { adapters } = await openApp(await addMember(school, { children: [school.children[0]] }));
+    await waitUntilCached('expenses');
+
+    await setVisibility(2, false);
+    restartApp(adapters);
+
+    await waitFor(async () => expect(await readStorage()).not.toMatch(/Paint|49000/));
   });
 
   test('leaving a class removes it from the phone', async () => {

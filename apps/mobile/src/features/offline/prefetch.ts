@@ -13,6 +13,8 @@ import { getChildrenQuery } from '@/features/children/queries';
 import { useClassScope, useCurrentClass } from '@/features/classes/current-class';
 import { getDashboardQuery } from '@/features/dashboard/queries';
 import { getDueQuery, getDuesQuery } from '@/features/dues/queries';
+import { getExpensesQuery } from '@/features/expenses/queries';
+import { getHandoversQuery } from '@/features/handovers/queries';
 import { getMembersQuery } from '@/features/more/queries';
 import { getClaimsQuery, getUnpaidInstallmentsQuery } from '@/features/payments/queries';
 import { useServices } from '@/services/provider';
@@ -33,6 +35,10 @@ function* prefetchLists(client: QueryClient, scope: ClassScope, schoolClass: Sch
   if (schoolClass.permissions.canSeeDues) {
     yield client.prefetchInfiniteQuery(getDuesQuery(scope, 'open'));
     yield client.prefetchInfiniteQuery(getDuesQuery(scope, 'overdue'));
+    yield client.prefetchInfiniteQuery(getHandoversQuery(scope));
+  }
+  if (schoolClass.permissions.canSeeExpenses) {
+    yield client.prefetchInfiniteQuery(getExpensesQuery(scope));
   }
   yield client.prefetchQuery(getEventsQuery(scope));
   yield client.prefetchQuery(getUpcomingEventsQuery(scope));
