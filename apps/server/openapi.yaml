@@ -7053,7 +7053,9 @@ components:
         cells:
           type: array
           items:
-            $ref: '#/components/schemas/OverviewCell'
+            allOf:
+            - $ref: '#/components/schemas/OverviewCell'
+            nullable: true
           description: In the order of `dues`; null where the child is not a participant.
       required:
       - active

@@ -1,6 +1,7 @@
 from typing import Any
 
 from drf_spectacular.openapi import AutoSchema
+from rest_framework.serializers import ListField
 
 ERROR_RESPONSE = {
     "description": "An error",
@@ -28,3 +29,10 @@ class ApiSchema(AutoSchema):
         if getattr(getattr(self.view, self.method.lower()), "is_idempotent", False):
             operation.setdefault("parameters", []).append(IDEMPOTENCY_PARAMETER)
         return operation
+
+    def _map_serializer_field(self, field: Any, *args: Any, **kwargs: Any) -> Any:
+        schema = super()._map_serializer_field(field, *args, **kwargs)  # type: ignore[no-untyped-call]
+        # drf-spectacular drops `allow_null` of a list's child when the child is a serializer.
+        if isinstance(field, ListField) and field.child.allow_null and "$ref" in schema["items"]:
+            schema["items"] = {"allOf": [schema["items"]], "nullable": True}
+        return schema
