@@ -15,4 +15,5 @@ COPY skarbik skarbik
 USER skarbik
 EXPOSE 8000
 CMD ["uvicorn", "config.asgi:application", "--host=0.0.0.0", "--lifespan=off", \
-     "--log-level=warning", "--ws-max-size=65536", "--timeout-graceful-shutdown=8"]
+     "--log-level=warning", "--ws-max-size=65536", "--timeout-keep-alive=130", \
+     "--timeout-graceful-shutdown=8"]

@@ -84,7 +84,9 @@ def wait_for_port(port: int, process: subprocess.Popen[bytes]) -> None:
 @contextmanager
 def run_api_process(environment: Environment, port: int) -> Iterator[subprocess.Popen[bytes]]:
     arguments = ["uvicorn", "config.asgi:application", f"--port={port}", "--lifespan=off"]
-    with run_module([*arguments, "--log-level=warning"], environment) as process:
+    # A slow client could otherwise reuse a connection just as the server closes it.
+    arguments += ["--log-level=warning", "--timeout-keep-alive=600"]
+    with run_module(arguments, environment) as process:
         wait_for_port(port, process)
         yield process
 
