@@ -37,8 +37,8 @@ CHECK_NAMES = [
 # These can end the caller's access, so they run last and in this order.
 FINAL_OPERATIONS = [
     "DELETE /classes/{classId}/members/{membershipId}",
-    "PATCH /classes/{classId}/members/{membershipId}",
     "POST /classes/{classId}/leave",
+    "PATCH /classes/{classId}/members/{membershipId}",
     "DELETE /classes/{classId}",
     "DELETE /me",
     "POST /auth/logout",
@@ -79,12 +79,23 @@ def generate_cases(
     return cases
 
 
+def list_cases(operation: Operation, *, case_count: int, seed: int) -> list[Case[Any]]:
+    if not operation.body and not operation.query:
+        # Each copy is sent with other ids in its path.
+        return [operation.Case()] * (case_count // 3 + 1)
+    return [
+        case
+        for mode in GenerationMode
+        for case in generate_cases(operation, mode=mode, case_count=case_count, seed=seed)
+    ]
+
+
 class Fuzzer:
     def __init__(self, values: RealValues) -> None:
         self.values = values
         self.status_counts: Counter[int] = Counter()
         self.successful_labels: set[str] = set()
-        self.failure_count = 0
+        self.failure_counts: Counter[str] = Counter()
 
     def send_case(self, template: Case[Any], client: Client) -> None:
         path_parameters, record = self.values.build_path_parameters(template.path)
@@ -105,8 +116,9 @@ class Fuzzer:
             checks = [getattr(schemathesis.checks, name) for name in CHECK_NAMES]
             case.validate_response(response, checks=checks)
         except FailureGroup as failures:
-            self.failure_count += 1
-            print(f"FAILED {case.operation.label}\n{failures.message}", flush=True)
+            if case.operation.label not in self.failure_counts:
+                print(f"FAILED {case.operation.label}\n{failures.message}", flush=True)
+            self.failure_counts[case.operation.label] += 1
 
 
 def fuzz_api(url: str, *, case_count: int, seed: int, pattern: str) -> int:
@@ -120,13 +132,7 @@ def fuzz_api(url: str, *, case_count: int, seed: int, pattern: str) -> int:
     fuzzer = Fuzzer(RealValues(class_id=UUID(treasurer.fetch_class_id()), random=random))
 
     for operation in sorted(operations, key=get_rank):
-        has_input = bool(operation.body or operation.query)
-        modes = list(GenerationMode) if has_input else [GenerationMode.POSITIVE]
-        cases = [
-            case
-            for mode in modes
-            for case in generate_cases(operation, mode=mode, case_count=case_count, seed=seed)
-        ]
+        cases = list_cases(operation, case_count=case_count, seed=seed)
         for client in other_clients:
             for case in random.choices(cases, k=OTHER_ROLE_CASE_COUNT):
                 fuzzer.send_case(case, client)
@@ -137,7 +143,7 @@ def fuzz_api(url: str, *, case_count: int, seed: int, pattern: str) -> int:
     print(f"{len(fuzzer.successful_labels)} of {len(operations)} operations answered 2xx")
     for label in sorted({operation.label for operation in operations} - fuzzer.successful_labels):
         print(f"  only refusals: {label}")
-    return fuzzer.failure_count
+    return fuzzer.failure_counts.total()
 
 
 if __name__ == "__main__":

@@ -79,7 +79,9 @@ class RealValues:
         if isinstance(value, dict):
             return {k: self.replace_values(v, key=k, record=record) for k, v in value.items()}
         if isinstance(value, list):
-            return [self.replace_values(item, key=key, record=record) for item in value]
+            # A long list nearly always holds an item that is refused.
+            items = value[: self.random.choice([1, 1, None])]
+            return [self.replace_values(item, key=key, record=record) for item in items]
         if self.random.random() > REPLACEMENT_RATE:
             return value
         replacement = self.choose_value(key, record)

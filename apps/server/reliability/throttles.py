@@ -29,7 +29,7 @@ def check_throttles(checks: Checks, urls: list[str]) -> None:
 
     # A refused attempt counts too, so the bodies need not be valid.
     limits = [
-        # The treasurer's sign-in was the first of 300.
+        # The treasurer's sign-in was the first of 300, and all must be sent within a minute.
         ("sign-ins", "/auth/google", {}, 299),
         ("invitation code attempts", "/invitations/preview", {"code": "AAAAAAAA"}, 30),
         ("uploads", "/files", {}, 300),
