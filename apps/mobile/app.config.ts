@@ -1,7 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 
+import englishLocale from './locales/en.json';
+
 const APPLICATION_ID = 'pl.skarbik.app';
 const BRAND_COLOR = '#0F7B53';
+/** The fallback for a phone in any language that `locales` lacks. */
+const PERMISSION_TEXTS = englishLocale.ios;
 
 /** Google's iOS URL scheme is the iOS client id with its segments reversed. */
 function getGoogleSignInPlugins(): [string, object][] {
@@ -9,6 +13,11 @@ function getGoogleSignInPlugins(): [string, object][] {
   if (!clientId) return [];
   const iosUrlScheme = clientId.split('.').reverse().join('.');
   return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
+}
+
+/** The plugin makes a release build upload its source maps, which needs a Sentry project. */
+function getSentryPlugins(): string[] {
+  return process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo'] : [];
 }
 
 const config: ExpoConfig = {
@@ -20,10 +29,18 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: { pl: './locales/pl.json', en: './locales/en.json' },
   ios: { bundleIdentifier: APPLICATION_ID, usesAppleSignIn: true },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    // Expo's template and libraries declare these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_SETTINGS',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -41,7 +58,29 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: BRAND_COLOR },
     ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: PERMISSION_TEXTS.NSCameraUsageDescription,
+        photosPermission: PERMISSION_TEXTS.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: PERMISSION_TEXTS.NSCalendarsWriteOnlyAccessUsageDescription,
+        calendarPermission: PERMISSION_TEXTS.NSCalendarsUsageDescription,
+        remindersPermission: false,
+      },
+    ],
     ...getGoogleSignInPlugins(),
+    ...getSentryPlugins(),
   ],
 };
 

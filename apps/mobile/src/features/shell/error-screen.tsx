@@ -1,11 +1,15 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
+import { useAdapters } from '@/services/provider';
 
-export function ErrorScreen({ retry }: ErrorBoundaryProps) {
+export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
+  const { reportError } = useAdapters();
+  useEffect(() => reportError?.(error), [error, reportError]);
   return (
     <Screen title="Skarbik" hasBackButton={false}>
       <EmptyState
