@@ -9,4 +9,13 @@ export const scenes: Scene[] = [
     path: '/invitations',
     arrange: (page) => press(page, 'Nowe zaproszenie'),
   },
+  {
+    name: 'invitation-mail',
+    login: 'treasurer',
+    path: '/invitations',
+    async arrange(page) {
+      await press(page, 'Więcej działań');
+      await press(page, 'Wyślij e-mailem');
+    },
+  },
 ];

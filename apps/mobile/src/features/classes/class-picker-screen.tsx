@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/button';
+import { Button, IconButton } from '@/components/button';
 import { RowGroup } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { QueryView } from '@/components/query-states';
@@ -69,6 +69,13 @@ export function ClassPickerScreen() {
                 onPress={() => router.push('/join')}
               />
             </RowGroup>
+            {!hasClasses && (
+              <Button
+                variant="plain"
+                label={t('more.deleteAccount.title')}
+                onPress={() => router.push('/delete-account')}
+              />
+            )}
           </>
         )}
       </QueryView>

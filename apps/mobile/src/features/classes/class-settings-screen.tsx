@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SchoolClass } from '@/api/types';
-import { useWrite } from '@/api/use-write';
 import { RowGroup } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { SwitchRow } from '@/components/row';
@@ -11,6 +10,7 @@ import { ScrollBody } from '@/components/scroll-body';
 import { useAction } from '@/lib/use-action';
 
 import { useCurrentClass } from './current-class';
+import { useUpdateClass } from './use-update-class';
 
 type Settings = SchoolClass['settings'];
 
@@ -18,16 +18,16 @@ const SETTING_NAMES = ['parentsSeeExpenses', 'parentsSeeAllPayments', 'teacherCa
 
 export function ClassSettingsScreen() {
   const { t } = useTranslation();
-  const { settings, version } = useCurrentClass();
+  const { settings } = useCurrentClass();
   const { isBusy, runAction } = useAction();
-  const write = useWrite();
+  const updateClass = useUpdateClass();
   const [lastChange, setLastChange] = useState<Partial<Settings>>();
   // A switch moves at once, and returns to the saved value if the write fails.
   const shownSettings = isBusy ? { ...settings, ...lastChange } : settings;
 
   async function saveChange(change: Partial<Settings>) {
     setLastChange(change);
-    await write('patch', '/classes/{classId}', { body: { version, ...change } });
+    await updateClass(change);
   }
 
   return (

@@ -1,4 +1,5 @@
 import * as Clipboard from 'expo-clipboard';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
@@ -11,6 +12,7 @@ import { Inline } from '@/components/stack';
 import { Text } from '@/components/text';
 import { IconTile } from '@/components/tile';
 import { useCurrentClass } from '@/features/classes/current-class';
+import { ROLE_ICONS } from '@/features/classes/roles';
 import { useFormat } from '@/i18n/use-format';
 import { getWarsawDay } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
@@ -18,12 +20,7 @@ import { useAction, useConfirm } from '@/lib/use-action';
 import { useAdapters } from '@/services/provider';
 
 import { formatCode, getInvitationLink } from './code';
-
-const ROLE_ICONS = {
-  parent: 'people-outline',
-  treasurer: 'wallet-outline',
-  teacher: 'school-outline',
-} as const;
+import { MailInvitationSheet } from './mail-invitation-sheet';
 
 export function InvitationCard({ invitation }: { invitation: Schemas['Invitation'] }) {
   const { t } = useTranslation();
@@ -33,6 +30,7 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
   const { runAction } = useAction();
   const confirm = useConfirm();
   const write = useWrite();
+  const [isMailing, setIsMailing] = useState(false);
   const { id, role, childName, expiresAt, usesLeft } = invitation;
   const code = formatCode(invitation.code);
 
@@ -70,6 +68,11 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
             title={code}
             actions={[
               {
+                label: t('invitations.mail.title'),
+                icon: 'mail-outline',
+                onPress: () => setIsMailing(true),
+              },
+              {
                 label: t('invitations.revoke'),
                 icon: 'close-circle-outline',
                 isDestructive: true,
@@ -98,6 +101,7 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
           onPress={() => runAction(shareInvitation)}
         />
       </Inline>
+      {isMailing && <MailInvitationSheet invitationId={id} onClose={() => setIsMailing(false)} />}
     </Card>
   );
 }

@@ -21,7 +21,7 @@ export function InvitationsScreen() {
         query={query}
         items={query.data ?? []}
         getKey={(invitation) => invitation.id}
-        renderItem={(invitation) => <InvitationCard invitation={invitation} />}
+        renderItem={(invitation) => <InvitationCard key={invitation.id} invitation={invitation} />}
         empty={{
           icon: 'mail-open-outline',
           title: t('invitations.emptyTitle'),

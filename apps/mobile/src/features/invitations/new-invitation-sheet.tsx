@@ -9,9 +9,8 @@ import { SheetForm } from '@/components/form/form';
 import { useAppForm } from '@/components/form/use-app-form';
 import { getChildrenQuery, listChildOptions } from '@/features/children/queries';
 import { useClassScope } from '@/features/classes/current-class';
+import { ROLES } from '@/features/classes/roles';
 import { useNewId } from '@/lib/ids';
-
-const ROLES = ['parent', 'treasurer', 'teacher'] as const;
 
 export function NewInvitationSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

@@ -5,43 +5,53 @@ import { RowGroup } from '@/components/card';
 import { Row } from '@/components/row';
 import { TabScreen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
+import { GroupLabel } from '@/components/section';
 import { IconTile } from '@/components/tile';
-import { useSignOut } from '@/features/auth/use-session';
-import { useIsTreasurer } from '@/features/classes/current-class';
+import { useCurrentClass } from '@/features/classes/current-class';
+import { PushBanner } from '@/features/notifications/push-banner';
+import type { Tone } from '@/theme/tokens';
+
+import { AccountGroup } from './account-group';
+import { FamilyGroup } from './family-group';
+import { CLASS_LINKS, type MenuLink, MONEY_LINKS } from './menu-links';
+import { PreferencesGroup } from './preferences-group';
+import { ProfileCard } from './profile-card';
+
+function LinkGroup({ title, links, tone }: { title: string; links: MenuLink[]; tone: Tone }) {
+  const { t } = useTranslation();
+  const schoolClass = useCurrentClass();
+  const visibleLinks = links.filter((link) => link.isVisible(schoolClass));
+  if (visibleLinks.length === 0) return null;
+  return (
+    <>
+      <GroupLabel>{title}</GroupLabel>
+      <RowGroup>
+        {visibleLinks.map(({ name, route, icon }) => (
+          <Row
+            key={name}
+            leading={<IconTile icon={icon} tone={tone} />}
+            title={t(`more.links.${name}`)}
+            onPress={() => router.push(route)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
 
 export function MoreScreen() {
   const { t } = useTranslation();
-  const isTreasurer = useIsTreasurer();
-  const signOut = useSignOut();
+  const { label } = useCurrentClass();
   return (
     <TabScreen header={t('common.tabs.more')}>
       <ScrollBody>
-        {isTreasurer && (
-          <RowGroup>
-            <Row
-              leading={<IconTile icon="people-outline" />}
-              title={t('children.title')}
-              onPress={() => router.push('/children')}
-            />
-            <Row
-              leading={<IconTile icon="mail-open-outline" />}
-              title={t('invitations.title')}
-              onPress={() => router.push('/invitations')}
-            />
-          </RowGroup>
-        )}
-        <RowGroup>
-          <Row
-            leading={<IconTile icon="swap-horizontal-outline" tone="neutral" />}
-            title={t('classes.picker.title')}
-            onPress={() => router.push('/classes')}
-          />
-          <Row
-            leading={<IconTile icon="log-out-outline" tone="neutral" />}
-            title={t('auth.signOut')}
-            onPress={signOut}
-          />
-        </RowGroup>
+        <PushBanner />
+        <ProfileCard />
+        <FamilyGroup />
+        <LinkGroup title={t('more.groups.money')} links={MONEY_LINKS} tone="success" />
+        <LinkGroup title={t('classes.name', { label })} links={CLASS_LINKS} tone="info" />
+        <PreferencesGroup />
+        <AccountGroup />
       </ScrollBody>
     </TabScreen>
   );

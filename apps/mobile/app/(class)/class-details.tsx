@@ -1,0 +1,1 @@
+export { ClassDetailsScreen as default } from '@/features/classes/class-details-screen';

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { Form } from '@/components/form/form';
+import { AmountField, BankAccountField, TextField } from '@/components/form/text-field';
+import { useAppForm } from '@/components/form/use-app-form';
+import { Notice } from '@/components/notice';
+import { Section } from '@/components/section';
+import { useToast } from '@/components/toast';
+import { useFormat } from '@/i18n/use-format';
+import { extractAccountDigits, formatBankAccount } from '@/lib/bank-account';
+import { goBack } from '@/lib/navigation';
+
+import { createClassSchema } from './class-schema';
+import { useUpdateClass } from './use-update-class';
+
+type Details = Schemas['Recipient'] & { school: string; label: string; startingBudget: number };
+
+/** Sending only these keeps what another treasurer changed while the form was open. */
+function pickChangedValues(values: Details, initialValues: Details): Partial<Details> {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => value !== initialValues[name as keyof Details],
+    ),
+  );
+}
+
+export function ClassDetailsForm({ details }: { details: Details }) {
+  const { t } = useTranslation();
+  const { formatAmountInput } = useFormat();
+  const showToast = useToast();
+  const updateClass = useUpdateClass();
+  const [initialValues] = useState(details);
+  const form = useAppForm({
+    schema: createClassSchema(t).omit({ schoolYear: true, children: true }),
+    defaultValues: {
+      ...initialValues,
+      startingBudget: formatAmountInput(initialValues.startingBudget),
+      bankAccount: formatBankAccount(initialValues.bankAccount),
+    },
+    save: (values) => updateClass(pickChangedValues(values, initialValues)),
+    onSaved() {
+      showToast(t('common.saved'));
+      goBack();
+    },
+  });
+  const { control } = form;
+  const accountText = useWatch({ control, name: 'bankAccount' });
+  const isAccountChanged = extractAccountDigits(accountText) !== initialValues.bankAccount;
+
+  return (
+    <Form
+      form={form}
+      submitLabel={isAccountChanged ? t('classes.details.saveAndNotify') : t('common.save')}
+    >
+      <TextField control={control} name="school" label={t('classes.fields.school')} />
+      <TextField
+        control={control}
+        name="label"
+        label={t('classes.fields.label')}
+        autoCapitalize="characters"
+      />
+      <Section title={t('classes.create.money')}>
+        <BankAccountField
+          control={control}
+          name="bankAccount"
+          label={t('classes.fields.bankAccount')}
+        />
+        <Notice
+          tone={isAccountChanged ? 'warning' : 'neutral'}
+          icon="shield-checkmark-outline"
+          message={t('classes.details.accountWarning')}
+        />
+        <TextField
+          control={control}
+          name="accountHolder"
+          label={t('classes.fields.accountHolder')}
+          autoCapitalize="words"
+        />
+        <AmountField
+          control={control}
+          name="startingBudget"
+          label={t('classes.fields.startingBudget')}
+          hint={t('classes.details.startingBudgetHint')}
+        />
+      </Section>
+    </Form>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/card';
+import { Row } from '@/components/row';
+import { GroupLabel } from '@/components/section';
+import { Avatar, IconTile } from '@/components/tile';
+import { useCurrentClass } from '@/features/classes/current-class';
+
+export function FamilyGroup() {
+  const { t } = useTranslation();
+  const { role, ownChildren, pendingChildCount } = useCurrentClass();
+  const hasChildren = ownChildren.length > 0;
+  if (role === 'teacher' && !hasChildren && pendingChildCount === 0) return null;
+
+  // A treasurer needs no code, and picks their child on the class list.
+  const isTreasurer = role === 'treasurer';
+  return (
+    <>
+      <GroupLabel>{t('more.groups.family')}</GroupLabel>
+      <RowGroup>
+        {ownChildren.map(({ id, name }) => (
+          <Row
+            key={id}
+            leading={<Avatar name={name} />}
+            title={name}
+            subtitle={t('more.family.childHint')}
+            onPress={() => router.push(`/child/${id}`)}
+          />
+        ))}
+        {pendingChildCount > 0 && (
+          <Row
+            leading={<IconTile icon="hourglass-outline" tone="info" />}
+            title={t('more.family.pending', { count: pendingChildCount })}
+          />
+        )}
+        <Row
+          leading={<IconTile icon="add" tone="neutral" />}
+          title={hasChildren ? t('more.family.addAnother') : t('more.family.add')}
+          subtitle={isTreasurer ? t('more.family.pickHint') : t('more.family.codeHint')}
+          onPress={() => router.push(isTreasurer ? '/children' : '/join')}
+        />
+      </RowGroup>
+    </>
+  );
+}

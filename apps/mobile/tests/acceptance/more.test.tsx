@@ -1,0 +1,231 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { enterText, expectText, openApp, press } from './support/app';
+import { arrangeFamily, expectResponse, getLatestNotification, setSwitch } from './support/more';
+import {
+  addMember,
+  callApi,
+  createClass,
+  createInvitationCode,
+  createUser,
+  getBalance,
+} from './support/server';
+
+const OTHER_ACCOUNT = '27 1140 2004 0000 3002 0135 5387';
+
+async function openMemberSheet() {
+  const { school, parent } = await arrangeFamily();
+  await openApp(school.treasurer, { location: '/members' });
+  await press('Piotr Dąbrowski');
+  return { school, parent };
+}
+
+describe('members', () => {
+  test('a treasurer promotes a parent', async () => {
+    const { parent } = await openMemberSheet();
+
+    await press('Make treasurer');
+    await press('Change role');
+
+    await expectText('Treasurers 2');
+    await expectResponse(parent, '/classes', [{ role: 'treasurer' }]);
+  });
+
+  test('a treasurer links a second child to a parent', async () => {
+    await openMemberSheet();
+
+    await press('Link a child');
+    await press(/^Child/);
+    await press('Ola Lis');
+    await press('Save');
+
+    await expectText('Jan Dąbrowski, Ola Lis');
+  });
+
+  test('a treasurer removes a member', async () => {
+    const { parent } = await openMemberSheet();
+
+    await press('Remove from class');
+    await press('Remove from class');
+
+    await expectText('Parents 0');
+    expect(await callApi(parent, 'GET', '/classes')).toEqual([]);
+  });
+
+  test('a treasurer mails an invitation', async () => {
+    const school = await createClass();
+    await createInvitationCode(school);
+    await openApp(school.treasurer, { location: '/invitations' });
+
+    await press('More actions');
+    await press('Send by email');
+    await enterText('Email address', ' ewa@example.com ');
+    await press('Send invitation');
+
+    await expectText('Invitation sent');
+  });
+});
+
+describe('the class', () => {
+  test('a setting is saved when its switch moves', async () => {
+    const { school, parent } = await arrangeFamily();
+    await openApp(school.treasurer, { location: '/more' });
+    await press('Class settings');
+
+    await setSwitch('Parents see expenses', true);
+
+    await expectResponse(parent, '/classes', [{ permissions: { canSeeExpenses: true } }]);
+  });
+
+  test('a new account number notifies a parent, who can read it', async () => {
+    const { school, parent } = await arrangeFamily();
+    await openApp(school.treasurer, { location: '/class-details' });
+
+    await enterText('Bank account', OTHER_ACCOUNT);
+    await press('Save and notify everyone');
+    await expectText('Saved');
+    screen.unmount();
+
+    const { adapters } = await openApp(parent);
+    adapters.push.tap(await getLatestNotification(parent));
+    await expectText(OTHER_ACCOUNT);
+  });
+
+  test("editing the details keeps another treasurer's change", async () => {
+    const school = await createClass();
+    const { services } = await openApp(school.treasurer, { location: '/more' });
+    await press('Class details');
+    await enterText('Starting budget', '620,50');
+    await callApi(school.treasurer, 'PATCH', school.path, { version: 1, label: '4B' });
+    await act(() => services.queryClient.invalidateQueries());
+    await screen.findByText('Class 4B', { includeHiddenElements: true });
+
+    await press('Save');
+
+    await expectResponse(school.treasurer, '/classes', [
+      { label: '4B', startingBudget: 620_50 },
+    ]);
+  });
+
+  test('a parent leaves the class', async () => {
+    await openApp((await arrangeFamily()).parent, { location: '/more' });
+
+    await press('Leave class');
+    await press('Leave class');
+
+    await expectText('Welcome to Skarbik');
+  });
+
+  test('the last treasurer cannot leave', async () => {
+    await openApp((await createClass()).treasurer, { location: '/more' });
+
+    await press('Leave class');
+    await press('Leave class');
+
+    await expectText(/Class 3B needs a treasurer/);
+  });
+
+  test('a class is not deleted unless its label is typed', async () => {
+    await openApp((await createClass()).treasurer, { location: '/more' });
+    await press('Delete class');
+
+    await enterText('Type 3B to confirm', '3A');
+    await press('Delete class for good');
+
+    await expectText('That is not the name of this class.');
+  });
+
+  test('a treasurer deletes the class', async () => {
+    await openApp((await createClass()).treasurer, { location: '/more' });
+    await press('Delete class');
+
+    await enterText('Type 3B to confirm', '3b');
+    await press('Delete class for good');
+
+    await expectText('Welcome to Skarbik');
+  });
+
+  test("a teacher's More has no money and no administration", async () => {
+    await openApp(await addMember(await createClass(), { role: 'teacher' }), { location: '/more' });
+
+    await expectText('Class details');
+
+    expect(screen.queryByText(/^(Money|Members|Class settings|Delete class)$/)).toBeNull();
+  });
+});
+
+describe('the account', () => {
+  async function confirmDeletion() {
+    await press('Delete my account');
+    await press('Delete for good');
+    await expectText('Sign in with Google');
+  }
+
+  test('a user with no class deletes their account from the class picker', async () => {
+    const user = await createUser('Karol Wiśniewski');
+    await openApp(user);
+
+    await press('Delete account');
+    await confirmDeletion();
+
+    await expect(callApi(user, 'GET', '/me')).rejects.toThrow('401');
+  });
+
+  test('the last treasurer names a successor, who keeps the balance', async () => {
+    const { school, parent } = await arrangeFamily();
+    await openApp(school.treasurer, { location: '/more' });
+    await press('Delete account');
+
+    await press('Name a successor');
+    await press('Piotr Dąbrowski');
+    await press('Change role');
+    await confirmDeletion();
+
+    expect(await getBalance({ ...school, treasurer: parent })).toBe(500_00);
+  });
+
+  test('the last treasurer deletes the class, then the account', async () => {
+    const { treasurer } = await createClass();
+    await openApp(treasurer, { location: '/more' });
+    await press('Delete account');
+
+    await press('Delete class');
+    await enterText('Type 3B to confirm', '3B');
+    await press('Delete class for good');
+    await confirmDeletion();
+
+    await expect(callApi(treasurer, 'GET', '/me')).rejects.toThrow('401');
+  });
+
+  test('a changed name is shown and saved', async () => {
+    const { parent } = await arrangeFamily();
+    await openApp(parent, { location: '/more' });
+
+    await press('Piotr Dąbrowski');
+    await enterText('Full name', 'Piotr Lis');
+    await press('Save');
+
+    await expectText('Piotr Lis');
+    await expectResponse(parent, '/me', { displayName: 'Piotr Lis' });
+  });
+
+  test('a language applies at once, and is saved for push and mail', async () => {
+    const { parent } = await arrangeFamily();
+    await openApp(parent, { location: '/more' });
+
+    await press('Language');
+    await press('Polski', 'radio');
+
+    await expectText('Więcej');
+    await expectResponse(parent, '/me', { language: 'pl' });
+  });
+
+  test("a theme applies to the system's dialogs too", async () => {
+    const { adapters } = await openApp((await arrangeFamily()).parent, { location: '/more' });
+
+    await press('Theme');
+    await press('Dark', 'radio');
+
+    expect(adapters.setColorScheme).toHaveBeenLastCalledWith('dark');
+  });
+});
