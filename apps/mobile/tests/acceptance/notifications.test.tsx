@@ -63,7 +63,7 @@ test('marking all as read clears every unread mark', async () => {
 
   await press('Mark all as read');
 
-  await waitFor(() => expect(screen.queryAllByLabelText('Unread')).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByLabelText('Unread').length).toBe(0));
 });
 
 test('a notification of another class switches to that class and opens the due', async () => {
