@@ -16,8 +16,12 @@ from skarbik.realtime.groups import get_class_group, get_user_group
 
 logger = logging.getLogger(__name__)
 
-PUBLISH_TIMEOUT_SECONDS = 0.5
+PUBLISH_TIMEOUT_SECONDS = 15
+REQUEST_WAIT_SECONDS = 0.5
 NOTIFICATION_EVENT = "notification:new"
+
+# The event loop holds only weak references to its tasks.
+publish_tasks: set[asyncio.Task[None]] = set()
 
 
 class ClassEvent(StrEnum):
@@ -64,12 +68,20 @@ def publish_on_commit(group: str, message: dict[str, Any]) -> None:
     # Under ASGI this runs on the server's event loop, and so reuses its Redis connection.
     @async_to_sync
     async def publish_message() -> None:
-        channel_layer = get_channel_layer()
-        assert channel_layer is not None
-        try:
-            async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-                await channel_layer.group_send(group, message)
-        except (RedisError, OSError):
-            logger.warning("Channel layer unreachable; message to group %s was dropped", group)
+        task = asyncio.create_task(send_message(group, message))
+        publish_tasks.add(task)
+        task.add_done_callback(publish_tasks.discard)
+        # The task outlives this wait, so that a busy process delays a message and does not drop it.
+        await asyncio.wait([task], timeout=REQUEST_WAIT_SECONDS)
 
     transaction.on_commit(publish_message)
+
+
+async def send_message(group: str, message: dict[str, Any]) -> None:
+    channel_layer = get_channel_layer()
+    assert channel_layer is not None
+    try:
+        async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
+            await channel_layer.group_send(group, message)
+    except (RedisError, OSError):
+        logger.warning("Channel layer unreachable; message to group %s was dropped", group)
