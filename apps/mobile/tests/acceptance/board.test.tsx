@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, expectText, openApp, press } from './support/app';
+import { enterText, expectText, openApp, press, setOnline } from './support/app';
 import { postAnnouncement } from './support/events';
 import { createPhoto } from './support/media';
 import { addMember, callApi, createClass } from './support/server';
@@ -126,4 +126,25 @@ test('the treasurer deletes a parent’s comment', async () => {
   await press('Delete comment');
 
   await expectText('No comments yet. Write the first one.');
+});
+
+test('an announcement and its comment written offline are sent after reconnecting', async () => {
+  const school = await createClass();
+  await openApp(school.treasurer, { location: '/board' });
+  await expectText('No announcements yet');
+  await setOnline(false);
+
+  await press('New announcement');
+  await enterText('Title', 'Costumes');
+  await enterText('Message', 'Bring one on Friday.');
+  await press('Post');
+  await press('Pending');
+  await press('Comment');
+  await enterText('Message', 'Masks too.');
+  await press('Save');
+  await expectText('Comment: Costumes');
+  await setOnline(true);
+
+  await expectText('1 comment');
+  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
 });

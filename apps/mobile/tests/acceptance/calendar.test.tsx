@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { formatDay } from '@/lib/dates';
 
-import { enterText, expectText, openApp, pickDate, press } from './support/app';
+import { enterText, expectText, openApp, pickDate, press, setOnline } from './support/app';
 import { createEvent, getEvent, getInstant } from './support/events';
 import { addMember, callApi, createClass, getDay } from './support/server';
 
@@ -32,7 +32,7 @@ test('the grid marks a day with an event, and lists only the shown month', async
   await createEvent(school, { dayOffset: 0 });
   await openApp(school.treasurer, { location: '/calendar' });
 
-  await press(`${formatDay(getDay(0), 'full', 'en')}, today, 1 event`);
+  await press(`${formatDay(getDay(0), 'full', 'en')}, today, 1 event`, 'radio');
   await expectText('Winter meeting');
   await press('Next month');
 
@@ -126,4 +126,19 @@ test('a teacher’s Dashboard has the events and no money', async () => {
   await expectText('Winter meeting');
   expect(screen.getByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
   expect(screen.queryByText(/PLN/)).toBeNull();
+});
+
+test('an answer given offline is pending until the phone reconnects', async () => {
+  const school = await createClass();
+  const meeting = await createEvent(school);
+  await openApp(school.treasurer, meeting);
+  await expectText('Will you be at the meeting?');
+  await setOnline(false);
+
+  await press('Not going');
+  await expectText('Pending');
+  await setOnline(true);
+
+  await expectText('Not going: 1');
+  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
 });

@@ -32,6 +32,9 @@ function ConfirmationFooter({ event }: { event: EventDetail }) {
   if (requests.length === 0) return null;
   return (
     <Footer>
+      <Caption align="center" numberOfLines={2}>
+        {requests.map(({ childName }) => childName).join(', ')}
+      </Caption>
       <Button
         icon="checkmark"
         label={t('calendar.trip.confirmAll', { count: requests.length })}

@@ -37,13 +37,15 @@ function DayCell({ day, events, isSelected, onPress }: DayCellProps) {
   const unselectedColor = isToday ? 'success' : 'text';
 
   function getDotColor({ type, cancelled }: EventSummary) {
+    if (isSelected) return colors.onPrimary;
     return colors[tones[cancelled ? 'neutral' : EVENT_TYPE_STYLES[type].tone].foreground];
   }
 
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
-      aria-selected={isSelected}
+      role="radio"
+      aria-checked={isSelected}
       onPress={onPress}
       style={styles.cell}
     >
@@ -55,11 +57,11 @@ function DayCell({ day, events, isSelected, onPress }: DayCellProps) {
         >
           {Number(day.slice(-2))}
         </Text>
-      </View>
-      <View style={styles.dots}>
-        {events.slice(0, MAX_DOT_COUNT).map((event) => (
-          <View key={event.id} style={[styles.dot, { backgroundColor: getDotColor(event) }]} />
-        ))}
+        <View style={styles.dots}>
+          {events.slice(0, MAX_DOT_COUNT).map((event) => (
+            <View key={event.id} style={[styles.dot, { backgroundColor: getDotColor(event) }]} />
+          ))}
+        </View>
       </View>
     </Touchable>
   );
@@ -140,16 +142,16 @@ const useStyles = createStyles((colors) => ({
   grid: { paddingVertical: spacing.sm },
   title: { flex: 1, paddingLeft: spacing.lg },
   weekday: { flex: 1, paddingVertical: spacing.xs },
-  cell: { flex: 1, minHeight: size.touchTarget, alignItems: 'center', gap: 2 },
+  cell: { flex: 1, minHeight: size.touchTarget, alignItems: 'center', justifyContent: 'center' },
   circle: {
-    width: 34,
-    height: 34,
+    width: 40,
+    height: 40,
     borderRadius: radius.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },
   today: { backgroundColor: colors.successTint },
   selected: { backgroundColor: colors.primary },
-  dots: { flexDirection: 'row', gap: 3 },
-  dot: { width: 6, height: 6, borderRadius: radius.pill },
+  dots: { position: 'absolute', bottom: spacing.xs, flexDirection: 'row', gap: 2 },
+  dot: { width: 5, height: 5, borderRadius: radius.pill },
 }));
