@@ -1,0 +1,1 @@
+export { ClosedDuesScreen as default } from '@/features/reports/closed-dues-screen';

@@ -1,0 +1,1 @@
+export { NextYearScreen as default } from '@/features/reports/next-year-screen';

@@ -1,0 +1,70 @@
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+
+import { unwrapResponse } from '@/api/client';
+import { type ClassScope, CURSOR_PAGING, getClassKey } from '@/api/query-client';
+
+export function getSchoolYearsQuery({ api, classId }: ClassScope) {
+  return queryOptions({
+    queryKey: getClassKey(classId, 'school-years'),
+    queryFn: () =>
+      unwrapResponse(api.GET('/classes/{classId}/school-years', { params: { path: { classId } } })),
+  });
+}
+
+export function getSummaryQuery({ api, classId }: ClassScope, schoolYear: string) {
+  return queryOptions({
+    queryKey: getClassKey(classId, 'report-summary', schoolYear),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/classes/{classId}/reports/summary', {
+          params: { path: { classId }, query: { school_year: schoolYear } },
+        }),
+      ),
+  });
+}
+
+export function getOverviewQuery({ api, classId }: ClassScope, schoolYear: string) {
+  return queryOptions({
+    queryKey: getClassKey(classId, 'report-overview', schoolYear),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/classes/{classId}/reports/overview', {
+          params: { path: { classId }, query: { school_year: schoolYear } },
+        }),
+      ),
+  });
+}
+
+export function getClosedDuesQuery({ api, classId }: ClassScope, schoolYear: string) {
+  return infiniteQueryOptions({
+    ...CURSOR_PAGING,
+    queryKey: getClassKey(classId, 'closed-dues', schoolYear),
+    queryFn: ({ pageParam: cursor }) =>
+      unwrapResponse(
+        api.GET('/classes/{classId}/dues', {
+          params: {
+            path: { classId },
+            query: { filter: 'closed', school_year: schoolYear, cursor },
+          },
+        }),
+      ),
+  });
+}
+
+export function getNextYearQuery({ api, classId }: ClassScope) {
+  return queryOptions({
+    queryKey: getClassKey(classId, 'next-year'),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/classes/{classId}/school-years/next', { params: { path: { classId } } }),
+      ),
+  });
+}
+
+export function getSettlementQuery({ api, classId }: ClassScope) {
+  return queryOptions({
+    queryKey: getClassKey(classId, 'settlement'),
+    queryFn: () =>
+      unwrapResponse(api.GET('/classes/{classId}/settlement', { params: { path: { classId } } })),
+  });
+}

@@ -1,0 +1,150 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { useWrite } from '@/api/use-write';
+import { Button } from '@/components/button';
+import { RowGroup, SummaryCard } from '@/components/card';
+import { Segments } from '@/components/chips';
+import { EmptyState } from '@/components/empty-state';
+import { FieldFrame } from '@/components/form/field-frame';
+import { Notice } from '@/components/notice';
+import { QueryView } from '@/components/query-states';
+import { Row } from '@/components/row';
+import { Footer, Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { SummaryFigure } from '@/components/summary-figure';
+import { Amount } from '@/components/text';
+import { Avatar } from '@/components/tile';
+import { useToast } from '@/components/toast';
+import { useClassScope } from '@/features/classes/current-class';
+import { useFormat } from '@/i18n/use-format';
+import { joinDetails } from '@/lib/text';
+import { useAction, useConfirm } from '@/lib/use-action';
+
+import { getSettlementQuery } from './queries';
+
+const METHODS = ['transfer', 'cash'] as const;
+
+function SettlementLine({ line }: { line: Schemas['SettlementLine'] }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  const { childName, refundAmount, payoutAmount } = line;
+  return (
+    <Row
+      leading={<Avatar name={childName} />}
+      title={childName}
+      subtitle={
+        refundAmount > 0 && t('reports.settlement.refund', { amount: formatAmount(refundAmount) })
+      }
+      trailing={<Amount value={refundAmount + payoutAmount} />}
+    />
+  );
+}
+
+/** Returns an ending class's money to its families, down to a balance of exactly zero. */
+export function SettlementScreen() {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  const write = useWrite();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const { isBusy, runAction } = useAction();
+  const query = useQuery(getSettlementQuery(useClassScope()));
+  const [method, setMethod] = useState<(typeof METHODS)[number]>('transfer');
+  const bookableSettlement = query.data?.refusalMessage === null ? query.data : undefined;
+
+  async function bookSettlement({ fingerprint, balance, lines }: Schemas['Settlement']) {
+    const isConfirmed = await confirm({
+      title: t('reports.settlement.confirmTitle', { amount: formatAmount(balance) }),
+      message: t('reports.settlement.confirmMessage', { count: lines.length }),
+      confirmLabel: t('reports.settlement.confirm'),
+    });
+    if (!isConfirmed) return;
+    try {
+      await write('post', '/classes/{classId}/settlement', { body: { fingerprint, method } });
+    } catch (error) {
+      // The proposal may be out of date, and the next attempt needs the current one.
+      void query.refetch();
+      throw error;
+    }
+    showToast(t('reports.settlement.booked'));
+  }
+
+  function renderSettlement(settlement: Schemas['Settlement']) {
+    const { balance, shortfall, refusalMessage, pendingPaymentCount, lines } = settlement;
+    const pendingNotice = pendingPaymentCount > 0 && (
+      <Notice
+        tone="info"
+        icon="hourglass-outline"
+        message={t('reports.settlement.pending', { count: pendingPaymentCount })}
+        onPress={() => router.push('/claims')}
+      />
+    );
+    if (balance === 0 && shortfall === 0) {
+      return (
+        <>
+          {pendingNotice}
+          <EmptyState
+            icon="checkmark-done"
+            title={t('reports.settlement.settledTitle')}
+            message={t('reports.settlement.settledMessage')}
+            action={{ label: t('reports.title'), onPress: () => router.push('/reports') }}
+          />
+        </>
+      );
+    }
+    return (
+      <>
+        <SummaryCard>
+          <SummaryFigure
+            label={t('reports.balance')}
+            amount={balance}
+            caption={t('reports.settlement.intro')}
+          />
+        </SummaryCard>
+        {pendingNotice}
+        {refusalMessage ? (
+          <Notice tone="danger" message={refusalMessage} />
+        ) : (
+          <>
+            <FieldFrame label={t('reports.settlement.method')}>
+              <Segments
+                options={METHODS.map((value) => ({ value, label: t(`payments.methods.${value}`) }))}
+                value={method}
+                onChange={setMethod}
+              />
+            </FieldFrame>
+            <Section title={t('reports.settlement.lines')}>
+              <RowGroup>
+                {lines.map((line) => (
+                  <SettlementLine key={line.childId} line={line} />
+                ))}
+              </RowGroup>
+            </Section>
+          </>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen title={t('reports.settlement.title')}>
+      <QueryView query={query}>{renderSettlement}</QueryView>
+      {bookableSettlement && (
+        <Footer>
+          <Button
+            label={joinDetails(
+              t('reports.settlement.submit'),
+              formatAmount(bookableSettlement.balance),
+            )}
+            isBusy={isBusy}
+            onPress={() => runAction(() => bookSettlement(bookableSettlement))}
+          />
+        </Footer>
+      )}
+    </Screen>
+  );
+}
