@@ -58,6 +58,8 @@ export function BalanceChart({ summary }: { summary: Schemas['ReportSummary'] })
             initialSpacing={EDGE_SPACING}
             endSpacing={0}
             disableScroll
+            // The chart starts timers of this length even when it is not animated.
+            animationDuration={0}
             maxValue={step * sectionCount}
             noOfSections={sectionCount}
             yAxisLabelTexts={axisLabels}

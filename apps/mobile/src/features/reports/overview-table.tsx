@@ -6,11 +6,11 @@ import { Animated, Pressable, RefreshControl, useWindowDimensions, View } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Schemas } from '@/api/types';
-import type { BadgeProps } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { useRefreshProps } from '@/components/scroll-body';
 import { Inline } from '@/components/stack';
 import { Caption, Text } from '@/components/text';
+import { STATUS_APPEARANCES } from '@/features/dues/status-badge';
 import { useFormat } from '@/i18n/use-format';
 import { joinDetails } from '@/lib/text';
 import { spacing, tones } from '@/theme/tokens';
@@ -21,12 +21,6 @@ const DUE_COLUMN_WIDTH = 76;
 /** The columns have fixed widths, so their text grows less than elsewhere. */
 const MAX_FONT_SCALE = 1.3;
 const LEGEND_STATUSES = ['paid', 'partial', 'open', 'overdue'] as const;
-const STATUS_APPEARANCES = {
-  paid: { tone: 'success', icon: 'checkmark-circle' },
-  partial: { tone: 'warning', icon: 'contrast' },
-  open: { tone: 'neutral', icon: 'ellipse-outline' },
-  overdue: { tone: 'danger', icon: 'alert-circle' },
-} satisfies Record<Schemas['OverviewCell']['status'], Omit<BadgeProps, 'label'>>;
 
 type Due = Schemas['OverviewDue'];
 type OverviewRow = Schemas['OverviewRow'];
