@@ -52,7 +52,12 @@ export function AttachmentTile(props: { attachment: FormAttachment; onRemove?: (
         </Text>
         {/* The disk cache would keep a protected image after sign-out. */}
         {source && (
-          <Image alt="" source={source} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+          <Image
+            accessibilityLabel=""
+            source={source}
+            cachePolicy="memory"
+            style={StyleSheet.absoluteFill}
+          />
         )}
       </Touchable>
       <UploadProgress file={attachment} style={styles.progress} />

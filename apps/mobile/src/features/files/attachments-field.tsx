@@ -6,7 +6,7 @@ import { Linking } from 'react-native';
 import type { LocalFile } from '@/adapters/media-types';
 import { ActionSheet, type SheetAction } from '@/components/action-sheet';
 import { Button } from '@/components/button';
-import { FieldFrame } from '@/components/form/field-frame';
+import { FieldError, FieldFrame } from '@/components/form/field-frame';
 import type { FieldProps } from '@/components/form/text-field';
 import { Notice } from '@/components/notice';
 import { Column } from '@/components/stack';
@@ -114,12 +114,10 @@ export function AttachmentsField<Values extends FieldValues>(
   };
 
   return (
-    <FieldFrame
-      label={props.label ?? t('files.attachments')}
-      hint={t('files.hint', LIMITS)}
-      error={errors.join('\n')}
-    >
+    <FieldFrame label={props.label ?? t('files.attachments')} hint={t('files.hint', LIMITS)}>
       <Column gap="sm">
+        {/* Above the thumbnails, which would push it off a small screen. */}
+        <FieldError message={errors.join('\n')} />
         <AttachmentList attachments={attachments} onRemove={isBusy ? undefined : remove} />
         <Button
           label={t('files.add')}

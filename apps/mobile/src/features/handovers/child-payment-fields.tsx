@@ -46,7 +46,7 @@ export function ChildPaymentFields(props: ChildPaymentFieldsProps) {
         control={control}
         name={`payments.${index}.childId`}
         label={t('payments.child')}
-        options={listChildOptions(selectableChildren)}
+        options={listChildOptions(selectableChildren, childId)}
         onChange={onSelect}
       />
       <OpenClaimsNotice debts={debts.filter((debt) => debt.childId === childId)} />
