@@ -10,6 +10,7 @@ import { type Browser, chromium, type Page, type Route } from 'playwright-core';
 import { type Sandbox, startSandbox } from '../scripts/sandbox';
 
 const DEV_DIRECTORY = path.join(__dirname, '../apps/mobile/dev');
+const TIMEOUT_MS = 60_000;
 const APP_URL = 'http://localhost:8081';
 
 const TEST_LOGINS = {
@@ -98,6 +99,7 @@ export class Preview {
       timezoneId: 'Europe/Warsaw',
       storageState: { cookies: [], origins: [{ origin: APP_URL, localStorage: [storedSession] }] },
     });
+    context.setDefaultTimeout(TIMEOUT_MS);
     await context.addInitScript(`globalThis.skarbikApiUrl = '${this.apiUrl}'`);
     await context.route(`${APP_URL}/**`, (route) => this.serveBundle(route));
     if (options.interceptApi) await context.route(`${this.apiUrl}/**`, options.interceptApi);

@@ -30,7 +30,13 @@ export function Notice({ message, tone = 'neutral', icon, onPress }: NoticeProps
       {onPress && <Icon name="chevron-forward" color={foreground} size={16} />}
     </View>
   );
-  return onPress ? <Touchable onPress={onPress}>{notice}</Touchable> : notice;
+  return onPress ? (
+    <Touchable aria-label={message} onPress={onPress}>
+      {notice}
+    </Touchable>
+  ) : (
+    notice
+  );
 }
 
 const styles = StyleSheet.create({

@@ -54,6 +54,9 @@ export function Row({ onPress, accessibilityLabel, trailing, ...content }: RowPr
   );
 }
 
+/** The check mark is always white, so the fill is the darker green in both schemes. */
+const CHECKED_COLOR = lightColors.primary;
+
 interface CheckRowProps extends Omit<RowContentProps, 'leading'> {
   isChecked: boolean;
   onToggle: () => void;
@@ -61,6 +64,7 @@ interface CheckRowProps extends Omit<RowContentProps, 'leading'> {
 
 export function CheckRow({ isChecked, onToggle, ...content }: CheckRowProps) {
   const { colors } = useTheme();
+  const borderColor = isChecked ? CHECKED_COLOR : colors.fieldBorder;
   return (
     <View style={styles.checkRow}>
       <Touchable
@@ -72,12 +76,11 @@ export function CheckRow({ isChecked, onToggle, ...content }: CheckRowProps) {
         <RowContent {...content} />
       </Touchable>
       {/* The row is the control, so the box lies over it and takes no touches. */}
-      <View aria-hidden style={styles.checkboxFrame}>
+      <View aria-hidden style={[styles.checkboxFrame, { borderColor }]}>
         <Checkbox
           value={isChecked}
-          // Its check mark is always white, so the fill is the darker green in both schemes.
-          color={isChecked ? lightColors.primary : colors.fieldBorder}
-          style={styles.checkbox}
+          color={CHECKED_COLOR}
+          style={[styles.checkbox, !isChecked && styles.hidden]}
         />
       </View>
     </View>
@@ -117,6 +120,14 @@ const styles = StyleSheet.create({
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   checkRow: { justifyContent: 'center' },
   checkRowContent: { paddingLeft: 50 },
-  checkboxFrame: { position: 'absolute', left: 14, pointerEvents: 'none' },
-  checkbox: { width: 24, height: 24, borderRadius: 6 },
+  checkboxFrame: {
+    position: 'absolute',
+    left: 14,
+    borderWidth: 2,
+    borderRadius: 7,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  checkbox: { width: 20, height: 20 },
+  hidden: { opacity: 0 },
 });
