@@ -77,7 +77,7 @@ export function UnsentRow({ record, actions = [] }: UnsentRowProps) {
         title={title}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        actions={[...actions, ...recordActions]}
+        actions={isFailed(record) ? recordActions : [...actions, ...recordActions]}
       >
         <Notice
           tone={failureMessage ? 'danger' : 'neutral'}
@@ -91,7 +91,7 @@ export function UnsentRow({ record, actions = [] }: UnsentRowProps) {
 interface UnsentRowsProps<Item extends QueuedRecord> {
   /** Usually from `useUnsentRecords`, filtered to what the list is about. */
   records: Item[];
-  /** Actions to offer before edit, retry and discard, such as paying a pending due. */
+  /** Further actions for a pending record, such as recording a payment for a due. */
   listActions?: (record: Item) => SheetAction[];
 }
 

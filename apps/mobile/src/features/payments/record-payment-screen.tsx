@@ -114,7 +114,7 @@ function RecordPaymentForm({ classDebts: { children, debts } }: { classDebts: Cl
         control={control}
         name="childId"
         label={t('payments.child')}
-        options={listChildOptions(children)}
+        options={listChildOptions(children, params.childId)}
         onChange={(selectedId) => select(getSelectionValues(selectedId))}
       />
       <OpenClaimsNotice debts={debts.filter((debt) => debt.childId === childId)} />
