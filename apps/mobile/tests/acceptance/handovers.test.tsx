@@ -23,10 +23,10 @@ afterEach(async () => {
 async function advanceClocksByOneDay() {
   const getNow = () => SystemDate.now() + DAY_MS;
   await setServerClock(new Date(getNow()).toISOString());
+  // Date.now stays real: restoring it would leave the cache's throttle waiting for a day.
   globalThis.Date = new Proxy(SystemDate, {
     construct: (target, args, newTarget) =>
       Reflect.construct(target, args.length > 0 ? args : [getNow()], newTarget),
-    get: (target, name) => (name === 'now' ? getNow : target[name]),
   });
 }
 
