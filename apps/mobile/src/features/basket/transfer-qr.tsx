@@ -8,6 +8,7 @@ import { Caption } from '@/components/text';
 import { radius, spacing } from '@/theme/tokens';
 
 import { buildQrPayload, type Transfer } from './transfer';
+import { useBrightScreen } from './use-bright-screen';
 
 const QR_SIZE = 232;
 /** Four modules of the smallest code that a transfer needs. */
@@ -21,6 +22,7 @@ interface TransferQrProps {
 /** Dark on white in both schemes, because bank apps do not read an inverted code. */
 export function TransferQr({ transfer, onSvgChange }: TransferQrProps) {
   const { t } = useTranslation();
+  useBrightScreen();
   return (
     <Column align="center" gap="xs" style={styles.container}>
       <View accessible role="img" aria-label={t('basket.qrLabel')} style={styles.code}>
