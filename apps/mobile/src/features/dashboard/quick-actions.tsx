@@ -23,7 +23,7 @@ export function QuickActions() {
       {ACTIONS.map(({ key, icon, href }) => (
         <Touchable key={key} onPress={() => router.push(href)} style={styles.action}>
           <Icon name={icon} color="primary" size={22} />
-          <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
+          <Text variant="label" align="center">
             {t(`dashboard.quickActions.${key}`)}
           </Text>
         </Touchable>
@@ -34,7 +34,9 @@ export function QuickActions() {
 
 const useStyles = createStyles((colors) => ({
   action: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 64,
+    padding: spacing.xs,
     minHeight: 70,
     alignItems: 'center',
     justifyContent: 'center',

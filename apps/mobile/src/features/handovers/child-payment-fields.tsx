@@ -5,12 +5,12 @@ import { ChecklistField, SelectField } from '@/components/form/choice-field';
 import { AmountField } from '@/components/form/text-field';
 import { listChildOptions } from '@/features/children/queries';
 import { nameInstallment } from '@/features/dues/labels';
-import { type ClassDebts, filterUnclaimed } from '@/features/payments/debts';
+import { type ClassDebts, filterUnclaimed, getOwedAmount } from '@/features/payments/debts';
 import { OpenClaimsNotice } from '@/features/payments/payment-fields';
 import { useFormat } from '@/i18n/use-format';
 import { parseAmountOrZero } from '@/lib/money';
 
-import { getOwedAmount, type HandoverFormValues } from './handover-form-values';
+import type { HandoverFormValues } from './handover-form-values';
 
 interface ChildPaymentFieldsProps {
   control: Control<HandoverFormValues, unknown, unknown>;

@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import type { Child } from '@/features/children/queries';
-import { type Debt, filterUnclaimed, sumDebts } from '@/features/payments/debts';
 import { createAmountSchema, createOptionalTextSchema } from '@/lib/schemas';
 
 const GIVER_NAME_MAX_LENGTH = 70;
@@ -31,21 +30,6 @@ export function createHandoverSchema(t: TFunction) {
 }
 
 export type HandoverFormValues = z.input<ReturnType<typeof createHandoverSchema>>;
-
-/** Return the child's unclaimed installments of `dueId`, or else of every open due. */
-export function listDefaultInstallmentIds(debts: Debt[], childId: string, dueId?: string) {
-  return filterUnclaimed(debts, childId)
-    .map((debt) => debt.installment)
-    .filter((installment) =>
-      dueId ? installment.dueId === dueId : installment.dueStatus === 'open',
-    )
-    .map((installment) => installment.id);
-}
-
-export function getOwedAmount(debts: Debt[], childId: string, installmentIds: string[]): number {
-  const childDebts = filterUnclaimed(debts, childId);
-  return sumDebts(childDebts.filter((debt) => installmentIds.includes(debt.installment.id)));
-}
 
 export function listGuardians(children: Child[], childId: string): Child['links'] {
   return children.find(({ id }) => id === childId)?.links.filter((link) => link.approved) ?? [];

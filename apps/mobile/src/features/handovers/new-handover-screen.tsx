@@ -13,7 +13,11 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { useCurrentClass } from '@/features/classes/current-class';
 import { useRecordableDebts } from '@/features/offline/unsent-debts';
-import type { ClassDebts } from '@/features/payments/debts';
+import {
+  type ClassDebts,
+  getOwedAmount,
+  listDefaultInstallmentIds,
+} from '@/features/payments/debts';
 import { useFormat } from '@/i18n/use-format';
 import { getToday } from '@/lib/dates';
 import { deriveId } from '@/lib/ids';
@@ -27,9 +31,7 @@ import { ChildPaymentFields } from './child-payment-fields';
 import {
   createHandoverSchema,
   findSibling,
-  getOwedAmount,
   type HandoverFormValues,
-  listDefaultInstallmentIds,
   listGuardians,
   TYPED_GIVER,
 } from './handover-form-values';

@@ -42,3 +42,18 @@ export function sumDebts(debts: Debt[]): number {
 export function filterUnclaimed(debts: Debt[], childId: string): Debt[] {
   return debts.filter((debt) => debt.childId === childId && !debt.claimId);
 }
+
+/** Return the child's unclaimed installments of `dueId`, or else of every open due. */
+export function listDefaultInstallmentIds(debts: Debt[], childId: string, dueId?: string) {
+  return filterUnclaimed(debts, childId)
+    .map((debt) => debt.installment)
+    .filter((installment) =>
+      dueId ? installment.dueId === dueId : installment.dueStatus === 'open',
+    )
+    .map((installment) => installment.id);
+}
+
+export function getOwedAmount(debts: Debt[], childId: string, installmentIds: string[]): number {
+  const childDebts = filterUnclaimed(debts, childId);
+  return sumDebts(childDebts.filter((debt) => installmentIds.includes(debt.installment.id)));
+}

@@ -20,7 +20,12 @@ import { joinDetails } from '@/lib/text';
 import type { SaveStatus } from '@/offline/records';
 import { useCreateRecord, useRecordDraft, useShowSaveStatus } from '@/offline/use-create-record';
 
-import { type ClassDebts, filterUnclaimed, sumDebts } from './debts';
+import {
+  type ClassDebts,
+  filterUnclaimed,
+  getOwedAmount,
+  listDefaultInstallmentIds,
+} from './debts';
 import {
   createPaymentDetailsSchema,
   getDefaultPaymentDetails,
@@ -41,25 +46,11 @@ function RecordPaymentForm({ classDebts: { children, debts } }: { classDebts: Cl
   });
   const { id, draft } = useRecordDraft<z.input<typeof schema>>('payment');
 
-  function listDefaultInstallmentIds(childId: string): string[] {
-    return filterUnclaimed(debts, childId)
-      .map((debt) => debt.installment)
-      .filter(({ dueId, dueStatus }) =>
-        params.dueId ? dueId === params.dueId : dueStatus === 'open',
-      )
-      .map((installment) => installment.id);
-  }
-
-  function getOwedAmount(childId: string, installmentIds: string[]): number {
-    const childDebts = filterUnclaimed(debts, childId);
-    return sumDebts(childDebts.filter((debt) => installmentIds.includes(debt.installment.id)));
-  }
-
   function getSelectionValues(
     childId: string,
-    installmentIds = listDefaultInstallmentIds(childId),
+    installmentIds = listDefaultInstallmentIds(debts, childId, params.dueId),
   ) {
-    const amount = getOwedAmount(childId, installmentIds);
+    const amount = getOwedAmount(debts, childId, installmentIds);
     return { childId, installmentIds, amount: amount > 0 ? formatAmountInput(amount) : '' };
   }
 
@@ -106,7 +97,7 @@ function RecordPaymentForm({ classDebts: { children, debts } }: { classDebts: Cl
       ),
     }),
   );
-  const surplus = parseAmountOrZero(amountText) - getOwedAmount(childId, installmentIds);
+  const surplus = parseAmountOrZero(amountText) - getOwedAmount(debts, childId, installmentIds);
 
   return (
     <Form form={form} submitLabel={t('payments.save')}>
