@@ -1,5 +1,5 @@
 /** Serves the dev entry's web export against a sandbox server, and opens it in Chromium. */
-import { execFile, execFileSync } from 'node:child_process';
+import { execFile, execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -47,8 +47,9 @@ async function exportWebBundle(outputDirectory: string): Promise<void> {
 }
 
 function launchChromium(): Promise<Browser> {
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
+  // The headless shell opens pages much faster than the full browser.
+  const findCommand = 'command -v chromium-headless-shell || command -v chromium';
+  const executablePath = process.env.CHROMIUM_PATH ?? execSync(findCommand).toString().trim();
   // The page is served by request interception, which Chromium does not count as a local address.
   return chromium.launch({
     executablePath,
