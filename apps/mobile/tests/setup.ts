@@ -10,6 +10,7 @@ jest.mock('@react-native-community/netinfo', () => ({
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock('expo-brightness', () => ({ isAvailableAsync: async () => false }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // expo-router's testing library installs this mock too, and it lacks useReducedMotion.
 jest.mock('react-native-reanimated/mock', () => ({
