@@ -837,7 +837,7 @@ paths:
           format: uuid
         required: true
       - in: query
-        name: due_id
+        name: dueId
         schema:
           type: string
           format: uuid
@@ -1262,7 +1262,7 @@ paths:
           default: open
           minLength: 1
       - in: query
-        name: school_year
+        name: schoolYear
         schema:
           type: string
           minLength: 1
@@ -1752,13 +1752,13 @@ paths:
           format: uuid
         required: true
       - in: query
-        name: end_date
+        name: endDate
         schema:
           type: string
           format: date
         required: true
       - in: query
-        name: start_date
+        name: startDate
         schema:
           type: string
           format: date
@@ -2223,12 +2223,12 @@ paths:
           type: string
           minLength: 1
       - in: query
-        name: event_id
+        name: eventId
         schema:
           type: string
           format: uuid
       - in: query
-        name: school_year
+        name: schoolYear
         schema:
           type: string
           minLength: 1
@@ -2409,7 +2409,7 @@ paths:
       operationId: getHandoverList
       parameters:
       - in: query
-        name: child_id
+        name: childId
         schema:
           type: string
           format: uuid
@@ -2425,7 +2425,7 @@ paths:
           type: string
           minLength: 1
       - in: query
-        name: due_id
+        name: dueId
         schema:
           type: string
           format: uuid
@@ -3239,17 +3239,17 @@ paths:
           format: uuid
         required: true
       - in: query
-        name: end_date
+        name: endDate
         schema:
           type: string
           format: date
       - in: query
-        name: school_year
+        name: schoolYear
         schema:
           type: string
           minLength: 1
       - in: query
-        name: start_date
+        name: startDate
         schema:
           type: string
           format: date
@@ -3310,7 +3310,7 @@ paths:
           format: uuid
         required: true
       - in: query
-        name: school_year
+        name: schoolYear
         schema:
           type: string
           minLength: 1
@@ -3342,7 +3342,7 @@ paths:
           format: uuid
         required: true
       - in: query
-        name: school_year
+        name: schoolYear
         schema:
           type: string
           minLength: 1

@@ -76,7 +76,7 @@ function buildRound(school, title, file) {
 async function countServerRecords(school) {
   const announcements = await listAll(school, 'announcements');
   const expenses = await listAll(school, 'expenses');
-  const range = `start_date=${getDay(0)}&end_date=${getDay(9)}`;
+  const range = `startDate=${getDay(0)}&endDate=${getDay(9)}`;
   return {
     dues: (await listAll(school, 'dues')).length,
     handovers: (await listAll(school, 'handovers')).length,

@@ -3,6 +3,8 @@ from typing import Any
 from drf_spectacular.openapi import AutoSchema
 from rest_framework.serializers import ListField
 
+from skarbik.api.renderers import camelize_key
+
 ERROR_RESPONSE = {
     "description": "An error",
     "content": {"application/json": {"schema": {"$ref": "#/components/schemas/Error"}}},
@@ -26,6 +28,8 @@ class ApiSchema(AutoSchema):
         if operation is None:
             return None
         operation["responses"]["default"] = ERROR_RESPONSE
+        for parameter in operation.get("parameters", []):
+            parameter["name"] = camelize_key(parameter["name"])
         if getattr(getattr(self.view, self.method.lower()), "is_idempotent", False):
             operation.setdefault("parameters", []).append(IDEMPOTENCY_PARAMETER)
         return operation

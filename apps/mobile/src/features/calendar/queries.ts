@@ -9,7 +9,7 @@ const UPCOMING_DAY_COUNT = 365;
 function fetchEvents({ api, classId }: ClassScope, firstDay: string, lastDay: string) {
   return unwrapResponse(
     api.GET('/classes/{classId}/events', {
-      params: { path: { classId }, query: { start_date: firstDay, end_date: lastDay } },
+      params: { path: { classId }, query: { startDate: firstDay, endDate: lastDay } },
     }),
   );
 }

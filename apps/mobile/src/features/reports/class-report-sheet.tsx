@@ -35,7 +35,7 @@ export function ClassReportSheet({ year, onClose }: ClassReportSheetProps) {
     save: ({ startDate, endDate }) =>
       downloadFile(services, '/classes/{classId}/reports/class-report', {
         path: { classId },
-        query: { school_year: year.name, start_date: startDate, end_date: endDate },
+        query: { schoolYear: year.name, startDate, endDate },
       }),
     onSaved(file) {
       onClose();

@@ -17,7 +17,7 @@ export function getSummaryQuery({ api, classId }: ClassScope, schoolYear: string
     queryFn: () =>
       unwrapResponse(
         api.GET('/classes/{classId}/reports/summary', {
-          params: { path: { classId }, query: { school_year: schoolYear } },
+          params: { path: { classId }, query: { schoolYear } },
         }),
       ),
   });
@@ -29,7 +29,7 @@ export function getOverviewQuery({ api, classId }: ClassScope, schoolYear: strin
     queryFn: () =>
       unwrapResponse(
         api.GET('/classes/{classId}/reports/overview', {
-          params: { path: { classId }, query: { school_year: schoolYear } },
+          params: { path: { classId }, query: { schoolYear } },
         }),
       ),
   });
@@ -44,7 +44,7 @@ export function getClosedDuesQuery({ api, classId }: ClassScope, schoolYear: str
         api.GET('/classes/{classId}/dues', {
           params: {
             path: { classId },
-            query: { filter: 'closed', school_year: schoolYear, cursor },
+            query: { filter: 'closed', schoolYear, cursor },
           },
         }),
       ),
