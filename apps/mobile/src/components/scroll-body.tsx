@@ -1,6 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { RefreshControl, type RefreshControlProps, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
@@ -28,12 +31,14 @@ export function useRefreshProps(refresh?: () => Promise<unknown>): RefreshContro
 interface ScrollBodyProps {
   children: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-export function ScrollBody({ children, onRefresh }: ScrollBodyProps) {
+export function ScrollBody({ children, onRefresh, ref }: ScrollBodyProps) {
   const refreshProps = useRefreshProps(onRefresh);
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={FOCUSED_FIELD_OFFSET}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}

@@ -17,6 +17,8 @@ export const lightColors = {
   info: '#1D4ED8',
   infoTint: '#E6EDFC',
   infoBar: '#8AA2E8',
+  accent: '#6D28D9',
+  accentTint: '#EFE9FC',
   summaryStart: '#0C3A28',
   summaryEnd: '#11774F',
   onSummary: '#FFFFFF',
@@ -47,6 +49,8 @@ export const darkColors: Colors = {
   info: '#93C5FD',
   infoTint: '#20363F',
   infoBar: '#587A95',
+  accent: '#C4B5FD',
+  accentTint: '#2E3145',
   summaryStart: '#0A3324',
   summaryEnd: '#125C40',
   onSummary: '#FFFFFF',
@@ -62,6 +66,7 @@ export const tones = {
   warning: { foreground: 'warning', background: 'warningTint' },
   danger: { foreground: 'danger', background: 'dangerTint' },
   info: { foreground: 'info', background: 'infoTint' },
+  accent: { foreground: 'accent', background: 'accentTint' },
   neutral: { foreground: 'secondaryText', background: 'fill' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 

@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { createTextSchema } from '@/lib/schemas';
 
-import { Text } from '../text';
-import { SheetForm } from './form';
-import { TextField } from './text-field';
-import { useAppForm } from './use-app-form';
+import { TextSheet } from './text-sheet';
 
 const REASON_MAX_LENGTH = 200;
 
@@ -21,24 +17,14 @@ interface ReasonSheetProps {
 }
 
 /** Asks why something is being rejected or voided. */
-export function ReasonSheet({ message, placeholder, save, ...sheet }: ReasonSheetProps) {
+export function ReasonSheet({ placeholder, ...sheet }: ReasonSheetProps) {
   const { t } = useTranslation();
-  const form = useAppForm({
-    schema: z.object({ reason: createTextSchema(t, REASON_MAX_LENGTH) }),
-    defaultValues: { reason: '' },
-    save: ({ reason }) => save(reason),
-    onSaved: sheet.onClose,
-  });
   return (
-    <SheetForm {...sheet} form={form} submitVariant="danger">
-      <Text color="secondaryText">{message}</Text>
-      <TextField
-        control={form.control}
-        name="reason"
-        label={t('common.reason')}
-        placeholder={placeholder}
-        onSubmitEditing={form.submit}
-      />
-    </SheetForm>
+    <TextSheet
+      {...sheet}
+      field={{ name: 'reason', label: t('common.reason'), placeholder }}
+      schema={createTextSchema(t, REASON_MAX_LENGTH)}
+      submitVariant="danger"
+    />
   );
 }
