@@ -93,20 +93,23 @@ const useStyles = createStyles((colors) => ({
   selectedChip: { backgroundColor: colors.text },
   segments: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radius.control,
     backgroundColor: colors.fill,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '24%',
     minHeight: size.touchTarget,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.control - 3,
+    borderWidth: 1,
+    borderColor: 'transparent',
     justifyContent: 'center',
   },
   selectedSegment: {
     backgroundColor: colors.card,
-    borderWidth: 1,
     borderColor: colors.fieldBorder,
   },
 }));

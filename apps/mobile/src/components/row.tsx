@@ -1,6 +1,6 @@
 import { Checkbox } from 'expo-checkbox';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 
 import { lightColors, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
@@ -8,6 +8,8 @@ import { useTheme } from '@/theme/use-theme';
 import { Icon } from './icon';
 import { Caption, Text } from './text';
 import { Touchable } from './touchable';
+
+const MIN_TEXT_WIDTH = 130;
 
 interface RowContentProps {
   title: string;
@@ -17,12 +19,13 @@ interface RowContentProps {
 }
 
 export function RowContent({ title, subtitle, leading, trailing }: RowContentProps) {
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.content}>
       {leading}
       {/* The trailing part drops below the text when both do not fit on one line. */}
       <View style={styles.wrapping}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis }]}>
           <Text variant="strong">{title}</Text>
           {typeof subtitle === 'string' ? !!subtitle && <Caption>{subtitle}</Caption> : subtitle}
         </View>
@@ -117,7 +120,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  text: { flexGrow: 1, flexShrink: 1 },
   checkRow: { justifyContent: 'center' },
   checkRowContent: { paddingLeft: 50 },
   checkboxFrame: {
