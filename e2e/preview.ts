@@ -53,7 +53,11 @@ function launchChromium(): Promise<Browser> {
   // The page is served by request interception, which Chromium does not count as a local address.
   return chromium.launch({
     executablePath,
-    args: ['--disable-gpu', '--disable-features=LocalNetworkAccessChecks'],
+    args: [
+      '--disable-gpu',
+      '--font-render-hinting=none',
+      '--disable-features=LocalNetworkAccessChecks',
+    ],
   });
 }
 

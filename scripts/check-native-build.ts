@@ -43,7 +43,7 @@ function checkBundle(outputDirectory: string, platform: string): void {
 
 /** Prebuild rewrites package.json and replaces ios/ and android/, so it runs on a copy. */
 function checkPrebuild(projectDirectory: string): void {
-  for (const name of ['app.config.ts', 'package.json', 'assets']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'locales']) {
     cpSync(path.join(APP_DIRECTORY, name), path.join(projectDirectory, name), { recursive: true });
   }
   runExpo(['prebuild', '--no-install'], projectDirectory);
