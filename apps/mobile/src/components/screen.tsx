@@ -103,7 +103,7 @@ export function Footer({ children }: { children: ReactNode }) {
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   header: {
-    minHeight: 56,
+    minHeight: size.header,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.xs,

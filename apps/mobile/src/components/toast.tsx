@@ -2,7 +2,7 @@ import { createContext, type ReactNode, use, useCallback, useEffect, useState } 
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { floatingShadow, radius, spacing } from '@/theme/tokens';
+import { floatingShadow, radius, size, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 
 import { Icon } from './icon';
@@ -38,7 +38,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.toast, { top: insets.top + spacing.xs }]}>
+        <View style={[styles.toast, { top: insets.top + size.header }]}>
           <Icon name={toast.kind === 'error' ? 'alert-circle' : 'checkmark-circle'} color="page" />
           <Text variant="captionStrong" color="page" style={styles.message}>
             {toast.message}

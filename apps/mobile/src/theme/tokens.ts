@@ -76,7 +76,14 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 
 export const radius = { control: 14, card: 20, sheet: 28, pill: 999 } as const;
 
-export const size = { badge: 24, tile: 42, touchTarget: 44, button: 50, tabBar: 64 } as const;
+export const size = {
+  badge: 24,
+  tile: 42,
+  touchTarget: 44,
+  button: 50,
+  header: 56,
+  tabBar: 64,
+} as const;
 
 export const floatingShadow = '0 6px 20px rgba(11, 20, 17, 0.18)';
 
