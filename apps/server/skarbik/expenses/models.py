@@ -21,7 +21,7 @@ class Expense(BaseModel):
     school_class = models.ForeignKey(
         SchoolClass, on_delete=models.CASCADE, related_name="expenses", db_index=False
     )
-    # The class's school year when the expense was recorded.
+    # The school year whose period contains `date`, so that lists agree with reports.
     school_year = models.CharField(max_length=7)
     title = models.CharField(max_length=EXPENSE_TITLE_MAX_LENGTH)
     amount = models.PositiveIntegerField()

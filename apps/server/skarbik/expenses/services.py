@@ -10,7 +10,7 @@ from skarbik.billing.services.corrections import AlreadyVoidedError
 from skarbik.billing.services.payments import check_not_future
 from skarbik.classes.audit import AuditAction, build_audit_entry
 from skarbik.classes.locks import lock_class
-from skarbik.classes.models import Membership
+from skarbik.classes.models import Membership, SchoolClass
 from skarbik.common.errors import InvalidInputError
 from skarbik.common.records import check_ids_unused, check_version, get_or_not_found
 from skarbik.events.models import Event
@@ -50,7 +50,7 @@ def record_expense(
     expense = Expense(
         id=id,
         school_class=school_class,
-        school_year=school_class.school_year,
+        school_year=get_school_year_name(school_class, date),
         title=title,
         amount=amount,
         date=date,
@@ -93,6 +93,12 @@ def void_expense(*, membership: Membership, expense_id: UUID, reason: str) -> No
     expense.version += 1
     expense.save(update_fields=["voided", "void_reason", "version"])
     record_change(expense, actor=membership, action=AuditAction.EXPENSE_VOIDED)
+
+
+def get_school_year_name(school_class: SchoolClass, day: date) -> str:
+    """Return the name of the school year whose period contains `day`."""
+    past_year = school_class.past_years.filter(end_date__gte=day).order_by("end_date").first()
+    return past_year.name if past_year else school_class.school_year
 
 
 def lock_unvoided_expense(membership: Membership, expense_id: UUID) -> Expense:

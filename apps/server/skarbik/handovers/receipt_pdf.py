@@ -33,7 +33,7 @@ from skarbik.files.pdf import (
     build_paragraph,
 )
 from skarbik.handovers.models import CashHandover, ReceiptLine
-from skarbik.handovers.receipt_text import spell_amount
+from skarbik.handovers.receipt_text import DELETED_ACCOUNT_NAME, spell_amount
 
 PAGE_SIZE = landscape(A5)
 MARGIN = 8 * mm
@@ -121,8 +121,10 @@ def build_header(handover: CashHandover) -> Table:
 
 
 def build_parties(handover: CashHandover) -> Table:
-    giver = build_field("Od kogo", handover.giver_name)
-    receiver = build_field("Gotówkę przyjmuje", handover.receiver.display_name)
+    giver = build_field("Od kogo", handover.giver_name or DELETED_ACCOUNT_NAME)
+    receiver = build_field(
+        "Gotówkę przyjmuje", handover.receiver.display_name or DELETED_ACCOUNT_NAME
+    )
     return Table([[giver, receiver]], colWidths=["50%", "50%"], style=FORM_COMMANDS)
 
 

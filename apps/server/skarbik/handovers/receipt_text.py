@@ -6,6 +6,8 @@ from skarbik.billing.models import Installment, Payment
 from skarbik.handovers.models import ReceiptLine
 
 SURPLUS_DESCRIPTION = "Nadpłata do rozliczenia"
+# A deleted account has a blank name, and its handover may be confirmed afterwards.
+DELETED_ACCOUNT_NAME = "Konto usunięte"
 
 
 def describe_installment(installment: Installment) -> str:

@@ -44,6 +44,12 @@ def publish_class_event(class_id: UUID, event: ClassEvent) -> None:
     publish_on_commit(get_class_group(class_id), message)
 
 
+def publish_class_change(class_id: UUID) -> None:
+    """Tell every member to refetch the class: its settings, children or guardians changed."""
+    # A client refetches the class on any event, and this one is delivered to every role.
+    publish_class_event(class_id, ClassEvent.EVENT_CHANGED)
+
+
 def publish_notification(class_id: UUID, user_ids: Collection[UUID]) -> None:
     """Tell `user_ids` to refetch their notifications, in one message however many they are."""
     message = {

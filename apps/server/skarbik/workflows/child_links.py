@@ -12,7 +12,7 @@ from skarbik.common.errors import InvalidInputError
 from skarbik.common.records import get_or_not_found
 from skarbik.notifications.models import NotificationKind
 from skarbik.notifications.services import notify_members
-from skarbik.realtime.publisher import disconnect_user
+from skarbik.realtime.publisher import disconnect_user, publish_class_change
 
 
 def save_link(*, actor: Membership, guardian: Membership, child: Child, approved: bool) -> None:
@@ -85,6 +85,7 @@ def remove_child_link(*, membership: Membership, link_id: UUID) -> None:
         revoke_child_invitations([link.child_id])
         refresh_socket_access(link.membership)
     link.delete()
+    publish_class_change(membership.school_class_id)
 
 
 def refresh_socket_access(guardian: Membership) -> None:

@@ -8,7 +8,8 @@ from django.db import transaction
 from skarbik.billing.services.participants import add_children_to_dues, waive_installments
 from skarbik.classes.models import Membership
 from skarbik.classes.services.children import ChildInput, add_children, set_child_active
-from skarbik.realtime.publisher import ClassEvent, publish_class_event
+from skarbik.events.services.registrations import withdraw_from_future_trips
+from skarbik.realtime.publisher import publish_class_change
 
 
 @transaction.atomic
@@ -18,6 +19,7 @@ def enroll_children(
     """Add children to the class, and bill them only for the existing dues in `due_ids`."""
     child_ids = [child.id for child in add_children(membership=membership, children=children)]
     add_children_to_dues(membership=membership, child_ids=child_ids, due_ids=due_ids)
+    publish_class_change(membership.school_class_id)
 
 
 @transaction.atomic
@@ -32,4 +34,5 @@ def deactivate_child(
         installment_ids=waived_installment_ids,
         field="waived_installment_ids",
     )
-    publish_class_event(membership.school_class_id, ClassEvent.DUE_CHANGED)
+    withdraw_from_future_trips(child_id)
+    publish_class_change(membership.school_class_id)

@@ -4,7 +4,7 @@ from django.db.models import Q
 from skarbik.accounts.models import User
 from skarbik.accounts.services import erase_user
 from skarbik.classes.models import AuditEntry, SchoolClass
-from skarbik.realtime.publisher import disconnect_user
+from skarbik.realtime.publisher import disconnect_user, publish_class_change
 from skarbik.statements.services.senders import anonymize_senders
 from skarbik.workflows.anonymize_records import anonymize_records, cancel_invitation_mail
 from skarbik.workflows.members import delete_membership
@@ -20,6 +20,7 @@ def delete_account(*, user: User) -> None:
         delete_membership(membership, actor=membership)
     for school_class in school_classes:
         anonymize_records(user=user, school_class=school_class)
+        publish_class_change(school_class.id)
     cancel_invitation_mail(user=user)
     erase_user(user=user)
     disconnect_user(user.id)

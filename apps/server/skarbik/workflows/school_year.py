@@ -14,7 +14,7 @@ from skarbik.classes.locks import lock_class_as_treasurer
 from skarbik.classes.models import Membership
 from skarbik.common.errors import ConflictError
 from skarbik.common.records import check_version
-from skarbik.realtime.publisher import ClassEvent, publish_class_event
+from skarbik.realtime.publisher import publish_class_change
 from skarbik.reports.errors import SettlementChangedError, YearJustStartedError
 from skarbik.reports.next_year import get_next_year_name
 from skarbik.reports.school_years import get_school_year
@@ -55,6 +55,8 @@ def start_school_year(
     school_class.label = label
     school_class.version += 1
     school_class.save(update_fields=["school_year", "label", "version"])
+    # Today belongs to the new year, and so do the expenses already dated today.
+    school_class.expenses.filter(date=year.end_date).update(school_year=school_class.school_year)
     build_audit_entry(
         actor=membership,
         action=AuditAction.SCHOOL_YEAR_STARTED,
@@ -62,7 +64,7 @@ def start_school_year(
         old_values={"school_year": year.name, "label": year.label},
         new_values={"school_year": school_class.school_year, "label": label},
     ).save(force_insert=True)
-    publish_class_event(school_class.id, ClassEvent.DUE_CHANGED)
+    publish_class_change(school_class.id)
 
 
 @transaction.atomic

@@ -33,6 +33,7 @@ def test_list_has_constant_query_count(
     [
         ("treasurer", "children", 4),
         ("treasurer", "credits", 3),
+        ("parent", "credits", 4),
         ("treasurer", "refunds", 3),
         ("treasurer", "incomes", 3),
         ("treasurer", "balance", 3),

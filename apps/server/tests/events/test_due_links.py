@@ -156,3 +156,31 @@ def test_teacher_sees_no_money(school):
 
     assert response.json()["confirmedCount"] == 1
     assert "amount" not in response.text.lower()
+
+
+def create_due_for_event(school, event):
+    body = build_new_due(120_00) | {"mode": "optIn", "eventId": event.id}
+    return create_client(school.treasurer).post(f"{school.url}/dues", body)
+
+
+def test_due_created_for_a_trip_is_linked_and_bills_the_confirmed_children(school):
+    trip = make_event(school)
+    make_registration(school, trip, school.children[0], confirmed=True)
+    make_registration(school, trip, school.children[1])
+
+    create_due_for_event(school, trip)
+
+    due = Due.objects.get()
+    assert (due.event, list_billed_names(due)) == (trip, ["Antoni Bąk"])
+
+
+def test_due_for_a_trip_that_has_one_is_not_created(school):
+    response = create_due_for_event(school, make_trip_with_due(school))
+
+    assert (response.json()["code"], Due.objects.count()) == ("event_already_linked", 1)
+
+
+def test_due_for_an_event_of_another_class_is_not_created(school):
+    response = create_due_for_event(school, make_event(create_school()))
+
+    assert (response.json()["code"], Due.objects.count()) == ("unknown_event", 0)

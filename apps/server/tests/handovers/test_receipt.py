@@ -7,6 +7,7 @@ from skarbik.billing.services.corrections import void_payment
 from skarbik.files.models import StoredFile
 from skarbik.handovers.receipt_text import spell_amount
 from skarbik.handovers.tasks import enqueue_pending_receipts
+from skarbik.workflows.delete_account import delete_account
 from tests.client import create_client
 from tests.factories import get_day, make_children, make_due
 from tests.handovers.factories import issue_receipt, make_handover, make_receipt
@@ -123,3 +124,10 @@ def test_giver_gets_the_receipt_by_mail(committed_school, mailoutbox):
     [mail] = [mail for mail in mailoutbox if mail.attachments]
     assert mail.to == [committed_school.parent.user.email]
     assert mail.attachments[0].content == StoredFile.objects.get().content.read()
+
+
+def test_receipt_states_that_the_account_of_the_giver_was_deleted(school):
+    handover = make_handover(school, giver=school.parent)
+    delete_account(user=school.parent.user)
+
+    assert "Od kogo Konto usunięte Gotówkę" in extract_text(issue_receipt(handover))

@@ -5,7 +5,8 @@ import pytest
 
 from skarbik.classes.models import Membership, Role
 from skarbik.classes.selectors import filter_guardians, filter_members
-from skarbik.notifications.models import NotificationKind
+from skarbik.notifications.models import NotificationGroup, NotificationKind
+from skarbik.notifications.preferences import update_preference
 from skarbik.notifications.services import notify_members
 from tests.client import create_client
 from tests.factories import make_claim, make_due, make_member
@@ -164,3 +165,15 @@ def test_notify_members_has_constant_query_count(school, django_assert_num_queri
             kind=NotificationKind.BANK_ACCOUNT_CHANGED,
             record_id=uuid4(),
         )
+
+
+@pytest.mark.parametrize("row_count", [1, 5])
+@pytest.mark.parametrize("path", ["/notifications/unread-count", "/me/notification-preferences"])
+def test_summary_has_constant_query_count(school, django_assert_num_queries, path, row_count):
+    for group in NotificationGroup.values[:row_count]:
+        make_due(school)
+        update_preference(user=school.parent.user, group=group, mail=True)
+    client = create_client(school.parent)
+
+    with django_assert_num_queries(2):
+        assert client.get(path).status_code == 200

@@ -13,6 +13,7 @@ from tests.billing.factories import (
     make_income,
     send_request,
 )
+from tests.expenses.factories import make_expense as make_dated_expense
 from tests.factories import get_day, make_due, make_payment
 from tests.reports.factories import fetch_pages, start_next_year
 
@@ -158,3 +159,29 @@ def test_settlement_names_the_shortfall_when_credit_exceeds_the_balance(school):
 
     assert preview["shortfall"] == 20_00
     assert book_settlement(school, preview).json()["code"] == "cannot_settle"
+
+
+def get_spent_amounts(school, school_year):
+    """Return the year's spending according to the expense list, and to the report."""
+    page = fetch_json(school, f"expenses?schoolYear={school_year}")
+    report = fetch_json(school, f"reports/summary?schoolYear={school_year}")
+    return page["summary"]["spentAmount"], report["outflow"]
+
+
+def test_expense_dated_on_the_day_of_the_change_belongs_to_the_new_year(school):
+    make_dated_expense(school, amount=10_00, date=get_day(-1))
+    make_dated_expense(school, amount=25_00, date=get_day())
+
+    start_next_year(school)
+
+    assert get_spent_amounts(school, "2026/27") == (10_00, 10_00)
+    assert get_spent_amounts(school, "2027/28") == (25_00, 25_00)
+
+
+def test_backdated_expense_belongs_to_the_year_of_its_date(school):
+    start_next_year(school)
+
+    make_dated_expense(school, amount=10_00, date=get_day(-1))
+
+    assert get_spent_amounts(school, "2026/27") == (10_00, 10_00)
+    assert get_spent_amounts(school, "2027/28") == (0, 0)

@@ -74,7 +74,7 @@ def list_eligible_children(*, membership: Membership, event: Event) -> list[Chil
 def build_billed_withdrawal_query() -> QuerySet[Registration]:
     participants = DueParticipant.objects.filter(
         due=OuterRef("event__linked_due"), child=OuterRef("child"), removed=False
-    )
+    ).exclude(private_amount=0)
     return (
         Registration.objects.filter(Exists(participants), event__linked_due__status=DueStatus.OPEN)
         .exclude(state__in=ACTIVE_STATES)
@@ -84,5 +84,5 @@ def build_billed_withdrawal_query() -> QuerySet[Registration]:
 
 
 def filter_billed_withdrawals(class_id: UUID) -> QuerySet[Registration]:
-    """Return the withdrawn and declined sign-ups whose child is still in the trip's open due."""
+    """Return the withdrawn and declined sign-ups whose child the trip's open due still bills."""
     return build_billed_withdrawal_query().filter(event__school_class_id=class_id)

@@ -160,3 +160,13 @@ def withdraw_registration(*, membership: Membership, event_id: UUID, registratio
 
     if registration.state in ACTIVE_STATES:
         end_registration(membership, event, registration, RegistrationState.WITHDRAWN)
+
+
+def withdraw_from_future_trips(child_id: UUID) -> None:
+    """Free the child's seats and leave the charges as they are. The caller holds the class lock."""
+    Registration.objects.filter(
+        child_id=child_id,
+        state__in=ACTIVE_STATES,
+        event__cancelled=False,
+        event__start__gt=timezone.now(),
+    ).update(state=RegistrationState.WITHDRAWN)
