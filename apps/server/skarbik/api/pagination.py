@@ -9,7 +9,7 @@ from rest_framework.exceptions import NotFound
 from rest_framework.pagination import CursorPagination
 from rest_framework.request import Request
 
-from skarbik.api.views import Serializer
+from skarbik.api.serializers import Serializer
 from skarbik.common.errors import InvalidInputError
 
 PAGE_SIZE = 40

@@ -1,10 +1,8 @@
 from collections.abc import Callable, Mapping
-from copy import copy, deepcopy
 from typing import Any, ClassVar
 from uuid import UUID
 
-from djangorestframework_camel_case.util import underscoreize
-from rest_framework import serializers, status
+from rest_framework import status
 from rest_framework.exceptions import MethodNotAllowed
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -16,28 +14,18 @@ from skarbik.classes.selectors import get_membership
 from skarbik.common.errors import ForbiddenError
 
 
-class Serializer(serializers.Serializer[Any]):
-    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
-        """For output, copy the declared fields instead of constructing each one again."""
-        if hasattr(self.root, "initial_data"):
-            # An input field's constructor translates its error messages to the request's language.
-            return super().get_fields()
-        return {
-            # A list's `child` is bound to the list, so copies of the list cannot share it.
-            name: deepcopy(field) if hasattr(field, "child") else copy(field)
-            for name, field in self._declared_fields.items()
-        }
-
-
-class CreatedSerializer(Serializer):
-    id = serializers.UUIDField()
-
-
 class ApiView(APIView):
     @property
     def user(self) -> User:
         assert isinstance(self.request.user, User)
         return self.request.user
+
+
+class DownloadView(ApiView):
+    """Answers with a file. The JSON renderer serves errors only, so no `Accept` answers 406."""
+
+    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
+        return super().perform_content_negotiation(request, force=True)
 
 
 class ClassView(ApiView):
@@ -55,16 +43,6 @@ class ClassView(ApiView):
         self.membership = get_membership(user=self.user, class_id=kwargs["class_id"])
         if not self.access[method](self.membership):
             raise ForbiddenError
-
-
-def parse_input(serializer_class: type[Serializer], data: Any) -> dict[str, Any]:
-    serializer = serializer_class(data=data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
-
-
-def parse_query(serializer_class: type[Serializer], request: Request) -> dict[str, Any]:
-    return parse_input(serializer_class, underscoreize(request.query_params.dict()))
 
 
 def respond_created(record_id: UUID) -> Response:

@@ -13,16 +13,22 @@ class ChargeStatus(models.TextChoices):
     OPEN = "open"
 
 
+def derive_status(*, is_unpaid: bool, is_overdue: bool, has_payment: bool) -> ChargeStatus:
+    if not is_unpaid:
+        return ChargeStatus.PAID
+    if is_overdue:
+        return ChargeStatus.OVERDUE
+    return ChargeStatus.PARTIAL if has_payment else ChargeStatus.OPEN
+
+
 def get_status(charges: Sequence[Charge], *, today: date) -> ChargeStatus:
     """Return the status of one installment, or of all of a child's installments in a due."""
     unpaid_charges = [charge for charge in charges if charge.remaining_amount]
-    if not unpaid_charges:
-        return ChargeStatus.PAID
-    if any(charge.installment.due_date < today for charge in unpaid_charges):
-        return ChargeStatus.OVERDUE
-    if any(charge.paid_amount for charge in charges):
-        return ChargeStatus.PARTIAL
-    return ChargeStatus.OPEN
+    return derive_status(
+        is_unpaid=bool(unpaid_charges),
+        is_overdue=any(charge.installment.due_date < today for charge in unpaid_charges),
+        has_payment=any(charge.paid_amount for charge in charges),
+    )
 
 
 def get_public_status(charges: Sequence[Charge], *, deadline: date, today: date) -> ChargeStatus:

@@ -57,7 +57,7 @@ def build_audit_entry(
     old_values: dict[str, Any] | None = None,
     new_values: dict[str, Any] | None = None,
 ) -> AuditEntry:
-    """Return an unsaved entry, for `save` or `bulk_create` in the change's own transaction.
+    """Return an unsaved entry, for `bulk_create` in the change's own transaction.
 
     Values name people by `user_id` and `child_id`, so that a deleted account leaves no name here.
     """
@@ -69,3 +69,20 @@ def build_audit_entry(
         old_values=old_values or {},
         new_values=new_values or {},
     )
+
+
+def save_audit_entry(
+    *,
+    actor: Membership,
+    action: AuditAction,
+    record_id: UUID,
+    old_values: dict[str, Any] | None = None,
+    new_values: dict[str, Any] | None = None,
+) -> None:
+    build_audit_entry(
+        actor=actor,
+        action=action,
+        record_id=record_id,
+        old_values=old_values,
+        new_values=new_values,
+    ).save(force_insert=True)

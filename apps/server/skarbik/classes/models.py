@@ -9,6 +9,8 @@ from skarbik.accounts.models import User
 from skarbik.common.models import POLISH_COLLATION, BaseModel
 
 MAX_CHILD_COUNT = 60
+SCHOOL_NAME_MAX_LENGTH = 80
+CLASS_LABEL_MAX_LENGTH = 20
 ACCOUNT_HOLDER_MAX_LENGTH = 70
 CHILD_NAME_MAX_LENGTH = 40
 TRANSFER_LABEL_MAX_LENGTH = 10
@@ -18,8 +20,8 @@ INVITATION_CODE_LENGTH = 8
 class SchoolClass(BaseModel):
     """One class and its one ledger. `label` and `school_year` are those of the current year."""
 
-    school = models.CharField(max_length=80)
-    label = models.CharField(max_length=20)
+    school = models.CharField(max_length=SCHOOL_NAME_MAX_LENGTH)
+    label = models.CharField(max_length=CLASS_LABEL_MAX_LENGTH)
     school_year = models.CharField(max_length=7)
     starting_budget = models.PositiveIntegerField()
     bank_account = models.CharField(max_length=26)

@@ -7,7 +7,15 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from skarbik.accounts.models import User
-from skarbik.classes.models import Child, ChildLink, Invitation, Membership, Role, SchoolClass
+from skarbik.classes.models import (
+    AuditEntry,
+    Child,
+    ChildLink,
+    Invitation,
+    Membership,
+    Role,
+    SchoolClass,
+)
 from skarbik.common.errors import InvalidInputError
 from skarbik.common.records import get_or_not_found
 
@@ -44,6 +52,14 @@ def list_memberships(*, user: User) -> list[Membership]:
     return memberships
 
 
+def filter_current_and_former_classes(user: User) -> QuerySet[SchoolClass]:
+    """The audit log outlives a membership, so it also finds the classes that `user` left."""
+    return SchoolClass.objects.filter(
+        Q(id__in=user.memberships.values("school_class_id"))
+        | Q(id__in=AuditEntry.objects.filter(actor=user).values("school_class_id"))
+    )
+
+
 def list_sole_treasurer_classes(*, user: User) -> QuerySet[SchoolClass]:
     """Return the classes whose only treasurer is `user`, each with its `other_members`."""
     other_members = Membership.objects.exclude(user=user)
@@ -64,6 +80,11 @@ def list_children_with_links(*, membership: Membership) -> QuerySet[Child]:
         .prefetch_related(Prefetch("links", links, to_attr="sorted_links"))
         .order_by("name", "transfer_label")
     )
+
+
+def list_class_child_ids(class_id: UUID) -> list[UUID]:
+    """Includes inactive children, who can still pay what they owe."""
+    return list(Child.objects.filter(school_class_id=class_id).values_list("id", flat=True))
 
 
 def filter_active_children(class_id: UUID) -> QuerySet[Child]:

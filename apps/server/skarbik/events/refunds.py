@@ -7,7 +7,7 @@ from uuid import UUID
 from django.utils.translation import gettext as _
 
 from skarbik.common.errors import InvalidInputError
-from skarbik.common.money import format_amount
+from skarbik.common.money import format_amount, split_equally
 
 
 class ShareInput(TypedDict):
@@ -30,10 +30,7 @@ def propose_shares(paid_amounts: Mapping[UUID, int], *, spent_amount: int) -> di
         remaining_amount -= paid_amounts[child_id]
         uncapped_ids.remove(child_id)
 
-    for index, child_id in enumerate(uncapped_ids):
-        equal_share, spare_amount = divmod(remaining_amount, len(uncapped_ids))
-        shares[child_id] = equal_share + (1 if index < spare_amount else 0)
-    return shares
+    return shares | split_equally(remaining_amount, uncapped_ids)
 
 
 def check_shares(shares: Sequence[ShareInput], *, paid_amounts: Mapping[UUID, int]) -> None:

@@ -1,6 +1,6 @@
 from anyascii import anyascii
 
 
-def fold_text(text: str) -> str:
+def normalize_search_text(text: str) -> str:
     """Return `text` in lowercase ASCII, the form in which searches are compared."""
     return anyascii(text).lower()

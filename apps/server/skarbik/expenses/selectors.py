@@ -11,7 +11,7 @@ from skarbik.classes.access import can_see_expenses
 from skarbik.classes.models import Membership
 from skarbik.common.records import get_or_not_found
 from skarbik.expenses.models import Expense
-from skarbik.expenses.search import fold_text
+from skarbik.expenses.search import normalize_search_text
 from skarbik.files.models import OwnerType, StoredFile
 from skarbik.files.selectors import get_attachments_by_owner
 
@@ -67,7 +67,7 @@ def list_expense_school_years(*, membership: Membership) -> list[str]:
 def build_expense_filter(*, search: str, category: str | None) -> Q:
     """Match the expenses in `category` whose title and note hold every word of `search`."""
     condition = Q(category=category) if category else Q()
-    for word in fold_text(search).split():
+    for word in normalize_search_text(search).split():
         condition &= Q(search_text__contains=word)
     return condition
 

@@ -8,14 +8,14 @@ from django.utils.translation import gettext as _
 
 from skarbik.billing.services.corrections import AlreadyVoidedError
 from skarbik.billing.services.payments import check_not_future
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership, SchoolClass
 from skarbik.common.errors import InvalidInputError
 from skarbik.common.records import check_ids_unused, check_version, get_or_not_found
 from skarbik.events.models import Event
 from skarbik.expenses.models import Expense
-from skarbik.expenses.search import fold_text
+from skarbik.expenses.search import normalize_search_text
 from skarbik.files.models import OwnerType
 from skarbik.files.selectors import list_attachments
 from skarbik.files.services import set_attachments
@@ -60,7 +60,7 @@ def record_expense(
         created_by_id=membership.user_id,
     )
     save_expense(expense, membership=membership, file_keys=file_keys)
-    record_change(expense, actor=membership, action=AuditAction.EXPENSE_RECORDED)
+    audit_and_publish(expense, actor=membership, action=AuditAction.EXPENSE_RECORDED)
     return expense
 
 
@@ -80,7 +80,7 @@ def update_expense(
         setattr(expense, field_name, value)
     expense.version += 1
     save_expense(expense, membership=membership, file_keys=file_keys)
-    record_change(
+    audit_and_publish(
         expense, actor=membership, action=AuditAction.EXPENSE_UPDATED, old_values=old_values
     )
 
@@ -92,7 +92,7 @@ def void_expense(*, membership: Membership, expense_id: UUID, reason: str) -> No
     expense.void_reason = reason
     expense.version += 1
     expense.save(update_fields=["voided", "void_reason", "version"])
-    record_change(expense, actor=membership, action=AuditAction.EXPENSE_VOIDED)
+    audit_and_publish(expense, actor=membership, action=AuditAction.EXPENSE_VOIDED)
 
 
 def get_school_year_name(school_class: SchoolClass, day: date) -> str:
@@ -116,7 +116,7 @@ def save_expense(
     if expense.event_id and not class_events.filter(id=expense.event_id).exists():
         message = _("This event is no longer in the calendar.")
         raise InvalidInputError("unknown_event", message, field="event_id")
-    expense.search_text = fold_text(f"{expense.title} {expense.note}")
+    expense.search_text = normalize_search_text(f"{expense.title} {expense.note}")
     expense.save()
     if file_keys is not None:
         set_attachments(
@@ -141,19 +141,19 @@ def get_audit_values(expense: Expense) -> dict[str, object]:
     }
 
 
-def record_change(
+def audit_and_publish(
     expense: Expense,
     *,
     actor: Membership,
     action: AuditAction,
     old_values: dict[str, object] | None = None,
 ) -> None:
-    build_audit_entry(
+    save_audit_entry(
         actor=actor,
         action=action,
         record_id=expense.id,
         old_values=old_values,
         new_values=get_audit_values(expense),
-    ).save()
+    )
     # The event that makes clients refetch the balance.
     publish_class_event(expense.school_class_id, ClassEvent.PAYMENT_CHANGED)

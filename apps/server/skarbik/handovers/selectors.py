@@ -13,11 +13,11 @@ def filter_visible_handovers(membership: Membership) -> QuerySet[CashHandover]:
     handovers = CashHandover.objects.filter(school_class_id=membership.school_class_id)
     if membership.is_treasurer:
         return handovers
-    is_for_own_child = has_payment(child_id__in=membership.child_ids)
+    is_for_own_child = build_payment_condition(child_id__in=membership.child_ids)
     return handovers.filter(Q(giver_id=membership.user_id) | is_for_own_child)
 
 
-def has_payment(**payment_lookup: object) -> Exists:
+def build_payment_condition(**payment_lookup: object) -> Exists:
     return Exists(Payment.objects.filter(handovers=OuterRef("id"), **payment_lookup))
 
 
@@ -33,9 +33,9 @@ def filter_handovers(
     if state:
         handovers = handovers.filter(state=state)
     if child_id:
-        handovers = handovers.filter(has_payment(child_id=child_id))
+        handovers = handovers.filter(build_payment_condition(child_id=child_id))
     if due_id:
-        handovers = handovers.filter(has_payment(installments__due_id=due_id))
+        handovers = handovers.filter(build_payment_condition(installments__due_id=due_id))
 
     payments = Payment.objects.select_related("child").order_by("child__name")
     installments = Installment.objects.select_related("due").order_by("due__number", "index")

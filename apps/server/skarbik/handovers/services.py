@@ -8,18 +8,23 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from skarbik.accounts.models import User
-from skarbik.billing.models import Charge, Payment, PaymentMethod, PaymentState
-from skarbik.billing.services.allocations import allocate_payments
+from skarbik.billing.models import PaymentMethod, PaymentState
+from skarbik.billing.services.allocations import allocate_payments, list_chosen_charges
 from skarbik.billing.services.payments import (
     PaymentInput,
     check_unclaimed,
     resolve_charges,
     save_payments,
 )
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
-from skarbik.classes.selectors import filter_guardians, filter_members, filter_treasurers
+from skarbik.classes.selectors import (
+    filter_guardians,
+    filter_members,
+    filter_treasurers,
+    list_class_child_ids,
+)
 from skarbik.common.errors import ConflictError, InvalidInputError
 from skarbik.common.jobs import enqueue_on_commit
 from skarbik.common.money import MAX_AMOUNT, format_amount
@@ -49,7 +54,7 @@ def create_handover(
         raise InvalidInputError("invalid_giver", message, field="giver_name")
     giver = get_giver(school_class.id, giver_membership_id) if giver_membership_id else None
     receiver = get_receiver(school_class.id, receiver_membership_id or membership.id)
-    child_ids = list(school_class.children.values_list("id", flat=True))
+    child_ids = list_class_child_ids(school_class.id)
     check_unclaimed(resolve_charges(payments, allowed_child_ids=child_ids))
     check_single_family([payment["child_id"] for payment in payments])
 
@@ -73,7 +78,7 @@ def create_handover(
     )
     handover.payments.add(*saved_payments)
     if date > timezone.localdate():
-        record_change(handover, actor=membership, action=AuditAction.HANDOVER_SCHEDULED)
+        audit_and_publish(handover, actor=membership, action=AuditAction.HANDOVER_SCHEDULED)
         return handover
     return confirm_handover(membership=membership, handover_id=id)
 
@@ -87,11 +92,11 @@ def confirm_handover(*, membership: Membership, handover_id: UUID) -> CashHandov
         raise ConflictError("handover_not_due", message)
 
     payments = list(handover.payments.select_related("child").order_by("child__name"))
-    charges = [list_charges(payment) for payment in payments]
+    payments_with_charges = list_chosen_charges(payments)
     # The family may have claimed the same installments since the handover was scheduled.
-    check_unclaimed(charges)
+    check_unclaimed([charges for _payment, charges in payments_with_charges])
     handover.payments.update(state=PaymentState.CONFIRMED)
-    allocate_payments(list(zip(payments, charges, strict=True)))
+    allocate_payments(payments_with_charges)
 
     handover.state = HandoverState.CONFIRMED
     handover.receipt_date = today
@@ -99,7 +104,7 @@ def confirm_handover(*, membership: Membership, handover_id: UUID) -> CashHandov
     handover.receipt_index = get_next_receipt_index(handover.school_class_id, year=today.year)
     handover.receipt_lines = [line for payment in payments for line in build_receipt_lines(payment)]
     handover.save()
-    record_change(handover, actor=membership, action=AuditAction.HANDOVER_CONFIRMED)
+    audit_and_publish(handover, actor=membership, action=AuditAction.HANDOVER_CONFIRMED)
     enqueue_on_commit(generate_receipt, handover.id)
     return handover
 
@@ -109,7 +114,7 @@ def cancel_handover(*, membership: Membership, handover_id: UUID) -> None:
     handover = lock_scheduled_handover(membership, handover_id)
     handover.state = HandoverState.CANCELLED
     handover.save(update_fields=["state"])
-    record_change(handover, actor=membership, action=AuditAction.HANDOVER_CANCELLED)
+    audit_and_publish(handover, actor=membership, action=AuditAction.HANDOVER_CANCELLED)
     handover.payments.all().delete()
 
 
@@ -156,12 +161,6 @@ def lock_scheduled_handover(membership: Membership, handover_id: UUID) -> CashHa
     return handover
 
 
-def list_charges(payment: Payment) -> list[Charge]:
-    """Return the charges of the payment's installments that its child still takes part in."""
-    charges = Charge.objects.filter(child_id=payment.child_id, installment__payments=payment)
-    return list(charges.select_related("due", "installment"))
-
-
 def get_next_receipt_index(class_id: UUID, *, year: int) -> int:
     """Needs the class lock. Unlike a database sequence, this leaves no gap after a rollback."""
     handovers = CashHandover.objects.filter(school_class_id=class_id, receipt_year=year)
@@ -169,12 +168,12 @@ def get_next_receipt_index(class_id: UUID, *, year: int) -> int:
     return last_index + 1
 
 
-def record_change(handover: CashHandover, *, actor: Membership, action: AuditAction) -> None:
+def audit_and_publish(handover: CashHandover, *, actor: Membership, action: AuditAction) -> None:
     values = {
         "child_ids": list(handover.payments.values_list("child_id", flat=True)),
         "amount": handover.amount,
         "date": handover.date,
         "receipt_number": handover.receipt_number,
     }
-    build_audit_entry(actor=actor, action=action, record_id=handover.id, new_values=values).save()
+    save_audit_entry(actor=actor, action=action, record_id=handover.id, new_values=values)
     publish_class_event(handover.school_class_id, ClassEvent.PAYMENT_CHANGED)

@@ -5,11 +5,11 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from skarbik.billing.models import DueStatus, Installment
+from skarbik.billing.services.dues import lock_due
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
 from skarbik.classes.selectors import filter_guardians
 from skarbik.common.errors import ConflictError
-from skarbik.common.records import get_or_not_found
 from skarbik.notifications.models import NotificationKind
 from skarbik.notifications.services import create_notifications, notify_members
 from skarbik.reminders.models import DeadlineReminder, DueReminder
@@ -19,8 +19,7 @@ from skarbik.reminders.selectors import filter_charges_near_deadline, filter_rem
 @transaction.atomic
 def send_due_reminder(*, membership: Membership, due_id: UUID) -> int:
     """Remind the guardians who owe on the due, and return their number."""
-    school_class = lock_class(membership.school_class_id)
-    due = get_or_not_found(school_class.dues.all(), id=due_id)
+    due = lock_due(membership, due_id)
     today = timezone.localdate()
     if due.status == DueStatus.CLOSED:
         raise ConflictError("due_closed", _("This due is closed. Reopen it to send a reminder."))

@@ -5,6 +5,7 @@ from django.db.models import Sum
 
 from skarbik.billing.models import Allocation
 from skarbik.classes.models import SchoolClass
+from skarbik.expenses.selectors import CategoryTotal
 from skarbik.reports.balance import list_closing_balances
 
 
@@ -12,12 +13,6 @@ from skarbik.reports.balance import list_closing_balances
 class DueIncome:
     number: int
     title: str
-    amount: int
-
-
-@dataclass(frozen=True, kw_only=True)
-class CategorySpending:
-    category: str
     amount: int
 
 
@@ -35,7 +30,7 @@ class ClassReport:
     # Payments of the period that no due holds: overpaid or released money.
     unallocated_amount: int
     other_income: int
-    spending: list[CategorySpending]
+    spending: list[CategoryTotal]
     refunds: int
     payouts: int
 
@@ -78,7 +73,7 @@ def list_due_incomes(
 
 def list_category_spending(
     school_class: SchoolClass, *, start_date: date, end_date: date
-) -> list[CategorySpending]:
+) -> list[CategoryTotal]:
     """Return the categories with any spending, largest first."""
     rows = (
         school_class.expenses.filter(voided=False, date__range=(start_date, end_date))
@@ -86,4 +81,4 @@ def list_category_spending(
         .annotate(total=Sum("amount"))
         .order_by("-total", "category")
     )
-    return [CategorySpending(category=category, amount=total) for category, total in rows]
+    return [CategoryTotal(category=category, amount=total) for category, total in rows]

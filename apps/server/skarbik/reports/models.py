@@ -1,6 +1,6 @@
 from django.db import models
 
-from skarbik.classes.models import SchoolClass
+from skarbik.classes.models import CLASS_LABEL_MAX_LENGTH, SchoolClass
 from skarbik.common.models import BaseModel
 
 
@@ -11,7 +11,7 @@ class PastSchoolYear(BaseModel):
         SchoolClass, on_delete=models.CASCADE, related_name="past_years", db_index=False
     )
     name = models.CharField(max_length=7)
-    label = models.CharField(max_length=20)
+    label = models.CharField(max_length=CLASS_LABEL_MAX_LENGTH)
     end_date = models.DateField()
 
     class Meta:

@@ -9,7 +9,7 @@ from django.utils import timezone
 
 from skarbik.billing.models import Charge, Due, DueStatus
 from skarbik.billing.selectors.credit import list_class_totals
-from skarbik.billing.status import ChargeStatus
+from skarbik.billing.status import ChargeStatus, derive_status
 from skarbik.classes.models import Child, SchoolClass
 
 
@@ -21,11 +21,11 @@ class OverviewCell:
 
     @property
     def status(self) -> ChargeStatus:
-        if not self.remaining_amount:
-            return ChargeStatus.PAID
-        if self.overdue_amount:
-            return ChargeStatus.OVERDUE
-        return ChargeStatus.PARTIAL if self.paid_amount else ChargeStatus.OPEN
+        return derive_status(
+            is_unpaid=self.remaining_amount > 0,
+            is_overdue=self.overdue_amount > 0,
+            has_payment=self.paid_amount > 0,
+        )
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -8,7 +8,7 @@ from django.utils.translation import gettext as _
 from skarbik.billing.models.payments import PENDING_STATES
 from skarbik.billing.selectors.credit import list_class_totals
 from skarbik.classes.models import Child, SchoolClass
-from skarbik.common.money import format_amount
+from skarbik.common.money import format_amount, split_equally
 from skarbik.reports.balance import get_balance
 
 
@@ -47,10 +47,7 @@ def get_settlement(school_class: SchoolClass) -> Settlement:
     shortfall = max(refund_total - balance, 0)
 
     active_children = [totals.child for totals in all_totals if totals.child.active]
-    payouts = {}
-    for index, child in enumerate(active_children):
-        equal_share, spare_amount = divmod(payout_total, len(active_children))
-        payouts[child] = equal_share + (1 if index < spare_amount else 0)
+    payouts = split_equally(payout_total, active_children)
     lines = [
         SettlementLine(
             child=totals.child,

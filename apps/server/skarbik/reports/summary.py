@@ -3,8 +3,9 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 
 from skarbik.classes.models import SchoolClass
+from skarbik.expenses.selectors import CategoryTotal
 from skarbik.reports.balance import list_closing_balances
-from skarbik.reports.class_report import CategorySpending, list_category_spending
+from skarbik.reports.class_report import list_category_spending
 from skarbik.reports.school_years import SchoolYear, get_school_year
 
 # One mistyped year in a record's date would otherwise add hundreds of months to the chart.
@@ -25,7 +26,7 @@ class Summary:
     inflow: int
     outflow: int
     months: list[MonthBalance]
-    spending: list[CategorySpending]
+    spending: list[CategoryTotal]
 
 
 def get_summary(school_class: SchoolClass, *, school_year: str | None = None) -> Summary:

@@ -3,7 +3,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils.translation import gettext as _
 
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class_as_treasurer
 from skarbik.classes.models import Child, ChildLink, Membership, Role
 from skarbik.classes.selectors import filter_members, filter_treasurers, get_active_children
@@ -37,12 +37,12 @@ def approve_link(link: ChildLink, *, actor: Membership) -> None:
     link.approved = True
     link.save(update_fields=["approved"])
     refresh_socket_access(link.membership)
-    build_audit_entry(
+    save_audit_entry(
         actor=actor,
         action=AuditAction.CHILD_LINKED,
         record_id=link.id,
         new_values={"child_id": link.child_id, "user_id": link.membership.user_id},
-    ).save(force_insert=True)
+    )
     notify_members(
         actor=actor,
         recipients=Membership.objects.filter(id=link.membership_id),
@@ -76,12 +76,12 @@ def remove_child_link(*, membership: Membership, link_id: UUID) -> None:
     """Remove a guardian, or decline a link that waits for approval."""
     link = lock_link(membership, link_id)
     if link.approved:
-        build_audit_entry(
+        save_audit_entry(
             actor=membership,
             action=AuditAction.CHILD_UNLINKED,
             record_id=link.id,
             old_values={"child_id": link.child_id, "user_id": link.membership.user_id},
-        ).save(force_insert=True)
+        )
         revoke_child_invitations([link.child_id])
         refresh_socket_access(link.membership)
     link.delete()

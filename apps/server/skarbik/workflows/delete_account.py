@@ -1,9 +1,9 @@
 from django.db import transaction
-from django.db.models import Q
 
 from skarbik.accounts.models import User
 from skarbik.accounts.services import erase_user
-from skarbik.classes.models import AuditEntry, SchoolClass
+from skarbik.classes.models import SchoolClass
+from skarbik.classes.selectors import filter_current_and_former_classes
 from skarbik.realtime.publisher import disconnect_user, publish_class_change
 from skarbik.statements.services.senders import anonymize_senders
 from skarbik.workflows.anonymize_records import anonymize_records, cancel_invitation_mail
@@ -28,8 +28,5 @@ def delete_account(*, user: User) -> None:
 
 def lock_current_and_former_classes(user: User) -> list[SchoolClass]:
     """Locks in id order, so that two deletions that share classes cannot deadlock."""
-    school_classes = SchoolClass.objects.filter(
-        Q(id__in=user.memberships.values("school_class_id"))
-        | Q(id__in=AuditEntry.objects.filter(actor=user).values("school_class_id"))
-    )
+    school_classes = filter_current_and_former_classes(user)
     return list(school_classes.select_for_update(no_key=True).order_by("id"))

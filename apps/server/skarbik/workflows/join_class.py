@@ -5,7 +5,7 @@ from django.db import transaction
 from django.db.models import Q
 
 from skarbik.accounts.models import User
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import AuditEntry, Child, Invitation, Membership, Role
 from skarbik.classes.selectors import (
@@ -74,12 +74,12 @@ def grant_role(user: User, invitation: Invitation) -> Membership:
         school_class_id=invitation.school_class_id, user=user, defaults={"role": invitation.role}
     )
     if is_created:
-        build_audit_entry(
+        save_audit_entry(
             actor=membership,
             action=AuditAction.MEMBER_JOINED,
             record_id=membership.id,
             new_values={"role": invitation.role, "user_id": user.id},
-        ).save(force_insert=True)
+        )
         # An open socket joins the class's group when it reconnects.
         disconnect_user(user.id)
     elif is_promotion(invitation, membership):

@@ -4,10 +4,8 @@ from uuid import UUID
 from django.db import transaction
 
 from skarbik.billing.models import Due
-from skarbik.billing.services.dues import create_due
-from skarbik.classes.locks import lock_class
+from skarbik.billing.services.dues import create_due, lock_due
 from skarbik.classes.models import Membership
-from skarbik.common.records import get_or_not_found
 from skarbik.events.selectors.events import filter_events
 from skarbik.events.services.events import change_linked_due, get_event_without_due
 
@@ -15,8 +13,7 @@ from skarbik.events.services.events import change_linked_due, get_event_without_
 @transaction.atomic
 def link_due_to_event(*, membership: Membership, due_id: UUID, event_id: UUID | None) -> None:
     """Move the due's link to `event_id`, or remove it. Bills the children already confirmed."""
-    school_class = lock_class(membership.school_class_id)
-    due = get_or_not_found(school_class.dues.all(), id=due_id)
+    due = lock_due(membership, due_id)
     previous_event = filter_events(membership).filter(linked_due=due).first()
     if previous_event and previous_event.id == event_id:
         return

@@ -3,7 +3,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils.translation import gettext as _
 
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class, lock_class_as_treasurer
 from skarbik.classes.models import Membership
 from skarbik.classes.selectors import filter_members, filter_treasurers
@@ -47,13 +47,13 @@ def leave_class(*, membership: Membership) -> None:
 
 
 def save_role(member: Membership, *, role: str, actor: Membership) -> None:
-    build_audit_entry(
+    save_audit_entry(
         actor=actor,
         action=AuditAction.ROLE_CHANGED,
         record_id=member.id,
         old_values={"role": member.role},
         new_values={"role": role, "user_id": member.user_id},
-    ).save(force_insert=True)
+    )
     member.role = role
     member.save(update_fields=["role"])
     disconnect_user(member.user_id)
@@ -63,12 +63,12 @@ def delete_membership(member: Membership, *, actor: Membership) -> None:
     """Open claims stay for a treasurer to decide, since the transfer may have been sent."""
     if member.is_treasurer:
         release_treasurer_role(member)
-    build_audit_entry(
+    save_audit_entry(
         actor=actor,
         action=AuditAction.MEMBER_REMOVED,
         record_id=member.id,
         old_values={"role": member.role, "user_id": member.user_id},
-    ).save(force_insert=True)
+    )
     Notification.objects.filter(
         user_id=member.user_id, school_class_id=member.school_class_id
     ).delete()

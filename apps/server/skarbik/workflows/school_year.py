@@ -9,7 +9,7 @@ from django.utils import timezone
 from skarbik.billing.models import RefundKind
 from skarbik.billing.services.dues import close_due
 from skarbik.billing.services.refunds import record_refund
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class_as_treasurer
 from skarbik.classes.models import Membership
 from skarbik.common.errors import ConflictError
@@ -57,13 +57,13 @@ def start_school_year(
     school_class.save(update_fields=["school_year", "label", "version"])
     # Today belongs to the new year, and so do the expenses already dated today.
     school_class.expenses.filter(date=year.end_date).update(school_year=school_class.school_year)
-    build_audit_entry(
+    save_audit_entry(
         actor=membership,
         action=AuditAction.SCHOOL_YEAR_STARTED,
         record_id=school_class.id,
         old_values={"school_year": year.name, "label": year.label},
         new_values={"school_year": school_class.school_year, "label": label},
-    ).save(force_insert=True)
+    )
     publish_class_change(school_class.id)
 
 

@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from skarbik.billing.models import Charge, PaymentMethod, RefundKind
-from skarbik.billing.selectors.credit import get_credit_by_child
+from skarbik.billing.selectors.credit import list_class_totals
 from skarbik.billing.services.incomes import record_income
 from skarbik.billing.services.refunds import record_refund
 from skarbik.expenses.services import record_expense
@@ -85,6 +85,10 @@ def fetch_json(school, path, *, member=None):
 
 def get_total(school):
     return get_balance(school.load_class()).total
+
+
+def get_credit_by_child(class_id):
+    return {totals.child.id: totals.credit for totals in list_class_totals(class_id)}
 
 
 def get_credit(child):

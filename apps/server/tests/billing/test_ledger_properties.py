@@ -21,7 +21,6 @@ from hypothesis.stateful import (
 )
 
 from skarbik.billing.models import Allocation, Charge, Due
-from skarbik.billing.selectors.credit import get_credit_by_child
 from skarbik.billing.services import claims, dues, participants
 from skarbik.billing.services.corrections import void_payment
 from skarbik.billing.services.credit import apply_credit
@@ -35,6 +34,7 @@ from skarbik.expenses.services import void_expense
 from skarbik.handovers.services import cancel_handover, confirm_handover, create_handover
 from skarbik.workflows.children import deactivate_child
 from tests.billing import factories
+from tests.billing.factories import get_credit_by_child
 from tests.billing.ledger_model import DueModel, Entry, LedgerModel
 from tests.factories import create_school, get_day, make_due, make_member
 

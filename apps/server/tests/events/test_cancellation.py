@@ -2,11 +2,12 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from skarbik.billing.selectors.credit import get_credit_by_child, list_credits
+from skarbik.billing.selectors.credit import list_credits
 from skarbik.billing.services.claims import confirm_claim
 from skarbik.billing.services.dues import close_due
 from skarbik.events.refunds import propose_shares
 from skarbik.reports.balance import get_balance
+from tests.billing.factories import get_credit_by_child
 from tests.client import create_client
 from tests.events.factories import (
     fetch_event,

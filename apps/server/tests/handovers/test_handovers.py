@@ -5,13 +5,13 @@ import pytest
 from django.utils import timezone
 
 from skarbik.billing.models import Payment
-from skarbik.billing.selectors.credit import get_credit_by_child
 from skarbik.billing.services.corrections import void_payment
 from skarbik.billing.services.participants import remove_participant
 from skarbik.classes.models import AuditEntry
 from skarbik.common.errors import ConflictError
 from skarbik.handovers.services import cancel_handover, confirm_handover
 from skarbik.reports.balance import get_balance
+from tests.billing.factories import get_credit_by_child
 from tests.client import create_client, run_concurrently
 from tests.factories import (
     build_payment_input,

@@ -8,12 +8,12 @@ import responses
 from skarbik.accounts.identity.types import Credential
 from skarbik.accounts.models import AuthProvider, User
 from skarbik.accounts.services import sign_in
-from skarbik.billing.selectors.credit import get_credit_by_child
 from skarbik.classes.models import Role
 from skarbik.classes.selectors import filter_treasurers
 from skarbik.notifications.mail import send_invitation_mail
 from skarbik.reports.balance import get_balance
 from tests.accounts.identity_tokens import export_apple_client_key
+from tests.billing.factories import get_credit_by_child
 from tests.client import create_client, run_concurrently
 from tests.factories import create_school, make_claim, make_due, make_invitation, make_member
 from tests.workflows.api_calls import send_leave, send_role_change

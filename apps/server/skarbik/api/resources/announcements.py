@@ -10,15 +10,8 @@ from skarbik.api.fields import ClientIdField, LineField
 from skarbik.api.idempotency import idempotent
 from skarbik.api.pagination import PageQuerySerializer, PageSerializer, paginate
 from skarbik.api.resources.files import AttachmentSerializer, FileKeysField
-from skarbik.api.views import (
-    ClassView,
-    CreatedSerializer,
-    Serializer,
-    parse_input,
-    parse_query,
-    respond_created,
-    respond_no_content,
-)
+from skarbik.api.serializers import CreatedSerializer, Serializer, parse_input, parse_query
+from skarbik.api.views import ClassView, respond_created, respond_no_content
 from skarbik.board.models import ANNOUNCEMENT_BODY_MAX_LENGTH, ANNOUNCEMENT_TITLE_MAX_LENGTH
 from skarbik.board.selectors import (
     describe_announcements,

@@ -12,7 +12,8 @@ from skarbik.accounts.services import sign_in
 from skarbik.accounts.tokens import issue_token
 from skarbik.api.fields import LineField
 from skarbik.api.resources.me import UserSerializer
-from skarbik.api.views import ApiView, Serializer, parse_input, respond_no_content
+from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.views import ApiView, respond_no_content
 from skarbik.realtime.publisher import disconnect_user
 
 

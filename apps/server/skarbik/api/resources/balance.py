@@ -6,10 +6,17 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from skarbik.api.resources.dashboard import BalanceSerializer
+from skarbik.api.serializers import Serializer
 from skarbik.api.views import ClassView
 from skarbik.classes.access import can_see_expenses
 from skarbik.reports.balance import get_balance
+
+
+class BalanceSerializer(Serializer):
+    total = serializers.IntegerField()
+    starting_budget = serializers.IntegerField()
+    inflow = serializers.IntegerField()
+    outflow = serializers.IntegerField()
 
 
 class BalanceBreakdownSerializer(BalanceSerializer):

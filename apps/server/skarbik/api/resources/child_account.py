@@ -10,7 +10,8 @@ from skarbik.api.resources.credits import CreditSerializer
 from skarbik.api.resources.due_serializers import InstallmentLineSerializer
 from skarbik.api.resources.payments import InstallmentLabelSerializer, PaymentSerializer
 from skarbik.api.resources.refunds import RefundSerializer
-from skarbik.api.views import ClassView, Serializer
+from skarbik.api.serializers import Serializer
+from skarbik.api.views import ClassView
 from skarbik.billing.models import DueStatus
 from skarbik.billing.selectors.child_account import get_child_account
 from skarbik.billing.status import ChargeStatus

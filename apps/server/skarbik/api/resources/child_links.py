@@ -7,7 +7,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from skarbik.api.idempotency import idempotent
-from skarbik.api.views import ClassView, Serializer, parse_input, respond_no_content
+from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.views import ClassView, respond_no_content
 from skarbik.classes.access import is_treasurer
 from skarbik.workflows.child_links import approve_child_link, link_child, remove_child_link
 

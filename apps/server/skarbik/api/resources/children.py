@@ -9,7 +9,8 @@ from rest_framework.response import Response
 from skarbik.api.fields import ClientIdField, LineField
 from skarbik.api.idempotency import idempotent
 from skarbik.api.resources.payments import MAX_INSTALLMENTS_PER_PAYMENT
-from skarbik.api.views import ClassView, Serializer, parse_input, respond_no_content
+from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.views import ClassView, respond_no_content
 from skarbik.classes.access import is_treasurer
 from skarbik.classes.models import CHILD_NAME_MAX_LENGTH, MAX_CHILD_COUNT
 from skarbik.classes.selectors import list_children_with_links

@@ -9,15 +9,9 @@ from rest_framework.response import Response
 from skarbik.api.fields import AmountField, ClientIdField, DayField, LineField
 from skarbik.api.idempotency import idempotent
 from skarbik.api.resources.payments import DatedPaymentsSerializer, InstallmentLabelSerializer
-from skarbik.api.views import (
-    ClassView,
-    CreatedSerializer,
-    Serializer,
-    parse_input,
-    respond_created,
-    respond_no_content,
-)
-from skarbik.billing.models.payments import NOTE_MAX_LENGTH, TRANSFER_TITLE_MAX_LENGTH
+from skarbik.api.serializers import CreatedSerializer, ReasonSerializer, Serializer, parse_input
+from skarbik.api.views import ClassView, respond_created, respond_no_content
+from skarbik.billing.models.payments import TRANSFER_TITLE_MAX_LENGTH
 from skarbik.billing.selectors.claims import list_open_claims
 from skarbik.billing.services.claims import (
     confirm_claim,
@@ -46,10 +40,6 @@ class ClaimConfirmationSerializer(Serializer):
     corrections = serializers.ListField(
         child=CorrectionSerializer(), max_length=MAX_CHILD_COUNT, required=False
     )
-
-
-class ReasonSerializer(Serializer):
-    reason = LineField(max_length=NOTE_MAX_LENGTH)
 
 
 class ClaimedPaymentSerializer(Serializer):

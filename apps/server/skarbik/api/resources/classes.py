@@ -16,17 +16,16 @@ from skarbik.api.fields import (
 )
 from skarbik.api.idempotency import idempotent
 from skarbik.api.resources.children import ChildInputSerializer
-from skarbik.api.views import (
-    ApiView,
-    ClassView,
-    CreatedSerializer,
-    Serializer,
-    parse_input,
-    respond_created,
-    respond_no_content,
-)
+from skarbik.api.serializers import CreatedSerializer, Serializer, parse_input
+from skarbik.api.views import ApiView, ClassView, respond_created, respond_no_content
 from skarbik.classes.access import can_post, can_see_dues, can_see_expenses, is_treasurer
-from skarbik.classes.models import ACCOUNT_HOLDER_MAX_LENGTH, Membership, Role
+from skarbik.classes.models import (
+    ACCOUNT_HOLDER_MAX_LENGTH,
+    CLASS_LABEL_MAX_LENGTH,
+    SCHOOL_NAME_MAX_LENGTH,
+    Membership,
+    Role,
+)
 from skarbik.classes.selectors import list_memberships
 from skarbik.classes.services.classes import create_class
 from skarbik.realtime.publisher import disconnect_user
@@ -38,8 +37,8 @@ MAX_INITIAL_CHILD_COUNT = 20
 
 class ClassInputSerializer(Serializer):
     id = ClientIdField()
-    school = LineField(max_length=80)
-    label = LineField(max_length=20)  # type: ignore[assignment]
+    school = LineField(max_length=SCHOOL_NAME_MAX_LENGTH)
+    label = LineField(max_length=CLASS_LABEL_MAX_LENGTH)  # type: ignore[assignment]
     school_year = SchoolYearField()
     starting_budget = AmountField(min_value=0)
     bank_account = BankAccountField()
@@ -51,8 +50,8 @@ class ClassInputSerializer(Serializer):
 
 class ClassUpdateSerializer(Serializer):
     version = serializers.IntegerField()
-    school = LineField(max_length=80, required=False)
-    label = LineField(max_length=20, required=False)  # type: ignore[assignment]
+    school = LineField(max_length=SCHOOL_NAME_MAX_LENGTH, required=False)
+    label = LineField(max_length=CLASS_LABEL_MAX_LENGTH, required=False)  # type: ignore[assignment]
     starting_budget = AmountField(min_value=0, required=False)
     bank_account = BankAccountField(required=False)
     account_holder = LineField(max_length=ACCOUNT_HOLDER_MAX_LENGTH, required=False)

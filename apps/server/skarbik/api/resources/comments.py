@@ -9,14 +9,8 @@ from rest_framework.response import Response
 from skarbik.api.fields import ClientIdField
 from skarbik.api.idempotency import idempotent
 from skarbik.api.pagination import PageQuerySerializer, PageSerializer, paginate
-from skarbik.api.views import (
-    ClassView,
-    CreatedSerializer,
-    Serializer,
-    parse_input,
-    respond_created,
-    respond_no_content,
-)
+from skarbik.api.serializers import CreatedSerializer, Serializer, parse_input
+from skarbik.api.views import ClassView, respond_created, respond_no_content
 from skarbik.board.models import COMMENT_BODY_MAX_LENGTH
 from skarbik.board.selectors import describe_comments, filter_comments
 from skarbik.board.services import delete_comment, post_comment, update_comment

@@ -8,7 +8,8 @@ from rest_framework.response import Response
 
 from skarbik.api.idempotency import idempotent
 from skarbik.api.resources.payments import MAX_INSTALLMENTS_PER_PAYMENT
-from skarbik.api.views import ClassView, Serializer, parse_input, respond_no_content
+from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.views import ClassView, respond_no_content
 from skarbik.billing.selectors.credit import list_credits
 from skarbik.billing.services.credit import apply_credit
 from skarbik.classes.access import can_see_dues, is_treasurer

@@ -6,18 +6,13 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from skarbik.api.resources.balance import BalanceSerializer
 from skarbik.api.resources.event_serializers import EventSummarySerializer
 from skarbik.api.resources.payments import UnpaidInstallmentSerializer
-from skarbik.api.views import ClassView, Serializer
+from skarbik.api.serializers import Serializer
+from skarbik.api.views import ClassView
 from skarbik.classes.access import is_member
 from skarbik.reports.dashboard import get_dashboard
-
-
-class BalanceSerializer(Serializer):
-    total = serializers.IntegerField()
-    starting_budget = serializers.IntegerField()
-    inflow = serializers.IntegerField()
-    outflow = serializers.IntegerField()
 
 
 class BilledWithdrawalSerializer(Serializer):

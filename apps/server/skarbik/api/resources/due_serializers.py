@@ -3,7 +3,7 @@ from rest_framework import serializers
 from skarbik.api.fields import AmountField, ClientIdField, DayField, LineField, SchoolYearField
 from skarbik.api.pagination import PageQuerySerializer, PageSerializer
 from skarbik.api.resources.payments import PaymentSerializer
-from skarbik.api.views import Serializer
+from skarbik.api.serializers import Serializer
 from skarbik.billing.models import DueMode, DueStatus, PaymentMethod
 from skarbik.billing.models.dues import DUE_TITLE_MAX_LENGTH, MAX_INSTALLMENT_COUNT
 from skarbik.billing.selectors.dues import DueFilter

@@ -15,14 +15,8 @@ from skarbik.api.resources.due_serializers import (
     DuePageSerializer,
     DueQuerySerializer,
 )
-from skarbik.api.views import (
-    ClassView,
-    CreatedSerializer,
-    parse_input,
-    parse_query,
-    respond_created,
-    respond_no_content,
-)
+from skarbik.api.serializers import CreatedSerializer, parse_input, parse_query
+from skarbik.api.views import ClassView, respond_created, respond_no_content
 from skarbik.billing.selectors.due_detail import get_due_detail
 from skarbik.billing.selectors.dues import filter_dues, summarize_dues
 from skarbik.billing.services.due_edits import update_due

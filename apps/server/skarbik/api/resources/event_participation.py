@@ -8,7 +8,8 @@ from rest_framework.response import Response
 
 from skarbik.api.fields import ClientIdField
 from skarbik.api.idempotency import idempotent
-from skarbik.api.views import ClassView, Serializer, parse_input, respond_no_content
+from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.views import ClassView, respond_no_content
 from skarbik.classes.access import can_see_dues, is_member, is_treasurer
 from skarbik.classes.models import MAX_CHILD_COUNT
 from skarbik.events.models import AttendanceAnswer

@@ -6,7 +6,7 @@ from rest_framework import serializers
 from skarbik.api.fields import ClientIdField, DayField, LineField
 from skarbik.api.resources.due_serializers import DueTermsSerializer
 from skarbik.api.resources.files import AttachmentSerializer, FileKeysField
-from skarbik.api.views import Serializer
+from skarbik.api.serializers import Serializer
 from skarbik.billing.models import DueMode, DueStatus
 from skarbik.classes.models import MAX_CHILD_COUNT
 from skarbik.events.models import (

@@ -16,15 +16,8 @@ from skarbik.api.resources.event_serializers import (
     EventQuerySerializer,
     EventSummarySerializer,
 )
-from skarbik.api.views import (
-    ClassView,
-    CreatedSerializer,
-    Serializer,
-    parse_input,
-    parse_query,
-    respond_created,
-    respond_no_content,
-)
+from skarbik.api.serializers import CreatedSerializer, Serializer, parse_input, parse_query
+from skarbik.api.views import ClassView, respond_created, respond_no_content
 from skarbik.classes.access import is_member, is_treasurer
 from skarbik.classes.models import MAX_CHILD_COUNT
 from skarbik.events.selectors.event_detail import get_event_detail

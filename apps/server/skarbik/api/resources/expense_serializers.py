@@ -3,7 +3,7 @@ from rest_framework import serializers
 from skarbik.api.fields import AmountField, ClientIdField, DayField, LineField, SchoolYearField
 from skarbik.api.pagination import PageQuerySerializer, PageSerializer
 from skarbik.api.resources.files import AttachmentSerializer, FileKeysField
-from skarbik.api.views import Serializer
+from skarbik.api.serializers import Serializer
 from skarbik.billing.models.payments import NOTE_MAX_LENGTH
 from skarbik.expenses.models import EXPENSE_TITLE_MAX_LENGTH, ExpenseCategory
 

@@ -7,7 +7,6 @@ from rest_framework.response import Response
 
 from skarbik.api.idempotency import idempotent
 from skarbik.api.pagination import paginate
-from skarbik.api.resources.claims import ReasonSerializer
 from skarbik.api.resources.expense_serializers import (
     ExpenseDetailSerializer,
     ExpenseInputSerializer,
@@ -15,14 +14,8 @@ from skarbik.api.resources.expense_serializers import (
     ExpenseQuerySerializer,
     ExpenseUpdateSerializer,
 )
-from skarbik.api.views import (
-    ClassView,
-    CreatedSerializer,
-    parse_input,
-    parse_query,
-    respond_created,
-    respond_no_content,
-)
+from skarbik.api.serializers import CreatedSerializer, ReasonSerializer, parse_input, parse_query
+from skarbik.api.views import ClassView, respond_created, respond_no_content
 from skarbik.classes.access import can_see_expenses, is_treasurer
 from skarbik.expenses.selectors import (
     build_expense_filter,
@@ -95,10 +88,10 @@ class ExpenseVoidView(ClassView):
         return respond_no_content()
 
 
-EXPENSES = "classes/<uuid:class_id>/expenses"
+EXPENSES_PATH = "classes/<uuid:class_id>/expenses"
 
 urlpatterns = [
-    path(EXPENSES, ExpenseListView.as_view()),
-    path(f"{EXPENSES}/<uuid:expense_id>", ExpenseDetailView.as_view()),
-    path(f"{EXPENSES}/<uuid:expense_id>/void", ExpenseVoidView.as_view()),
+    path(EXPENSES_PATH, ExpenseListView.as_view()),
+    path(f"{EXPENSES_PATH}/<uuid:expense_id>", ExpenseDetailView.as_view()),
+    path(f"{EXPENSES_PATH}/<uuid:expense_id>/void", ExpenseVoidView.as_view()),
 ]

@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.http import HttpResponse
@@ -11,7 +10,8 @@ from rest_framework.request import Request
 
 from skarbik.api.fields import DayField
 from skarbik.api.resources.reports import ReportYearQuerySerializer
-from skarbik.api.views import ClassView, Serializer, parse_query
+from skarbik.api.serializers import Serializer, parse_query
+from skarbik.api.views import ClassView, DownloadView
 from skarbik.classes.access import can_see_dues, can_see_expenses, is_treasurer
 from skarbik.reports.documents import (
     Document,
@@ -41,13 +41,7 @@ def respond_with_document(document: Document, *, mime: str) -> HttpResponse:
     return HttpResponse(document.content, content_type=mime, headers=headers)
 
 
-class ExportView(ClassView):
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # The JSON renderer serves errors only, so `Accept: application/pdf` must not answer 406.
-        return super().perform_content_negotiation(request, force=True)
-
-
-class ClassReportView(ExportView):
+class ClassReportView(DownloadView, ClassView):
     access = {"GET": can_see_expenses}
 
     @extend_schema(parameters=[ClassReportQuerySerializer], responses=PDF_RESPONSES)
@@ -57,7 +51,7 @@ class ClassReportView(ExportView):
         return respond_with_document(document, mime=PDF_MIME)
 
 
-class LedgerExportView(ExportView):
+class LedgerExportView(DownloadView, ClassView):
     access = {"GET": is_treasurer}
 
     @extend_schema(responses={(200, XLSX_MIME): OpenApiTypes.BINARY})
@@ -65,7 +59,7 @@ class LedgerExportView(ExportView):
         return respond_with_document(export_ledger(self.membership.school_class), mime=XLSX_MIME)
 
 
-class ChildStatementView(ExportView):
+class ChildStatementView(DownloadView, ClassView):
     access = {"GET": can_see_dues}
 
     @extend_schema(responses=PDF_RESPONSES)
@@ -74,7 +68,7 @@ class ChildStatementView(ExportView):
         return respond_with_document(document, mime=PDF_MIME)
 
 
-class PaymentSlipView(ExportView):
+class PaymentSlipView(DownloadView, ClassView):
     access = {"GET": can_see_dues}
 
     @extend_schema(parameters=[PaymentSlipQuerySerializer], responses=PDF_RESPONSES)
@@ -84,11 +78,11 @@ class PaymentSlipView(ExportView):
         return respond_with_document(document, mime=PDF_MIME)
 
 
-CLASS = "classes/<uuid:class_id>"
+CLASS_PATH = "classes/<uuid:class_id>"
 
 urlpatterns = [
-    path(f"{CLASS}/reports/class-report", ClassReportView.as_view()),
-    path(f"{CLASS}/reports/ledger", LedgerExportView.as_view()),
-    path(f"{CLASS}/children/<uuid:child_id>/statement", ChildStatementView.as_view()),
-    path(f"{CLASS}/children/<uuid:child_id>/payment-slip", PaymentSlipView.as_view()),
+    path(f"{CLASS_PATH}/reports/class-report", ClassReportView.as_view()),
+    path(f"{CLASS_PATH}/reports/ledger", LedgerExportView.as_view()),
+    path(f"{CLASS_PATH}/children/<uuid:child_id>/statement", ChildStatementView.as_view()),
+    path(f"{CLASS_PATH}/children/<uuid:child_id>/payment-slip", PaymentSlipView.as_view()),
 ]

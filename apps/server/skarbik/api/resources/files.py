@@ -13,7 +13,8 @@ from rest_framework.throttling import ScopedRateThrottle
 
 from skarbik.api.downloads import stream_file
 from skarbik.api.fields import ClientIdField
-from skarbik.api.views import ApiView, Serializer, parse_input, parse_query
+from skarbik.api.serializers import Serializer, parse_input, parse_query
+from skarbik.api.views import ApiView, DownloadView
 from skarbik.classes.access import can_post
 from skarbik.classes.selectors import get_membership
 from skarbik.common.errors import ForbiddenError, NotFoundError
@@ -65,11 +66,7 @@ class FileListView(ApiView):
         return Response(AttachmentSerializer(stored_file).data, status=status.HTTP_201_CREATED)
 
 
-class FileDetailView(ApiView):
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # The JSON renderer serves errors only, so `Accept: image/*` must not answer 406.
-        return super().perform_content_negotiation(request, force=True)
-
+class FileDetailView(DownloadView):
     @extend_schema(parameters=[FileQuerySerializer], responses={(200, "*/*"): OpenApiTypes.BINARY})
     def get(self, request: Request, file_key: UUID) -> HttpResponseBase:
         variant = parse_query(FileQuerySerializer, request)["variant"]

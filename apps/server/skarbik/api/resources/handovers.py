@@ -12,15 +12,8 @@ from skarbik.api.idempotency import idempotent
 from skarbik.api.pagination import PageQuerySerializer, PageSerializer, paginate
 from skarbik.api.resources.files import AttachmentSerializer
 from skarbik.api.resources.payments import DatedPaymentsSerializer, InstallmentLabelSerializer
-from skarbik.api.views import (
-    ClassView,
-    CreatedSerializer,
-    Serializer,
-    parse_input,
-    parse_query,
-    respond_created,
-    respond_no_content,
-)
+from skarbik.api.serializers import CreatedSerializer, Serializer, parse_input, parse_query
+from skarbik.api.views import ClassView, respond_created, respond_no_content
 from skarbik.billing.models import PaymentState
 from skarbik.classes.access import can_see_dues, is_treasurer
 from skarbik.handovers.models import HandoverState, ReceiptState
@@ -114,11 +107,11 @@ class HandoverCancelView(ClassView):
         return respond_no_content()
 
 
-HANDOVERS = "classes/<uuid:class_id>/handovers"
+HANDOVERS_PATH = "classes/<uuid:class_id>/handovers"
 
 urlpatterns = [
-    path(HANDOVERS, HandoverListView.as_view()),
-    path(f"{HANDOVERS}/<uuid:handover_id>", HandoverDetailView.as_view()),
-    path(f"{HANDOVERS}/<uuid:handover_id>/confirm", HandoverConfirmView.as_view()),
-    path(f"{HANDOVERS}/<uuid:handover_id>/cancel", HandoverCancelView.as_view()),
+    path(HANDOVERS_PATH, HandoverListView.as_view()),
+    path(f"{HANDOVERS_PATH}/<uuid:handover_id>", HandoverDetailView.as_view()),
+    path(f"{HANDOVERS_PATH}/<uuid:handover_id>/confirm", HandoverConfirmView.as_view()),
+    path(f"{HANDOVERS_PATH}/<uuid:handover_id>/cancel", HandoverCancelView.as_view()),
 ]

@@ -8,7 +8,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from skarbik.api.pagination import PageQuerySerializer, PageSerializer, paginate
-from skarbik.api.views import ClassView, Serializer
+from skarbik.api.serializers import Serializer
+from skarbik.api.views import ClassView
 from skarbik.billing.models import PaymentMethod
 from skarbik.classes.access import is_treasurer
 from skarbik.classes.audit import AuditAction

@@ -9,7 +9,8 @@ from rest_framework.throttling import ScopedRateThrottle
 
 from skarbik.api.idempotency import idempotent
 from skarbik.api.resources.invitations import INVITATIONS_PATH
-from skarbik.api.views import ClassView, Serializer, parse_input, respond_no_content
+from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.views import ClassView, respond_no_content
 from skarbik.classes.access import is_treasurer
 from skarbik.notifications.mail import send_invitation_mail
 

@@ -9,15 +9,8 @@ from rest_framework.throttling import ScopedRateThrottle
 
 from skarbik.api.fields import ClientIdField
 from skarbik.api.idempotency import idempotent
-from skarbik.api.views import (
-    ApiView,
-    ClassView,
-    CreatedSerializer,
-    Serializer,
-    parse_input,
-    respond_created,
-    respond_no_content,
-)
+from skarbik.api.serializers import CreatedSerializer, Serializer, parse_input
+from skarbik.api.views import ApiView, ClassView, respond_created, respond_no_content
 from skarbik.classes.access import is_treasurer
 from skarbik.classes.models import MAX_CHILD_COUNT, Role
 from skarbik.classes.selectors import (

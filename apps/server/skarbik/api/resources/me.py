@@ -9,7 +9,8 @@ from skarbik.accounts.models import DISPLAY_NAME_MAX_LENGTH, AuthProvider
 from skarbik.accounts.services import update_profile
 from skarbik.api.fields import LineField
 from skarbik.api.idempotency import idempotent
-from skarbik.api.views import ApiView, Serializer, parse_input, respond_no_content
+from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.views import ApiView, respond_no_content
 from skarbik.classes.models import Role
 from skarbik.classes.selectors import list_sole_treasurer_classes
 from skarbik.workflows.delete_account import delete_account

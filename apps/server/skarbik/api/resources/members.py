@@ -7,7 +7,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from skarbik.api.idempotency import idempotent
-from skarbik.api.views import ClassView, Serializer, parse_input, respond_no_content
+from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.views import ClassView, respond_no_content
 from skarbik.classes.access import is_member, is_treasurer
 from skarbik.classes.models import Role
 from skarbik.classes.selectors import list_members

@@ -6,7 +6,8 @@ from rest_framework.response import Response
 
 from skarbik.accounts.models import DeviceToken
 from skarbik.api.idempotency import idempotent
-from skarbik.api.views import ApiView, Serializer, parse_input, respond_no_content
+from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.views import ApiView, respond_no_content
 from skarbik.notifications.models import PUSH_TOKEN_MAX_LENGTH, NotificationGroup, PushPlatform
 from skarbik.notifications.preferences import list_preferences, update_preference
 from skarbik.notifications.push import get_push_gateway

@@ -9,7 +9,8 @@ from rest_framework.response import Response
 
 from skarbik.api.idempotency import idempotent
 from skarbik.api.pagination import PageQuerySerializer, PageSerializer, paginate
-from skarbik.api.views import ApiView, Serializer, respond_no_content
+from skarbik.api.serializers import Serializer
+from skarbik.api.views import ApiView, respond_no_content
 from skarbik.notifications.models import NotificationKind
 from skarbik.notifications.selectors import count_unread_notifications, filter_notifications
 from skarbik.notifications.services import mark_all_read, mark_read

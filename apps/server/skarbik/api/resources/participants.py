@@ -8,7 +8,8 @@ from rest_framework.response import Response
 
 from skarbik.api.fields import AmountField
 from skarbik.api.idempotency import idempotent
-from skarbik.api.views import ClassView, Serializer, parse_input, respond_no_content
+from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.views import ClassView, respond_no_content
 from skarbik.billing.services.participants import (
     add_participants,
     remove_participant,

@@ -8,8 +8,8 @@ from rest_framework.response import Response
 
 from skarbik.api.fields import LineField
 from skarbik.api.idempotency import idempotent
-from skarbik.api.resources.claims import ReasonSerializer
-from skarbik.api.views import ClassView, Serializer, parse_input, respond_no_content
+from skarbik.api.serializers import ReasonSerializer, Serializer, parse_input
+from skarbik.api.views import ClassView, respond_no_content
 from skarbik.billing.models.payments import NOTE_MAX_LENGTH
 from skarbik.billing.services.corrections import update_payment_note, void_payment
 from skarbik.classes.access import is_treasurer

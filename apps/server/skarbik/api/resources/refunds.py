@@ -9,15 +9,8 @@ from rest_framework.response import Response
 from skarbik.api.fields import AmountField, ClientIdField, DayField, LineField
 from skarbik.api.idempotency import idempotent
 from skarbik.api.pagination import PageQuerySerializer, PageSerializer, paginate
-from skarbik.api.resources.claims import ReasonSerializer
-from skarbik.api.views import (
-    ClassView,
-    CreatedSerializer,
-    Serializer,
-    parse_input,
-    respond_created,
-    respond_no_content,
-)
+from skarbik.api.serializers import CreatedSerializer, ReasonSerializer, Serializer, parse_input
+from skarbik.api.views import ClassView, respond_created, respond_no_content
 from skarbik.billing.models import PaymentMethod, Refund, RefundKind
 from skarbik.billing.models.payments import NOTE_MAX_LENGTH
 from skarbik.billing.selectors.records import filter_refunds

@@ -7,7 +7,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from skarbik.api.idempotency import idempotent
-from skarbik.api.views import ClassView, Serializer
+from skarbik.api.serializers import Serializer
+from skarbik.api.views import ClassView
 from skarbik.classes.access import is_treasurer
 from skarbik.reminders.services import send_due_reminder
 

@@ -7,7 +7,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from skarbik.api.fields import SchoolYearField
-from skarbik.api.views import ClassView, Serializer, parse_query
+from skarbik.api.serializers import Serializer, parse_query
+from skarbik.api.views import ClassView
 from skarbik.billing.models import DueStatus
 from skarbik.billing.status import ChargeStatus
 from skarbik.classes.access import can_see_expenses, is_treasurer

@@ -9,10 +9,11 @@ from rest_framework.response import Response
 from skarbik.api.fields import LineField
 from skarbik.api.idempotency import idempotent
 from skarbik.api.resources.reports import ChildArrearsSerializer, SchoolYearSerializer
-from skarbik.api.views import ClassView, Serializer, parse_input, respond_no_content
+from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.views import ClassView, respond_no_content
 from skarbik.billing.models import PaymentMethod
 from skarbik.classes.access import can_see_dues, is_treasurer
-from skarbik.classes.models import MAX_CHILD_COUNT
+from skarbik.classes.models import CLASS_LABEL_MAX_LENGTH, MAX_CHILD_COUNT
 from skarbik.reports.next_year import get_next_year_preview
 from skarbik.reports.school_years import list_school_years
 from skarbik.reports.settlement import get_settlement
@@ -50,7 +51,7 @@ class LeavingChildSerializer(Serializer):
 class NextYearInputSerializer(Serializer):
     version = serializers.IntegerField()
     # Shadows `Field.label` only in the class body: the metaclass moves declared fields away.
-    label = LineField(max_length=20)  # type: ignore[assignment]
+    label = LineField(max_length=CLASS_LABEL_MAX_LENGTH)  # type: ignore[assignment]
     leaving_children = serializers.ListField(
         child=LeavingChildSerializer(), max_length=MAX_CHILD_COUNT, default=list
     )

@@ -8,7 +8,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.throttling import ScopedRateThrottle
 
-from skarbik.api.views import ClassView, Serializer, parse_input
+from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.views import ClassView
 from skarbik.classes.access import is_treasurer
 from skarbik.statements.matching.types import Caveat, Confidence, ProposalKind, Reason
 from skarbik.statements.selectors import preview_statement

@@ -10,9 +10,10 @@ from rest_framework.response import Response
 from skarbik.api.fields import AmountField, ClientIdField, DayField, LineField
 from skarbik.api.idempotency import idempotent
 from skarbik.api.pagination import PageQuerySerializer, PageSerializer, paginate
-from skarbik.api.resources.claims import CorrectionSerializer, ReasonSerializer
+from skarbik.api.resources.claims import CorrectionSerializer
 from skarbik.api.resources.payments import PaymentInputSerializer
-from skarbik.api.views import ClassView, Serializer, parse_input, respond_no_content
+from skarbik.api.serializers import ReasonSerializer, Serializer, parse_input
+from skarbik.api.views import ClassView, respond_no_content
 from skarbik.billing.models.incomes import INCOME_TITLE_MAX_LENGTH
 from skarbik.classes.access import is_treasurer
 from skarbik.classes.models import MAX_CHILD_COUNT

@@ -61,11 +61,6 @@ def get_child_totals(child_id: UUID) -> ChildTotals:
     return totals
 
 
-def get_credit_by_child(class_id: UUID) -> dict[UUID, int]:
-    """Return the credit of every child of the class, zero included."""
-    return {totals.child.id: totals.credit for totals in list_class_totals(class_id)}
-
-
 def build_visible_children_filter(membership: Membership) -> Q:
     """Match the children whose money the member may see."""
     is_in_class = Q(school_class_id=membership.school_class_id)

@@ -14,7 +14,7 @@ from skarbik.billing.services.allocations import (
 )
 from skarbik.billing.services.credit import clear_settled_refund_flags
 from skarbik.billing.services.payments import audit_payments
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
 from skarbik.common.errors import ConflictError
@@ -65,13 +65,13 @@ def update_payment_note(
     check_version(stored_version=payment.version, edited_version=version)
     if note == payment.note:
         return
-    build_audit_entry(
+    save_audit_entry(
         actor=membership,
         action=AuditAction.PAYMENT_NOTE_CHANGED,
         record_id=payment.id,
         old_values={"note": payment.note},
         new_values={"note": note, "child_id": payment.child_id, "amount": payment.amount},
-    ).save(force_insert=True)
+    )
     payment.note = note
     payment.version += 1
     payment.save(update_fields=["note", "version"])

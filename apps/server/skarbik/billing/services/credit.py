@@ -9,7 +9,7 @@ from skarbik.billing.models import Payment, PaymentState
 from skarbik.billing.selectors.credit import get_child_totals
 from skarbik.billing.services.allocations import allocate_amounts
 from skarbik.billing.services.payments import get_unclaimed_charges
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
 from skarbik.common.errors import ConflictError
@@ -42,7 +42,7 @@ def apply_credit(
     allocations = allocate_amounts(sources)
     clear_settled_refund_flags(child.id)
 
-    build_audit_entry(
+    save_audit_entry(
         actor=membership,
         action=AuditAction.CREDIT_APPLIED,
         record_id=child.id,
@@ -50,7 +50,7 @@ def apply_credit(
             "child_id": child.id,
             "amount": sum(allocation.amount for allocation in allocations),
         },
-    ).save(force_insert=True)
+    )
     publish_class_event(school_class.id, ClassEvent.PAYMENT_CHANGED)
 
 

@@ -17,7 +17,7 @@ from skarbik.billing.models import (
     PaymentState,
 )
 from skarbik.billing.models.payments import PENDING_STATES
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
 from skarbik.classes.selectors import filter_active_children, filter_guardians, get_active_children
@@ -150,12 +150,12 @@ def delete_due(*, membership: Membership, due_id: UUID) -> None:
         message = _("A payment or cash handover for this due is still waiting for confirmation.")
         raise ConflictError("due_has_pending_payments", message)
 
-    build_audit_entry(
+    save_audit_entry(
         actor=membership,
         action=AuditAction.DUE_DELETED,
         record_id=due.id,
         old_values=get_audit_values(due),
-    ).save(force_insert=True)
+    )
     # These would open a due that no longer exists.
     Notification.objects.filter(school_class_id=due.school_class_id, record_id=due.id).delete()
     due.delete()
@@ -184,13 +184,13 @@ def audit_due(
     action: AuditAction,
     old_values: dict[str, object] | None = None,
 ) -> None:
-    build_audit_entry(
+    save_audit_entry(
         actor=actor,
         action=action,
         record_id=due.id,
         old_values=old_values,
         new_values=get_audit_values(due),
-    ).save(force_insert=True)
+    )
 
 
 def notify_billed_families(due: Due, child_ids: Sequence[UUID], *, actor: Membership) -> None:

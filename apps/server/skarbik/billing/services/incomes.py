@@ -6,7 +6,7 @@ from django.db import transaction
 from skarbik.billing.models import Income
 from skarbik.billing.services.corrections import AlreadyVoidedError
 from skarbik.billing.services.payments import check_not_future
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
 from skarbik.common.records import check_ids_unused, get_or_not_found
@@ -53,6 +53,4 @@ def audit_income(income: Income, *, actor: Membership, action: AuditAction) -> N
         "date": income.date,
         "reason": income.void_reason,
     }
-    build_audit_entry(actor=actor, action=action, record_id=income.id, new_values=values).save(
-        force_insert=True
-    )
+    save_audit_entry(actor=actor, action=action, record_id=income.id, new_values=values)

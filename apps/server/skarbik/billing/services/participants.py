@@ -11,7 +11,7 @@ from skarbik.billing.models.payments import PENDING_STATES
 from skarbik.billing.services.charges import sync_charges
 from skarbik.billing.services.dues import lock_due, notify_billed_families
 from skarbik.billing.services.payments import get_unclaimed_charges
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, build_audit_entry, save_audit_entry
 from skarbik.classes.models import AuditEntry, Membership
 from skarbik.classes.selectors import get_active_children
 from skarbik.common.errors import ConflictError, InvalidInputError
@@ -101,13 +101,13 @@ def remove_participant(
     participant.save(update_fields=["removed", "private_amount"])
     released_payments = sync_charges(due, [participant], [])
     flag_for_refund([*released_payments, *pending_payments])
-    build_audit_entry(
+    save_audit_entry(
         actor=membership,
         action=AuditAction.PARTICIPANT_REMOVED,
         record_id=due.id,
         old_values=old_values,
         new_values={"released_amount": paid_amount},
-    ).save(force_insert=True)
+    )
     publish_class_event(due.school_class_id, ClassEvent.DUE_CHANGED)
 
 
@@ -174,13 +174,13 @@ def save_private_amount(
     old_values = get_audit_values(due, participant)
     participant.private_amount = private_amount
     participant.save(update_fields=["private_amount"])
-    build_audit_entry(
+    save_audit_entry(
         actor=actor,
         action=AuditAction.PARTICIPANT_AMOUNT_CHANGED,
         record_id=due.id,
         old_values=old_values,
         new_values=get_audit_values(due, participant),
-    ).save(force_insert=True)
+    )
     publish_class_event(due.school_class_id, ClassEvent.DUE_CHANGED)
 
 

@@ -11,8 +11,8 @@ from skarbik.billing.models import Charge, Claim, Payment, PaymentState
 from skarbik.billing.services.allocations import allocate_payments
 from skarbik.classes.audit import AuditAction, build_audit_entry
 from skarbik.classes.locks import lock_class
-from skarbik.classes.models import AuditEntry, Child, Membership
-from skarbik.classes.selectors import UnknownChildError
+from skarbik.classes.models import AuditEntry, Membership
+from skarbik.classes.selectors import UnknownChildError, list_class_child_ids
 from skarbik.common.errors import ConflictError, InvalidInputError
 from skarbik.common.records import check_ids_unused
 from skarbik.realtime.publisher import ClassEvent, publish_class_event
@@ -157,7 +157,7 @@ def record_payments(
     """Record money that a treasurer has already received, for one child or many."""
     check_not_future(date)
     class_id = lock_class(membership.school_class_id).id
-    child_ids = list(Child.objects.filter(school_class_id=class_id).values_list("id", flat=True))
+    child_ids = list_class_child_ids(class_id)
     resolved_charges = resolve_charges(payments, allowed_child_ids=child_ids)
     check_unclaimed(resolved_charges)
 

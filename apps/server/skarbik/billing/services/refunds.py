@@ -10,7 +10,7 @@ from skarbik.billing.services.corrections import AlreadyVoidedError
 from skarbik.billing.services.credit import clear_settled_refund_flags, list_unallocated_amounts
 from skarbik.billing.services.participants import flag_for_refund
 from skarbik.billing.services.payments import check_not_future
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
 from skarbik.classes.selectors import UnknownChildError
@@ -90,6 +90,4 @@ def audit_refund(refund: Refund, *, actor: Membership, action: AuditAction) -> N
         "method": refund.method,
         "reason": refund.void_reason,
     }
-    build_audit_entry(actor=actor, action=action, record_id=refund.id, new_values=values).save(
-        force_insert=True
-    )
+    save_audit_entry(actor=actor, action=action, record_id=refund.id, new_values=values)

@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils.translation import gettext as _
 
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import MAX_CHILD_COUNT, Child, Membership
 from skarbik.classes.transfer_labels import assign_transfer_labels
@@ -55,12 +55,12 @@ def set_child_active(*, membership: Membership, child_id: UUID, active: bool) ->
         check_child_count(child.school_class.children.filter(active=True).count() + 1)
     child.active = active
     child.save(update_fields=["active"])
-    build_audit_entry(
+    save_audit_entry(
         actor=membership,
         action=AuditAction.CHILD_REACTIVATED if active else AuditAction.CHILD_DEACTIVATED,
         record_id=child.id,
         new_values={"child_id": child.id},
-    ).save(force_insert=True)
+    )
 
 
 def lock_child(membership: Membership, child_id: UUID) -> Child:

@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db import transaction
 
 from skarbik.accounts.models import User
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class_as_treasurer
 from skarbik.classes.models import Membership, Role, SchoolClass
 from skarbik.classes.services.children import ChildInput, add_children
@@ -40,12 +40,12 @@ def create_class(
         school_class=school_class, user=user, role=Role.TREASURER
     )
     add_children(membership=membership, children=children)
-    build_audit_entry(
+    save_audit_entry(
         actor=membership,
         action=AuditAction.CLASS_CREATED,
         record_id=id,
         new_values={"starting_budget": starting_budget, "bank_account": bank_account},
-    ).save(force_insert=True)
+    )
     return membership
 
 
@@ -60,12 +60,12 @@ def update_class(*, membership: Membership, version: int, values: dict[str, Any]
 
     is_account_changed = "bank_account" in changes
     action = AuditAction.BANK_ACCOUNT_CHANGED if is_account_changed else AuditAction.CLASS_UPDATED
-    build_audit_entry(
+    save_audit_entry(
         actor=membership,
         action=action,
         record_id=school_class.id,
         old_values={key: getattr(school_class, key) for key in changes},
         new_values=changes,
-    ).save(force_insert=True)
+    )
     SchoolClass.objects.filter(id=school_class.id).update(**changes, version=version + 1)
     return is_account_changed

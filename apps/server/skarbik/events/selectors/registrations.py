@@ -32,6 +32,10 @@ def get_paid_amount_by_child(due_id: UUID | None) -> dict[UUID, int]:
     return dict(charges.values_list("child_id").annotate(Sum("paid_amount")))
 
 
+def count_confirmed_registrations(event: Event) -> int:
+    return event.registrations.filter(state=RegistrationState.CONFIRMED).count()
+
+
 def get_waiting_positions(event: Event, registrations: list[Registration]) -> dict[UUID, int]:
     """`registrations` are all of the event's, in request order. The earliest get the free seats."""
     if event.capacity is None:

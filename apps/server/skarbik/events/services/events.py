@@ -9,8 +9,9 @@ from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
 from skarbik.common.errors import ConflictError, InvalidInputError
 from skarbik.common.records import check_ids_unused, check_version
-from skarbik.events.models import ACTIVE_STATES, Event, EventType, RegistrationState
+from skarbik.events.models import ACTIVE_STATES, Event, EventType
 from skarbik.events.selectors.events import filter_events, get_event
+from skarbik.events.selectors.registrations import count_confirmed_registrations
 from skarbik.events.services.due_links import NewDueInput, create_opt_in_due, set_linked_due
 from skarbik.events.services.notifications import notify_class_of_event
 from skarbik.files.models import OwnerType
@@ -37,7 +38,7 @@ def check_event_fields(event: Event) -> None:
 
 
 def check_capacity_covers_confirmed(event: Event) -> None:
-    confirmed_count = event.registrations.filter(state=RegistrationState.CONFIRMED).count()
+    confirmed_count = count_confirmed_registrations(event)
     if event.capacity is not None and event.capacity < confirmed_count:
         message = _("The limit cannot be lower than the number of confirmed children (%(count)d).")
         raise InvalidInputError(

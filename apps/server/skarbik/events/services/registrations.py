@@ -18,7 +18,7 @@ from skarbik.common.errors import ConflictError, InvalidInputError, NotFoundErro
 from skarbik.common.records import check_ids_unused, get_or_not_found
 from skarbik.events.models import ACTIVE_STATES, Event, EventType, Registration, RegistrationState
 from skarbik.events.selectors.events import get_event
-from skarbik.events.selectors.registrations import can_act_for_child
+from skarbik.events.selectors.registrations import can_act_for_child, count_confirmed_registrations
 from skarbik.events.services.due_links import bill_children, unbill_child
 from skarbik.events.services.events import check_not_cancelled
 from skarbik.events.services.notifications import notify_of_sign_up
@@ -82,7 +82,7 @@ def sign_up_children(
 def check_free_seats(event: Event, *, required_count: int) -> None:
     if event.capacity is None:
         return
-    confirmed_count = event.registrations.filter(state=RegistrationState.CONFIRMED).count()
+    confirmed_count = count_confirmed_registrations(event)
     free_count = event.capacity - confirmed_count
     if required_count > free_count:
         message = _("There are not enough seats. Seats left: %(count)d.") % {"count": free_count}

@@ -24,7 +24,8 @@ from skarbik.billing.services.payments import (
     save_payments,
 )
 from skarbik.classes.audit import AuditAction
-from skarbik.classes.models import Child, Membership
+from skarbik.classes.models import Membership
+from skarbik.classes.selectors import list_class_child_ids
 from skarbik.common.errors import ConflictError, DomainError, InvalidInputError
 from skarbik.common.money import format_amount
 
@@ -90,11 +91,9 @@ def book_payments(membership: Membership, bookings: Sequence[Booking]) -> None:
             payments.append(payment)
             payment_paths.append(booking.get_path(f"payments.{index}"))
 
-    children = Child.objects.filter(school_class_id=membership.school_class_id)
+    child_ids = list_class_child_ids(membership.school_class_id)
     with report_errors_at(payment_paths):
-        resolved_charges = resolve_charges(
-            payments, allowed_child_ids=list(children.values_list("id", flat=True))
-        )
+        resolved_charges = resolve_charges(payments, allowed_child_ids=child_ids)
         check_unclaimed(resolved_charges)
 
     saved_payments = {

@@ -8,7 +8,7 @@ from django.utils.translation import gettext as _
 from skarbik.billing.models import Income, Payment, PaymentState
 from skarbik.billing.services.corrections import void_payment
 from skarbik.billing.services.incomes import void_income
-from skarbik.classes.audit import AuditAction, build_audit_entry
+from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
 from skarbik.common.errors import ConflictError, InvalidInputError
@@ -139,6 +139,4 @@ def audit_import(
         "amount": statement_import.booked_amount,
         "reason": statement_import.undo_reason,
     }
-    build_audit_entry(
-        actor=actor, action=action, record_id=statement_import.id, new_values=values
-    ).save()
+    save_audit_entry(actor=actor, action=action, record_id=statement_import.id, new_values=values)

@@ -1,7 +1,8 @@
 from django.db.models import Q
 
 from skarbik.accounts.models import User
-from skarbik.classes.models import AuditEntry, ChildLink
+from skarbik.classes.models import ChildLink
+from skarbik.classes.selectors import filter_current_and_former_classes
 from skarbik.statements.models import ImportedTransfer
 from skarbik.statements.text import split_words
 
@@ -13,8 +14,7 @@ def anonymize_senders(*, user: User) -> None:
     differently, so every sender who paid for one of the user's children is blanked too.
     """
     transfers = ImportedTransfer.objects.exclude(sender_name="").filter(
-        Q(school_class_id__in=user.memberships.values("school_class_id"))
-        | Q(school_class_id__in=AuditEntry.objects.filter(actor=user).values("school_class_id"))
+        school_class__in=filter_current_and_former_classes(user)
     )
     name_words = set(split_words(user.display_name))
     named_ids = [
