@@ -3,7 +3,7 @@ import json
 from rest_framework import serializers
 
 from skarbik.api.renderers import CamelCaseRenderer
-from skarbik.api.views import Serializer
+from skarbik.api.serializers import Serializer
 
 
 class ReaderSerializer(Serializer):
