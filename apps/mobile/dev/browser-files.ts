@@ -33,6 +33,11 @@ export function createBrowserFiles(): FileStore & FileTransfer {
     importFile: async (uri, description) => addBlob(await readBlob(uri), description),
     writeFile: async (bytes, description) => addBlob(bytes, description),
 
+    async hasFile(file) {
+      await storage;
+      return getUrls(file).has(file.id);
+    },
+
     async keepFile(file) {
       const blob = await readBlob(getUri(file));
       await (await storage).put(`/${file.id}`, new Response(blob));
@@ -52,7 +57,6 @@ export function createBrowserFiles(): FileStore & FileTransfer {
     },
 
     async postFile(file, { url, headers, fields, onProgress }) {
-      await storage;
       const body = new FormData();
       for (const [name, value] of Object.entries(fields)) body.append(name, value);
       body.append('file', await readBlob(getUri(file)), file.name);

@@ -1,5 +1,5 @@
 import { enterText } from '../../preview';
-import { pressButtons } from '../press-buttons';
+import { pressButtons, pressRow } from '../press-buttons';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
@@ -14,7 +14,7 @@ export const scenes: Scene[] = [
     name: 'child-treasurer',
     login: 'treasurer',
     path: '/children',
-    arrange: pressButtons('Kacper Jabłoński'),
+    arrange: pressRow('Kacper Jabłoński'),
   },
   {
     name: 'child-parent',
@@ -26,42 +26,48 @@ export const scenes: Scene[] = [
     name: 'child-menu',
     login: 'treasurer',
     path: '/children',
-    arrange: pressButtons('Kacper Jabłoński', 'Więcej działań'),
+    arrange: pressRow('Kacper Jabłoński', 'Więcej działań'),
   },
   {
     name: 'child-payment',
     login: 'treasurer',
     path: '/children',
-    arrange: pressButtons('Kacper Jabłoński', /Wyjście do kina.*(przelew|gotówka)/),
+    arrange: pressRow('Kacper Jabłoński', /Wyjście do kina.*(przelew|gotówka)/),
   },
   {
     name: 'child-payment-note',
     login: 'treasurer',
     path: '/children',
-    arrange: pressButtons('Kacper Jabłoński', /przelew|gotówka/, 'Edytuj notatkę'),
+    arrange: pressRow('Kacper Jabłoński', /przelew|gotówka/, 'Edytuj notatkę'),
   },
   {
     name: 'child-apply-credit',
     login: 'treasurer',
     path: '/children',
-    arrange: pressButtons('Kacper Jabłoński', 'Zalicz nadpłatę'),
+    arrange: pressRow('Kacper Jabłoński', 'Zalicz nadpłatę'),
   },
   {
     name: 'child-payout',
     login: 'treasurer',
     path: '/children',
-    arrange: pressButtons('Kacper Jabłoński', 'Więcej działań', 'Zapisz wypłatę'),
+    arrange: pressRow('Kacper Jabłoński', 'Więcej działań', 'Zapisz wypłatę'),
   },
   {
     name: 'child-rename',
     login: 'treasurer',
     path: '/children',
-    arrange: pressButtons('Kacper Jabłoński', 'Więcej działań', 'Zmień imię'),
+    arrange: pressRow('Kacper Jabłoński', 'Więcej działań', 'Zmień imię'),
+  },
+  {
+    name: 'child-guardians',
+    login: 'treasurer',
+    path: '/children',
+    arrange: pressRow('Aleksander Mazur', 'Karolina Mazur'),
   },
   {
     name: 'child-deactivate',
     login: 'treasurer',
     path: '/children',
-    arrange: pressButtons('Łucja Górska', 'Więcej działań', 'Wypisz z klasy'),
+    arrange: pressRow('Łucja Górska', 'Więcej działań', 'Wypisz z klasy'),
   },
 ];

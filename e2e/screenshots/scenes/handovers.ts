@@ -1,4 +1,5 @@
 import { press } from '../../preview';
+import { pressButtons } from '../press-buttons';
 import type { Scene } from '../scene';
 
 const treasurerList = { login: 'treasurer', path: '/handovers' } as const;
@@ -16,5 +17,11 @@ export const scenes: Scene[] = [
       await press(page, /^Dziecko/);
       await press(page, 'Łucja Górska');
     },
+  },
+  {
+    name: 'handover-siblings',
+    login: 'treasurer',
+    path: '/handover/new',
+    arrange: pressButtons(/^Dziecko/, 'Łucja Górska', 'Dodaj rodzeństwo'),
   },
 ];

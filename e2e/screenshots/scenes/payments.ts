@@ -1,4 +1,5 @@
 import { press } from '../../preview';
+import { pressButtons } from '../press-buttons';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
@@ -10,6 +11,19 @@ export const scenes: Scene[] = [
     login: 'treasurer',
     path: '/claims',
     arrange: (page) => press(page, 'Odrzuć'),
+  },
+  {
+    name: 'claim-correct',
+    login: 'treasurer',
+    path: '/claims',
+    arrange: pressButtons('Inna kwota lub data'),
+  },
+  { name: 'payment-start', login: 'treasurer', path: '/payment/new' },
+  {
+    name: 'payment-choose-due',
+    login: 'treasurer',
+    path: '/payment/new',
+    arrange: pressButtons('Wiele dzieci naraz'),
   },
   {
     name: 'payment-new',

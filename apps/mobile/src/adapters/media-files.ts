@@ -45,6 +45,8 @@ export const nativeFileStore: FileStore = {
 
   getUri: (file) => getFile(file).uri,
 
+  hasFile: async (file) => getFile(file).exists,
+
   async keepFile(file) {
     if (file.isKept) return file;
     const keptFile = { ...file, isKept: true };

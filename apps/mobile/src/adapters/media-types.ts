@@ -19,6 +19,7 @@ export interface FileStore {
   writeFile(bytes: Uint8Array<ArrayBuffer>, description: FileDescription): Promise<LocalFile>;
   /** Valid until the app closes, so never store it. */
   getUri(file: LocalFile): string;
+  hasFile(file: LocalFile): Promise<boolean>;
   /** Return a copy with the same id that lasts until `deleteFile`. */
   keepFile(file: LocalFile): Promise<LocalFile>;
   /** Does nothing if the file is already gone. */

@@ -23,6 +23,16 @@ export class NetworkError extends Error {}
 /** The phone could not store a record or its files. */
 export class StorageError extends Error {}
 
+/** A file that has to be uploaded is no longer on the phone, so a retry cannot succeed. */
+export class MissingFileError extends Error {
+  readonly fileName: string;
+
+  constructor(fileName: string) {
+    super(`Local file "${fileName}" does not exist`);
+    this.fileName = fileName;
+  }
+}
+
 export function isNotFound(error: unknown): boolean {
   return error instanceof ApiError && (error.status === 404 || error.status === 403);
 }
@@ -35,5 +45,6 @@ export function isRetryable(error: unknown): boolean {
 export function getErrorMessage(error: unknown, t: TFunction): string {
   if (error instanceof ApiError) return error.message;
   if (error instanceof StorageError) return t('offline.errors.storage');
+  if (error instanceof MissingFileError) return t('files.errors.missing', { name: error.fileName });
   return error instanceof NetworkError ? t('common.errors.network') : t('common.errors.unexpected');
 }

@@ -56,7 +56,7 @@ interface QueuedRecordOf<Kind extends RecordKind> {
   uploadedFileCount: number;
   summary: RecordSummary;
   draft?: RecordDraft;
-  /** The server's refusal. A record without one is pending. */
+  /** The server's refusal, or the missing file. A record without one is pending. */
   failureMessage?: string;
 }
 

@@ -88,6 +88,23 @@ test('AC12 an offline expense is pending, outlives a restart, and syncs on recon
 });
 
 describe('the queue', () => {
+  test('a record whose file is missing fails by its name and does not block the next', async () => {
+    const school = await createClass();
+    const { services, adapters } = await openOffline(school.treasurer);
+    await fillExpenseForm('80.00');
+    await attachFiles(adapters, 'Take a photo');
+    await press('Save expense');
+    await expectText('Pending');
+    await services.queue.submit(buildExpense(school, 'Glue'));
+    adapters.media.contents.clear();
+
+    await setOnline(true);
+
+    await expectText(/“receipt.jpg” is no longer on this phone/);
+    await waitFor(() => expect(services.queue.store.getState().records).toHaveLength(1));
+    expect(await listAll(school, 'expenses')).toMatchObject([{ title: 'Glue' }]);
+  });
+
   test('a payment against a due that is still queued arrives after it', async () => {
     const school = await createClass();
     const { services } = await openOffline(school.treasurer);

@@ -149,3 +149,29 @@ test('a treasurer records many payments at once, leaving out an open claim', asy
 
   expect(await getBalance(school)).toBe(620_00);
 });
+
+test('the payment form leads to recording one due for many children', async () => {
+  const { school } = await arrangeParent();
+  await createDue(school, { title: 'Theatre', amounts: [35_00] });
+  await openApp(school.treasurer, { location: '/payment/new' });
+
+  await press(/Many children at once/);
+  await press(/Theatre/);
+  await press('Select all');
+  await press('Save payments · 105.00 PLN');
+  await expectText('3 payments recorded');
+
+  expect(await getBalance(school)).toBe(605_00);
+});
+
+test.each(['/payment/new', '/handover/new'])(
+  '%s asks for children first in a class without any',
+  async (location) => {
+    const school = await createClass({ names: [] });
+    await openApp(school.treasurer, { location });
+
+    await press('Add children');
+
+    expect(await screen.findByRole('button', { name: 'Add to class' })).toBeOnTheScreen();
+  },
+);

@@ -40,7 +40,7 @@ function useSelection(items: BasketItem[]) {
   const keys = chosenKeys ?? defaultItems.map((item) => item.key);
   return {
     selectedItems: items.filter((item) => keys.includes(item.key)),
-    toggle: (item: BasketItem) => setChosenKeys(toggleItem(keys, item.key)),
+    toggleSelection: (item: BasketItem) => setChosenKeys(toggleItem(keys, item.key)),
   };
 }
 
@@ -68,7 +68,7 @@ export function BasketScreen() {
   const [svg, setSvg] = useState<Svg | null>(null);
 
   const items = useBasketItems(query.data?.familyInstallments).filter(isPayable);
-  const { selectedItems, toggle } = useSelection(items);
+  const { selectedItems, toggleSelection } = useSelection(items);
   const amount = sumBasket(selectedItems);
   const isValidAmount = amount > 0 && amount <= MAX_AMOUNT;
   const transfer = isValidAmount &&
@@ -95,7 +95,7 @@ export function BasketScreen() {
             )}
             trailing={<Amount value={item.amount} />}
             isChecked={selectedItems.includes(item)}
-            onToggle={() => toggle(item)}
+            onToggle={() => toggleSelection(item)}
           />
         ))}
       </RowGroup>

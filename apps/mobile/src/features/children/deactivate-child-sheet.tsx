@@ -59,10 +59,13 @@ export function DeactivateChildSheet({ account, onClose }: DeactivateChildSheetP
             options={installments.map((item) => toInstallmentOption(item, t, format))}
           />
           <Notice
-            message={t('children.deactivate.effect', {
-              waivedAmount: format.formatAmount(waivedAmount),
-              owedAmount: format.formatAmount(account.owedAmount - waivedAmount),
-            })}
+            message={t(
+              waivedAmount > 0 ? 'children.deactivate.effect' : 'children.deactivate.noWaiver',
+              {
+                waivedAmount: format.formatAmount(waivedAmount),
+                owedAmount: format.formatAmount(account.owedAmount - waivedAmount),
+              },
+            )}
           />
         </>
       )}

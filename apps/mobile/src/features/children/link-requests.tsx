@@ -16,8 +16,9 @@ function LinkRequestCard({ child, link }: { child: Child; link: Schemas['ChildLi
   const write = useWrite();
   const { isBusy, runAction } = useAction();
   const ids = { linkId: link.id };
-  const approve = () => write('post', '/classes/{classId}/child-links/{linkId}/approve', { ids });
-  const decline = () => write('delete', '/classes/{classId}/child-links/{linkId}', { ids });
+  const approveLink = () =>
+    write('post', '/classes/{classId}/child-links/{linkId}/approve', { ids });
+  const declineLink = () => write('delete', '/classes/{classId}/child-links/{linkId}', { ids });
   return (
     <Card>
       <RowContent
@@ -31,7 +32,7 @@ function LinkRequestCard({ child, link }: { child: Child; link: Schemas['ChildLi
           variant="outline"
           label={t('children.links.decline')}
           isDisabled={isBusy}
-          onPress={() => runAction(decline)}
+          onPress={() => runAction(declineLink)}
         />
         <Button
           grow
@@ -39,7 +40,7 @@ function LinkRequestCard({ child, link }: { child: Child; link: Schemas['ChildLi
           icon="checkmark"
           label={t('children.links.approve')}
           isDisabled={isBusy}
-          onPress={() => runAction(approve, t('children.links.approved'))}
+          onPress={() => runAction(approveLink, t('children.links.approved'))}
         />
       </Inline>
     </Card>

@@ -15,6 +15,7 @@ import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
 import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
+import { NoChildrenState } from '@/features/children/no-children';
 import { type Child, getChildrenQuery, listChildOptions } from '@/features/children/queries';
 import { useClassScope } from '@/features/classes/current-class';
 import { useFormat } from '@/i18n/use-format';
@@ -46,6 +47,7 @@ function AddParticipantsForm(props: { due: Schemas['DueDetail']; classChildren: 
     onSaved: goBack,
   });
 
+  if (classChildren.length === 0) return <NoChildrenState />;
   if (options.length === 0) {
     return (
       <ScrollBody>

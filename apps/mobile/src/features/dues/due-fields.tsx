@@ -71,7 +71,7 @@ export function ParticipantFields({ form: { control } }: { form: DueForm }) {
           { value: 'optIn', label: t('dues.optIn') },
         ]}
       />
-      {mode === 'optIn' && (
+      {mode === 'optIn' && childOptions.length > 0 && (
         <ChecklistField
           control={control}
           name="childIds"

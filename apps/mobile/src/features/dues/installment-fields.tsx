@@ -103,9 +103,7 @@ export function InstallmentFields({ form }: { form: DueForm }) {
       <Inline gap="none">
         <Column grow gap="none">
           <Text variant="strong">{t('dues.editor.installments')}</Text>
-          <Caption>
-            {count === 1 ? t('dues.editor.singlePayment') : t('dues.installmentCount', { count })}
-          </Caption>
+          {count === 1 && <Caption>{t('dues.editor.singlePayment')}</Caption>}
         </Column>
         <IconButton
           label={t('dues.editor.removeInstallment')}

@@ -9,6 +9,7 @@ import { useAppForm } from '@/components/form/use-app-form';
 import { Notice } from '@/components/notice';
 import { QueryGate } from '@/components/query-states';
 import { Screen } from '@/components/screen';
+import { NoChildrenNotice } from '@/features/children/no-children';
 import { useClassScope } from '@/features/classes/current-class';
 import { useFormat } from '@/i18n/use-format';
 import { getToday } from '@/lib/dates';
@@ -58,6 +59,7 @@ function NewDueForm({ original }: { original?: Schemas['DueDetail'] }) {
 
   return (
     <Form form={form} submitLabel={t('dues.editor.create')}>
+      <NoChildrenNotice />
       {hasPastDates && <Notice tone="warning" message={t('dues.editor.clonedPastDates')} />}
       <TermsFields form={form} />
       <ParticipantFields form={form} />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isNotFound } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -59,7 +60,8 @@ function CollectionCard({ due, progress }: { due: Due; progress: Schemas['DuePro
 export function TreasurerDue({ query }: { query: UseQueryResult<Due> }) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const due = query.data;
+  // A deleted due stays in the cache, and must not keep its header and actions.
+  const due = isNotFound(query.error) ? undefined : query.data;
   const all = due?.participants ?? [];
   const participants = {
     all,

@@ -11,7 +11,7 @@ export const CATEGORY_TILES: Record<Category, { icon: IconName; tone: Tone }> = 
   trip: { icon: 'bus-outline', tone: 'success' },
   gift: { icon: 'gift-outline', tone: 'warning' },
   supplies: { icon: 'color-palette-outline', tone: 'info' },
-  event: { icon: 'balloon-outline', tone: 'danger' },
+  event: { icon: 'balloon-outline', tone: 'accent' },
   other: { icon: 'receipt-outline', tone: 'neutral' },
 };
 

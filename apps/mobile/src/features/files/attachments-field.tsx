@@ -108,7 +108,7 @@ export function AttachmentsField<Values extends FieldValues>(
     },
   ];
 
-  const remove = (attachment: FormAttachment) => {
+  const removeAttachment = (attachment: FormAttachment) => {
     setErrors([]);
     field.onChange(attachments.filter((other) => other !== attachment));
   };
@@ -118,7 +118,10 @@ export function AttachmentsField<Values extends FieldValues>(
       <Column gap="sm">
         {/* Above the thumbnails, which would push it off a small screen. */}
         <FieldError message={errors.join('\n')} />
-        <AttachmentList attachments={attachments} onRemove={isBusy ? undefined : remove} />
+        <AttachmentList
+          attachments={attachments}
+          onRemove={isBusy ? undefined : removeAttachment}
+        />
         <Button
           label={t('files.add')}
           icon="attach"

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { LocalFile, MediaAdapter } from '@/adapters/media-types';
 import { type ApiClient, unwrapResponse } from '@/api/client';
+import { MissingFileError } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 
 /** `Services` is one. */
@@ -41,12 +42,14 @@ export function getMultipartOptions<Fields extends Record<string, string>>(
   };
 }
 
-/** Store `file` under the key `file.id`. Safe to repeat. Throws an ApiError or a NetworkError. */
-export function uploadFile(
+/** Store `file` under the key `file.id`. Safe to repeat. */
+export async function uploadFile(
   { api, adapters }: FileScope,
   classId: string,
   file: LocalFile,
 ): Promise<Schemas['Attachment']> {
+  // Checked first, because the client reports every failure of `postFile` as a NetworkError.
+  if (!(await adapters.media.hasFile(file))) throw new MissingFileError(file.name);
   const options = getMultipartOptions(adapters.media, file, { id: file.id, classId });
   return unwrapResponse(api.POST('/files', options));
 }

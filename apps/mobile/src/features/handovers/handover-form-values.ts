@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import type { Child } from '@/features/children/queries';
-import { createAmountSchema, createOptionalTextSchema } from '@/lib/schemas';
+import { createChildPaymentSchema } from '@/features/payments/child-payment-values';
+import { createOptionalTextSchema } from '@/lib/schemas';
 
 const GIVER_NAME_MAX_LENGTH = 70;
 
@@ -10,14 +11,9 @@ const GIVER_NAME_MAX_LENGTH = 70;
 export const TYPED_GIVER = '';
 
 export function createHandoverSchema(t: TFunction) {
-  const paymentSchema = z.object({
-    childId: z.string().min(1, t('payments.errors.noChild')),
-    installmentIds: z.array(z.string()),
-    amount: createAmountSchema(t),
-  });
   return z
     .object({
-      payments: z.array(paymentSchema),
+      payments: z.array(createChildPaymentSchema(t)),
       giverMembershipId: z.string(),
       giverName: createOptionalTextSchema(t, GIVER_NAME_MAX_LENGTH),
       receiverMembershipId: z.string(),

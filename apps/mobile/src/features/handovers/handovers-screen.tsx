@@ -9,7 +9,7 @@ import { QueryList } from '@/components/query-states';
 import { Row } from '@/components/row';
 import { Footer, Screen } from '@/components/screen';
 import { Column } from '@/components/stack';
-import { Amount, Caption } from '@/components/text';
+import { Amount } from '@/components/text';
 import { IconTile } from '@/components/tile';
 import { useClassScope, useIsTreasurer } from '@/features/classes/current-class';
 import { UnsentRows } from '@/features/offline/unsent-rows';
@@ -30,15 +30,13 @@ function HandoverRow({ handover }: { handover: Handover }) {
     <Row
       leading={<IconTile icon="cash-outline" />}
       title={childNames || handover.giverName || t('common.deletedUser')}
-      subtitle={
-        <Column gap="xs" align="flex-start">
-          <Caption>
-            {joinDetails(formatDay(handover.date, 'short'), handover.receiptNumber)}
-          </Caption>
+      subtitle={joinDetails(formatDay(handover.date, 'short'), handover.receiptNumber)}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <Amount value={handover.amount} />
           <HandoverBadge handover={handover} />
         </Column>
       }
-      trailing={<Amount value={handover.amount} />}
       onPress={() =>
         router.push({ pathname: '/handover/[handoverId]', params: { handoverId: handover.id } })
       }

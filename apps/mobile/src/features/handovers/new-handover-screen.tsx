@@ -1,23 +1,20 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { Fragment } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { Fragment, type ReactNode } from 'react';
+import { type Control, FormProvider, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { DateField } from '@/components/form/date-field';
 import { FieldError } from '@/components/form/field-frame';
 import { Form } from '@/components/form/form';
-import { useAppForm } from '@/components/form/use-app-form';
-import { QueryGate } from '@/components/query-states';
+import { type FormStatus, useAppForm } from '@/components/form/use-app-form';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { useCurrentClass } from '@/features/classes/current-class';
-import { useRecordableDebts } from '@/features/offline/unsent-debts';
-import {
-  type ClassDebts,
-  getOwedAmount,
-  listDefaultInstallmentIds,
-} from '@/features/payments/debts';
+import { ChildPaymentFields } from '@/features/payments/child-payment-fields';
+import { useBuildChildPayment } from '@/features/payments/child-payment-values';
+import type { ClassDebts } from '@/features/payments/debts';
+import { DebtsGate } from '@/features/payments/debts-gate';
 import { useFormat } from '@/i18n/use-format';
 import { getToday } from '@/lib/dates';
 import { deriveId } from '@/lib/ids';
@@ -27,7 +24,6 @@ import { joinDetails } from '@/lib/text';
 import type { SaveStatus } from '@/offline/records';
 import { useCreateRecord, useRecordDraft, useShowSaveStatus } from '@/offline/use-create-record';
 
-import { ChildPaymentFields } from './child-payment-fields';
 import {
   createHandoverSchema,
   findSibling,
@@ -37,22 +33,33 @@ import {
 } from './handover-form-values';
 import { PartyFields } from './party-fields';
 
+interface FormWithTotalProps {
+  form: FormStatus & { control: Control<HandoverFormValues, unknown, unknown> };
+  submitLabel: string;
+  children: ReactNode;
+}
+
+/** Appends the total to `submitLabel` without re-rendering `children` on each keystroke. */
+function FormWithTotal({ form, submitLabel, children }: FormWithTotalProps) {
+  const { formatAmount } = useFormat();
+  const payments = useWatch({ control: form.control, name: 'payments' });
+  const total = sumAmounts(payments.map(({ amount }) => parseAmountOrZero(amount)));
+  return (
+    <Form form={form} submitLabel={joinDetails(submitLabel, total > 0 && formatAmount(total))}>
+      {children}
+    </Form>
+  );
+}
+
 function HandoverForm({ classDebts }: { classDebts: ClassDebts }) {
   const { children, debts } = classDebts;
   const { t } = useTranslation();
-  const { formatAmount, formatAmountInput, formatDay } = useFormat();
-  const params = useLocalSearchParams<{ childId?: string; dueId?: string }>();
+  const { formatDay } = useFormat();
+  const params = useLocalSearchParams<{ childId?: string }>();
   const createHandover = useCreateRecord('handover');
   const showSaveStatus = useShowSaveStatus();
   const { id, draft } = useRecordDraft<HandoverFormValues>('handover');
-
-  function buildPayment(
-    childId = '',
-    installmentIds = listDefaultInstallmentIds(debts, childId, params.dueId),
-  ) {
-    const amount = getOwedAmount(debts, childId, installmentIds);
-    return { childId, installmentIds, amount: amount > 0 ? formatAmountInput(amount) : '' };
-  }
+  const buildPayment = useBuildChildPayment(debts);
 
   const getDefaultGiver = (childId = '') =>
     listGuardians(children, childId)[0]?.membershipId ?? TYPED_GIVER;
@@ -94,61 +101,57 @@ function HandoverForm({ classDebts }: { classDebts: ClassDebts }) {
   });
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'payments' });
-  const [payments, date] = useWatch({ control, name: ['payments', 'date'] });
-  const childIds = payments.map((payment) => payment.childId);
-  const total = sumAmounts(payments.map(({ amount }) => parseAmountOrZero(amount)));
-  const isScheduled = date > getToday();
+  const childIds = useWatch({
+    control,
+    name: 'payments',
+    compute: (payments) => payments.map((payment) => payment.childId),
+  });
+  const isScheduled = useWatch({ control, name: 'date' }) > getToday();
+  const resetGiver = (childId: string) =>
+    form.setValue('giverMembershipId', getDefaultGiver(childId));
 
-  function selectPayment(index: number, childId: string, installmentIds?: string[]) {
-    const payment = buildPayment(childId, installmentIds);
-    const shouldValidate = form.formState.isSubmitted;
-    form.setValue(`payments.${index}.installmentIds`, payment.installmentIds);
-    form.setValue(`payments.${index}.amount`, payment.amount, { shouldValidate });
-    const isFirstChildChanged = index === 0 && !installmentIds;
-    if (isFirstChildChanged) form.setValue('giverMembershipId', getDefaultGiver(childId));
-  }
-
-  const submitLabel = joinDetails(
-    isScheduled ? t('handovers.schedule') : t('handovers.accept'),
-    total > 0 && formatAmount(total),
-  );
   return (
-    <Form form={form} submitLabel={submitLabel}>
-      {fields.map((field, index) => (
-        <Fragment key={field.id}>
-          {index > 0 && (
-            <Section
-              title={t('handovers.sibling')}
-              action={{ label: t('common.delete'), onPress: () => remove(index) }}
+    <FormProvider {...form}>
+      <FormWithTotal
+        form={form}
+        submitLabel={isScheduled ? t('handovers.schedule') : t('handovers.accept')}
+      >
+        {fields.map((field, index) => (
+          <Fragment key={field.id}>
+            {index > 0 && (
+              <Section
+                title={t('handovers.sibling')}
+                action={{ label: t('common.delete'), onPress: () => remove(index) }}
+              />
+            )}
+            <ChildPaymentFields
+              index={index}
+              classDebts={classDebts}
+              childIds={childIds}
+              onChildChange={index === 0 ? resetGiver : undefined}
             />
-          )}
-          <ChildPaymentFields
-            control={control}
-            index={index}
-            classDebts={classDebts}
-            onSelect={(childId, installmentIds) => selectPayment(index, childId, installmentIds)}
+          </Fragment>
+        ))}
+        <FieldError message={form.formState.errors.payments?.message} />
+        {childIds.every(Boolean) && (
+          <Button
+            label={t('handovers.addSibling')}
+            icon="person-add-outline"
+            variant="tonal"
+            onPress={() =>
+              append(buildPayment(findSibling(children, childIds)?.id), { shouldFocus: false })
+            }
           />
-        </Fragment>
-      ))}
-      <FieldError message={form.formState.errors.payments?.message} />
-      {childIds.every(Boolean) && (
-        <Button
-          label={t('handovers.addSibling')}
-          icon="person-add-outline"
-          variant="tonal"
-          onPress={() =>
-            append(buildPayment(findSibling(children, childIds)?.id), { shouldFocus: false })
-          }
+        )}
+        <PartyFields control={control} guardians={listGuardians(children, childIds[0] ?? '')} />
+        <DateField
+          control={control}
+          name="date"
+          label={t('handovers.date')}
+          hint={isScheduled ? t('handovers.notCounted') : t('handovers.countedAtOnce')}
         />
-      )}
-      <PartyFields control={control} guardians={listGuardians(children, childIds[0] ?? '')} />
-      <DateField
-        control={control}
-        name="date"
-        label={t('handovers.date')}
-        hint={isScheduled ? t('handovers.notCounted') : t('handovers.countedAtOnce')}
-      />
-    </Form>
+      </FormWithTotal>
+    </FormProvider>
   );
 }
 
@@ -156,9 +159,7 @@ export function NewHandoverScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('handovers.new')}>
-      <QueryGate query={useRecordableDebts()}>
-        {(classDebts) => <HandoverForm classDebts={classDebts} />}
-      </QueryGate>
+      <DebtsGate>{(classDebts) => <HandoverForm classDebts={classDebts} />}</DebtsGate>
     </Screen>
   );
 }

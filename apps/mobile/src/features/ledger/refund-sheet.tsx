@@ -10,7 +10,8 @@ import { useToast } from '@/components/toast';
 import {
   createPaymentDetailsSchema,
   getDefaultPaymentDetails,
-  PaymentDetailsFields,
+  MethodAndDateFields,
+  NoteField,
 } from '@/features/payments/payment-fields';
 import { useFormat } from '@/i18n/use-format';
 import { useNewId } from '@/lib/ids';
@@ -54,7 +55,8 @@ export function RefundSheet({ kind, child, onClose }: RefundSheetProps) {
     >
       <Text color="secondaryText">{t(`ledger.${kind}.message`)}</Text>
       <AmountField control={form.control} name="amount" label={t('common.amount')} />
-      <PaymentDetailsFields control={form.control} dateLabel={t('ledger.date')} />
+      <MethodAndDateFields control={form.control} dateLabel={t('ledger.date')} />
+      <NoteField control={form.control} />
     </SheetForm>
   );
 }

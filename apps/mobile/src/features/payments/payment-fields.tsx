@@ -29,8 +29,8 @@ export function getDefaultPaymentDetails() {
   return { date: getToday(), method: 'transfer' as const, note: '' };
 }
 
-/** The fields of `createPaymentDetailsSchema`. */
-export function PaymentDetailsFields<Values extends FieldValues>(props: {
+/** With `NoteField`, the fields of `createPaymentDetailsSchema`. */
+export function MethodAndDateFields<Values extends FieldValues>(props: {
   control: Control<Values, unknown, unknown>;
   dateLabel?: string;
 }) {
@@ -49,13 +49,21 @@ export function PaymentDetailsFields<Values extends FieldValues>(props: {
         label={props.dateLabel ?? t('payments.date')}
         maximumDay={getToday()}
       />
-      <TextField
-        control={props.control}
-        name={'note' as FieldPath<Values>}
-        label={t('payments.note')}
-        hint={t('payments.noteHint')}
-      />
     </>
+  );
+}
+
+export function NoteField<Values extends FieldValues>(props: {
+  control: Control<Values, unknown, unknown>;
+}) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      control={props.control}
+      name={'note' as FieldPath<Values>}
+      label={t('payments.note')}
+      hint={t('payments.noteHint')}
+    />
   );
 }
 

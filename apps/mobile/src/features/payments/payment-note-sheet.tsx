@@ -1,12 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
 import { useWrite } from '@/api/use-write';
-import { SheetForm } from '@/components/form/form';
-import { TextField } from '@/components/form/text-field';
-import { useAppForm } from '@/components/form/use-app-form';
+import { TextSheet } from '@/components/form/text-sheet';
 import { useToast } from '@/components/toast';
 import { createOptionalTextSchema } from '@/lib/schemas';
 
@@ -19,32 +16,23 @@ export function PaymentNoteSheet(props: { payment: Schemas['Payment']; onClose: 
   const write = useWrite();
   // The version that the form started from. A refetch must not hide another person's edit.
   const [version] = useState(payment.version);
-  const form = useAppForm({
-    schema: z.object({ note: createOptionalTextSchema(t, NOTE_MAX_LENGTH) }),
-    defaultValues: { note: payment.note },
-    async save({ note }) {
-      await write('patch', '/classes/{classId}/payments/{paymentId}', {
-        ids: { paymentId: payment.id },
-        body: { note, version },
-      });
-      showToast(t('common.saved'));
-    },
-    onSaved: onClose,
-  });
+
+  async function saveNote(note: string) {
+    await write('patch', '/classes/{classId}/payments/{paymentId}', {
+      ids: { paymentId: payment.id },
+      body: { note, version },
+    });
+    showToast(t('common.saved'));
+  }
+
   return (
-    <SheetForm
+    <TextSheet
       title={t('payments.editNote')}
-      form={form}
-      submitLabel={t('common.save')}
+      field={{ name: 'note', label: t('payments.note'), hint: t('payments.editNoteHint') }}
+      schema={createOptionalTextSchema(t, NOTE_MAX_LENGTH)}
+      initialText={payment.note}
+      save={saveNote}
       onClose={onClose}
-    >
-      <TextField
-        control={form.control}
-        name="note"
-        label={t('payments.note')}
-        hint={t('payments.editNoteHint')}
-        onSubmitEditing={form.submit}
-      />
-    </SheetForm>
+    />
   );
 }

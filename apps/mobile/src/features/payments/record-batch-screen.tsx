@@ -3,11 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { EmptyState } from '@/components/empty-state';
 import { ChecklistField, SelectField } from '@/components/form/choice-field';
 import { Form } from '@/components/form/form';
 import { useAppForm } from '@/components/form/use-app-form';
 import { QueryGate } from '@/components/query-states';
 import { Screen } from '@/components/screen';
+import { ScrollBody } from '@/components/scroll-body';
 import { Caption } from '@/components/text';
 import { useRecordableDebts } from '@/features/offline/unsent-debts';
 import { useFormat } from '@/i18n/use-format';
@@ -19,12 +21,13 @@ import { joinDetails } from '@/lib/text';
 import type { SaveStatus } from '@/offline/records';
 import { useCreateRecord, useRecordDraft, useShowSaveStatus } from '@/offline/use-create-record';
 
-import { type ClassDebts, filterUnclaimed, sumDebts } from './debts';
+import { type ClassDebts, type Debt, filterUnclaimed, sumDebts } from './debts';
 import {
   createPaymentDetailsSchema,
   getDefaultPaymentDetails,
+  MethodAndDateFields,
+  NoteField,
   OpenClaimsNotice,
-  PaymentDetailsFields,
 } from './payment-fields';
 
 const WHOLE_DUE = '';
@@ -42,6 +45,21 @@ function listFullPayments({ children, debts }: ClassDebts, installmentId: string
       amount: sumDebts(childDebts),
       installmentIds: childDebts.map((debt) => debt.installment.id),
     }));
+}
+
+function NothingOwedState({ debts }: { debts: Debt[] }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollBody>
+      <OpenClaimsNotice debts={debts} />
+      <EmptyState
+        icon="checkmark-done"
+        title={t('payments.batch.emptyTitle')}
+        message={t('payments.batch.emptyMessage')}
+        action={{ label: t('common.back'), onPress: goBack }}
+      />
+    </ScrollBody>
+  );
 }
 
 function RecordBatchForm({ dueDebts }: { dueDebts: ClassDebts }) {
@@ -100,6 +118,10 @@ function RecordBatchForm({ dueDebts }: { dueDebts: ClassDebts }) {
     ([{ id: value, index }]) => ({ value, label: t('dues.installment', { index }) }),
   );
 
+  // A dirty form stays, because saving it removes its debts before the screen closes.
+  if (!form.formState.isDirty && dueDebts.debts.every((debt) => debt.claimId)) {
+    return <NothingOwedState debts={dueDebts.debts} />;
+  }
   return (
     <Form
       form={form}
@@ -114,6 +136,7 @@ function RecordBatchForm({ dueDebts }: { dueDebts: ClassDebts }) {
           options={[{ value: WHOLE_DUE, label: t('payments.wholeDue') }, ...installmentOptions]}
         />
       )}
+      <MethodAndDateFields control={control} />
       <ChecklistField
         control={control}
         name="childIds"
@@ -126,7 +149,7 @@ function RecordBatchForm({ dueDebts }: { dueDebts: ClassDebts }) {
         }))}
       />
       <Caption>{t('payments.otherAmountHint')}</Caption>
-      <PaymentDetailsFields control={control} />
+      <NoteField control={control} />
     </Form>
   );
 }
@@ -135,14 +158,13 @@ function RecordBatchForm({ dueDebts }: { dueDebts: ClassDebts }) {
 export function RecordBatchScreen() {
   const { t } = useTranslation();
   const { dueId } = useLocalSearchParams<{ dueId: string }>();
+  const query = useRecordableDebts();
+  const debts = query.data?.debts.filter((debt) => debt.installment.dueId === dueId) ?? [];
+  const dueTitle = debts[0]?.installment.dueTitle;
   return (
-    <Screen title={t('payments.record')}>
-      <QueryGate query={useRecordableDebts()}>
-        {({ children, debts }) => (
-          <RecordBatchForm
-            dueDebts={{ children, debts: debts.filter((debt) => debt.installment.dueId === dueId) }}
-          />
-        )}
+    <Screen title={dueTitle ? t('payments.batch.title', { dueTitle }) : t('payments.title')}>
+      <QueryGate query={query}>
+        {({ children }) => <RecordBatchForm dueDebts={{ children, debts }} />}
       </QueryGate>
     </Screen>
   );

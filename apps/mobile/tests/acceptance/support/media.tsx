@@ -65,6 +65,7 @@ export function createTestMedia() {
 
     getUri,
     writeFile,
+    hasFile: async (file) => contents.has(getUri(file)),
     async keepFile(file) {
       const keptFile = { ...file, isKept: true };
       contents.set(getUri(keptFile), readFile(file));
