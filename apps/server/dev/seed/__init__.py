@@ -5,6 +5,7 @@ from dev.seed.dues import seed_dues
 from dev.seed.events import seed_events
 from dev.seed.expenses import seed_expenses
 from dev.seed.handovers import seed_handovers
+from dev.seed.notifications import mark_older_notifications_read
 from dev.seed.people import seed_people
 from skarbik.classes.models import SchoolClass
 
@@ -20,3 +21,4 @@ def seed_once() -> None:
     seed_board(people)
     seed_expenses(people)
     seed_handovers(people)
+    mark_older_notifications_read()
