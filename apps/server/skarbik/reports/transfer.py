@@ -5,8 +5,8 @@ from collections import defaultdict
 from collections.abc import Sequence
 
 from skarbik.billing.models import Due, Installment
+from skarbik.classes.transfer_labels import MAX_GENERATED_TITLE_LENGTH
 
-MAX_TITLE_LENGTH = 32
 MAX_RECIPIENT_LENGTH = 20
 DISALLOWED_CHARACTERS = re.compile(r"[^A-Za-z0-9ĄĆĘŁŃÓŚŹŻąćęłńóśźż ,./-]")
 
@@ -19,7 +19,7 @@ def build_transfer_title(installments: Sequence[Installment], *, label: str) -> 
     codes = [build_due_code(due, indexes) for due, indexes in indexes_by_due.items()]
     while codes:
         title = f"{', '.join(codes)} {label}"
-        if len(title) <= MAX_TITLE_LENGTH:
+        if len(title) <= MAX_GENERATED_TITLE_LENGTH:
             return title
         codes.pop()
     return label

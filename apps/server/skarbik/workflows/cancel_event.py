@@ -4,7 +4,11 @@ from uuid import UUID
 from django.db import transaction
 
 from skarbik.billing.services.dues import close_due
-from skarbik.billing.services.participants import set_private_amount
+from skarbik.billing.services.participants import (
+    filter_pending_payments,
+    flag_for_refund,
+    set_private_amount,
+)
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
 from skarbik.events.refunds import ShareInput, check_shares
@@ -38,4 +42,6 @@ def cancel_event(
             child_id=proposal.child.id,
             amount=edited_amounts.get(proposal.child.id, proposal.share_amount),
         )
+    # No charge has room for these, so confirming one adds its whole amount to the credit.
+    flag_for_refund(filter_pending_payments(due))
     close_due(membership=membership, due_id=due.id)

@@ -1,4 +1,4 @@
-"""Changes to the class list that also change what a child owes."""
+"""Changes to the class list, with their effects on dues, trips and open sockets."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -7,7 +7,7 @@ from django.db import transaction
 
 from skarbik.billing.services.participants import add_children_to_dues, waive_installments
 from skarbik.classes.models import Membership
-from skarbik.classes.services.children import ChildInput, add_children, set_child_active
+from skarbik.classes.services.children import ChildInput, add_children, lock_child, set_child_active
 from skarbik.events.services.registrations import withdraw_from_future_trips
 from skarbik.realtime.publisher import publish_class_change
 
@@ -19,6 +19,15 @@ def enroll_children(
     """Add children to the class, and bill them only for the existing dues in `due_ids`."""
     child_ids = [child.id for child in add_children(membership=membership, children=children)]
     add_children_to_dues(membership=membership, child_ids=child_ids, due_ids=due_ids)
+    publish_class_change(membership.school_class_id)
+
+
+@transaction.atomic
+def rename_child(*, membership: Membership, child_id: UUID, name: str) -> None:
+    """The transfer label stays, because families keep it in their banks' saved transfers."""
+    child = lock_child(membership, child_id)
+    child.name = name
+    child.save(update_fields=["name"])
     publish_class_change(membership.school_class_id)
 
 
@@ -35,4 +44,10 @@ def deactivate_child(
         field="waived_installment_ids",
     )
     withdraw_from_future_trips(child_id)
+    publish_class_change(membership.school_class_id)
+
+
+@transaction.atomic
+def reactivate_child(*, membership: Membership, child_id: UUID) -> None:
+    set_child_active(membership=membership, child_id=child_id, active=True)
     publish_class_change(membership.school_class_id)

@@ -102,6 +102,16 @@ def test_claim_confirmed_after_cancellation_becomes_credit(school):
     assert list_credit_amounts(school) == [100_00, 55_00, 55_00]
 
 
+def test_claim_confirmed_after_cancellation_is_listed_to_refund(school):
+    trip = make_paid_trip(school, (0, 100_00, 100_00))
+    claim = make_claim(school.parent, school.children[0], trip.linked_due, 100_00)
+    cancel(school, trip)
+
+    confirm_claim(membership=school.treasurer, claim_id=claim.id)
+
+    assert [totals.to_refund for totals in list_credits(membership=school.parent)] == [True]
+
+
 def test_edited_share_replaces_the_proposed_one(school):
     cancel(school, make_paid_trip(school), shares=[{"childId": school.children[0].id, "amount": 0}])
 

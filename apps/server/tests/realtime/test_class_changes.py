@@ -44,3 +44,11 @@ def test_link_removal_reaches_the_former_guardian(school, class_events):
     create_client(school.treasurer).delete(f"{school.url}/child-links/{link.id}")
 
     assert list_received_class_ids(school.parent, class_events) == [str(school.id)]
+
+
+def test_renaming_a_child_reaches_the_guardian(school, class_events):
+    url = f"{school.url}/children/{school.children[0].id}"
+
+    create_client(school.treasurer).patch(url, {"name": "Antek Bąk"})
+
+    assert list_received_class_ids(school.parent, class_events) == [str(school.id)]

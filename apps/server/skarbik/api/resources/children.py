@@ -14,8 +14,12 @@ from skarbik.api.views import ClassView, respond_no_content
 from skarbik.classes.access import is_treasurer
 from skarbik.classes.models import CHILD_NAME_MAX_LENGTH, MAX_CHILD_COUNT
 from skarbik.classes.selectors import list_children_with_links
-from skarbik.classes.services.children import rename_child, set_child_active
-from skarbik.workflows.children import deactivate_child, enroll_children
+from skarbik.workflows.children import (
+    deactivate_child,
+    enroll_children,
+    reactivate_child,
+    rename_child,
+)
 
 MAX_DUES_PER_ENROLLMENT = 100
 
@@ -103,7 +107,7 @@ class ChildReactivationView(ClassView):
     @extend_schema(request=None, responses={204: None})
     @idempotent
     def post(self, request: Request, class_id: UUID, child_id: UUID) -> Response:
-        set_child_active(membership=self.membership, child_id=child_id, active=True)
+        reactivate_child(membership=self.membership, child_id=child_id)
         return respond_no_content()
 
 

@@ -9,7 +9,6 @@ from django.db.models import F, Sum
 
 from skarbik.billing.models import Due, Installment, Payment
 from skarbik.billing.models.dues import MAX_INSTALLMENT_COUNT
-from skarbik.billing.models.payments import PENDING_STATES
 from skarbik.billing.services.charges import sync_charges
 from skarbik.billing.services.dues import (
     InstallmentInput,
@@ -18,6 +17,7 @@ from skarbik.billing.services.dues import (
     get_audit_values,
     lock_due,
 )
+from skarbik.billing.services.participants import filter_pending_payments
 from skarbik.classes.audit import AuditAction
 from skarbik.classes.models import Child, Membership
 from skarbik.common.records import check_ids_unused, check_version
@@ -158,11 +158,10 @@ def describe_effect(due: Due, old_totals: dict[UUID, ChargeTotals]) -> DueEditEf
                     new_remaining_amount=new.amount - new.paid_amount,
                 )
             )
-    pending_payments = Payment.objects.filter(state__in=PENDING_STATES, installments__due=due)
     return DueEditEffect(
         children=effects,
         old_expected_amount=sum(totals.amount for totals in old_totals.values()),
         new_expected_amount=sum(totals.amount for totals in new_totals.values()),
         released_amount=sum(effect.released_amount for effect in effects),
-        pending_payment_count=pending_payments.distinct().count(),
+        pending_payment_count=filter_pending_payments(due).count(),
     )

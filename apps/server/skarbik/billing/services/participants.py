@@ -3,7 +3,7 @@ from collections.abc import Collection, Iterable, Sequence
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Sum
+from django.db.models import QuerySet, Sum
 from django.utils.translation import gettext as _
 
 from skarbik.billing.models import AddedBy, Charge, Due, DueParticipant, DueStatus, Payment
@@ -84,11 +84,7 @@ def remove_participant(
     """Raise `ParticipantHasPaymentsError` if money is held or pending, unless `confirmed`."""
     due = lock_due(membership, due_id)
     participant = get_participant(due, child_id)
-    pending_payments = list(
-        Payment.objects.filter(
-            child_id=child_id, state__in=PENDING_STATES, installments__due=due
-        ).distinct()
-    )
+    pending_payments = list(filter_pending_payments(due).filter(child_id=child_id))
     charges = due.charges.filter(child_id=child_id)
     paid_amount = charges.aggregate(total=Sum("paid_amount", default=0))["total"]
     if (paid_amount or pending_payments) and not confirmed:
@@ -148,6 +144,10 @@ def waive_installments(
         private_amount = get_owed_amount(due, participant) - waived_amount
         save_private_amount(due, participant, private_amount, actor=membership)
     Charge.objects.bulk_update(charges, ["amount"])
+
+
+def filter_pending_payments(due: Due) -> QuerySet[Payment]:
+    return Payment.objects.filter(state__in=PENDING_STATES, installments__due=due).distinct()
 
 
 def get_participant(due: Due, child_id: UUID) -> DueParticipant:

@@ -39,14 +39,6 @@ def add_children(*, membership: Membership, children: Sequence[ChildInput]) -> l
 
 
 @transaction.atomic
-def rename_child(*, membership: Membership, child_id: UUID, name: str) -> None:
-    """The transfer label stays, because families keep it in their banks' saved transfers."""
-    child = lock_child(membership, child_id)
-    child.name = name
-    child.save(update_fields=["name"])
-
-
-@transaction.atomic
 def set_child_active(*, membership: Membership, child_id: UUID, active: bool) -> None:
     child = lock_child(membership, child_id)
     if child.active == active:

@@ -4,7 +4,8 @@ from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
 from dataclasses import replace
 
-from skarbik.statements.matching.titles import MAX_TITLE_LENGTH, Title, format_codes
+from skarbik.classes.transfer_labels import MAX_GENERATED_TITLE_LENGTH
+from skarbik.statements.matching.titles import Title, format_codes
 from skarbik.statements.matching.types import ChildEntry, Debt, Share
 
 # Bounds the subset search, which is exponential in the number of debts.
@@ -111,7 +112,7 @@ def find_omitted_debts(title: Title, debts: Sequence[Debt], surplus: int) -> lis
         return len(f"{format_codes(installments)} {labels}")
 
     subsets = find_subsets(other_groups, surplus) or []
-    return [subset for subset in subsets if get_full_length(subset) > MAX_TITLE_LENGTH]
+    return [subset for subset in subsets if get_full_length(subset) > MAX_GENERATED_TITLE_LENGTH]
 
 
 def covers_title(debts: Collection[Debt], title: Title) -> bool:

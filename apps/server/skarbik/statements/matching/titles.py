@@ -9,7 +9,6 @@ from itertools import islice
 from skarbik.statements.matching.types import ChildEntry, InstallmentEntry, Ledger
 from skarbik.statements.text import fold_text, split_words
 
-MAX_TITLE_LENGTH = 32
 # A longer remainder cannot be the labels of one family.
 MAX_LABELS_LENGTH = 40
 STEM_LENGTH = 5
