@@ -36,8 +36,42 @@ function createReviewScene(name: string, controlNames: (string | RegExp)[]): Sce
   };
 }
 
+const PAST_IMPORT = {
+  bookedCount: 22,
+  bookedAmount: 1320_00,
+  linkedCount: 2,
+  createdAt: '2026-12-01T18:00:00Z',
+  createdByName: 'Anna Nowak',
+  firstDate: '2026-11-02',
+  lastDate: '2026-11-30',
+  undone: false,
+  undoReason: '',
+};
+
+/** A scene must save nothing, so the list of imports is a mocked response. */
+async function openPastImports(page: Page): Promise<void> {
+  const results = [
+    { ...PAST_IMPORT, id: 'booked' },
+    { ...PAST_IMPORT, id: 'undone', undone: true, undoReason: 'Wyciąg innej klasy' },
+  ];
+  await page.route('**/classes/*/statements', (route) =>
+    route.fulfill({ json: { results, nextCursor: null } }),
+  );
+  await press(page, /^Wyciąg$/);
+  await page.getByText('Poprzednie importy').waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'statements', login: 'treasurer', path: '/statements' },
+  { name: 'statement-imports', login: 'treasurer', arrange: openPastImports },
+  {
+    name: 'statement-undo',
+    login: 'treasurer',
+    async arrange(page) {
+      await openPastImports(page);
+      await press(page, 'Cofnij import');
+    },
+  },
   createReviewScene('statement-review', []),
   createReviewScene('statement-menu', ['Łucja Górska']),
   createReviewScene('statement-split', ['Maja Lis', 'Wpłata za dziecko']),

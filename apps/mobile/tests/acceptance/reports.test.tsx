@@ -88,6 +88,25 @@ test("the next year raises the label and waives a leaving child's debt", async (
   expect((await getAccount(school, school.children[2])).owedAmount).toBe(60_00);
 });
 
+test('the next year warns while the current one is still running', async () => {
+  const school = await createClass();
+  const path = `${school.path}/school-years/next`;
+  const { version } = await callApi(school.treasurer, 'GET', path);
+  await callApi(school.treasurer, 'POST', path, { version, label: '4B' });
+
+  await openApp(school.treasurer, { location: '/school-year' });
+
+  await expectText(/^The year 2027\/28 has not ended yet/);
+});
+
+test('the settlement warns that its equal shares ignore arrears', async () => {
+  const school = await createClassWithPayment();
+
+  await openApp(school.treasurer, { location: '/school-year/settlement' });
+
+  await expectText(/^Open dues still lack 120.00/);
+});
+
 test("a past year's closed dues stay readable", async () => {
   const school = await createClassWithPayment();
   const path = `${school.path}/school-years/next`;

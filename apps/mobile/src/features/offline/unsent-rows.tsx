@@ -33,7 +33,7 @@ const KIND_ICONS: Record<RecordKind, IconName> = {
   comment: 'chatbubble-outline',
 };
 
-export function UnsentBadge({ record }: { record: QueuedRecord }) {
+function UnsentBadge({ record }: { record: QueuedRecord }) {
   const { t } = useTranslation();
   const badge: BadgeProps = isFailed(record)
     ? { label: t('offline.failed'), icon: 'alert-circle', tone: 'danger' }

@@ -11,6 +11,7 @@ import { ChecklistField } from '@/components/form/choice-field';
 import { Form } from '@/components/form/form';
 import { TextField } from '@/components/form/text-field';
 import { useAppForm } from '@/components/form/use-app-form';
+import { Notice } from '@/components/notice';
 import { QueryGate } from '@/components/query-states';
 import { CheckRow, Row } from '@/components/row';
 import { Screen } from '@/components/screen';
@@ -19,10 +20,11 @@ import { SummaryFigure } from '@/components/summary-figure';
 import { Caption } from '@/components/text';
 import { IconTile } from '@/components/tile';
 import { useToast } from '@/components/toast';
-import { useClassScope } from '@/features/classes/current-class';
+import { useClassScope, useCurrentClass } from '@/features/classes/current-class';
 import { type Debt, filterUnclaimed, sumDebts, useClassDebts } from '@/features/payments/debts';
 import { useFormat } from '@/i18n/use-format';
 import { toggleItem } from '@/lib/collections';
+import { getCurrentSchoolYear } from '@/lib/dates';
 import { useNewId } from '@/lib/ids';
 import { goBack } from '@/lib/navigation';
 import { createTextSchema } from '@/lib/schemas';
@@ -41,6 +43,8 @@ function NextYearForm({ preview, debts }: { preview: Schemas['NextYearPreview'];
   const showToast = useToast();
   const id = useNewId();
   const { schoolYear, children, openDues } = preview;
+  const endingYear = useCurrentClass().schoolYear;
+  const isEarly = schoolYear > getCurrentSchoolYear();
 
   const listWaivableDebts = (childId: string) =>
     filterUnclaimed(debts, childId).filter((debt) => debt.installment.dueStatus === 'open');
@@ -122,6 +126,12 @@ function NextYearForm({ preview, debts }: { preview: Schemas['NextYearPreview'];
           caption={t('reports.nextYear.intro')}
         />
       </SummaryCard>
+      {isEarly && (
+        <Notice
+          tone="warning"
+          message={t('reports.nextYear.tooEarly', { schoolYear: endingYear })}
+        />
+      )}
       <RowGroup>
         <Row
           leading={<IconTile icon="flag-outline" tone="neutral" />}

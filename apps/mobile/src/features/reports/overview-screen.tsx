@@ -54,6 +54,8 @@ export function OverviewScreen() {
       );
     }
     const rows = filterRows(children, filter);
+    const owed = formatAmount(sumAmounts(children.map((row) => row.owedAmount)));
+    const overdueAmount = sumAmounts(children.map((row) => row.overdueAmount));
     return (
       <>
         <Column style={styles.header}>
@@ -67,10 +69,9 @@ export function OverviewScreen() {
             onChange={setFilter}
           />
           <Caption>
-            {t('reports.overview.totals', {
-              owed: formatAmount(sumAmounts(children.map((row) => row.owedAmount))),
-              overdue: formatAmount(sumAmounts(children.map((row) => row.overdueAmount))),
-            })}
+            {overdueAmount > 0
+              ? t('reports.overview.totals', { owed, overdue: formatAmount(overdueAmount) })
+              : t('reports.overview.owedTotal', { owed })}
           </Caption>
         </Column>
         {rows.length > 0 ? (

@@ -18,7 +18,7 @@ import { createStyles, useTheme } from '@/theme/use-theme';
 
 const NAME_COLUMN_WIDTH = 136;
 const DUE_COLUMN_WIDTH = 76;
-/** The columns have fixed widths, so their text grows less than elsewhere. */
+/** The columns do not grow with their text, so it scales less than elsewhere. */
 const MAX_FONT_SCALE = 1.3;
 const LEGEND_STATUSES = ['paid', 'partial', 'open', 'overdue'] as const;
 
@@ -215,7 +215,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  cell: { width: DUE_COLUMN_WIDTH, alignItems: 'center', justifyContent: 'center' },
+  cell: { width: DUE_COLUMN_WIDTH, flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   dueHeader: { justifyContent: 'flex-end', paddingHorizontal: 2, paddingVertical: spacing.sm },
   pressed: { backgroundColor: colors.fill },
   legend: { padding: spacing.sm, borderTopWidth: 1, borderColor: colors.border },

@@ -20,6 +20,7 @@ import { Amount } from '@/components/text';
 import { Avatar } from '@/components/tile';
 import { useToast } from '@/components/toast';
 import { useClassScope } from '@/features/classes/current-class';
+import { sumDebts, useClassDebts } from '@/features/payments/debts';
 import { useFormat } from '@/i18n/use-format';
 import { joinDetails } from '@/lib/text';
 import { useAction, useConfirm } from '@/lib/use-action';
@@ -40,6 +41,22 @@ function SettlementLine({ line }: { line: Schemas['SettlementLine'] }) {
         refundAmount > 0 && t('reports.settlement.refund', { amount: formatAmount(refundAmount) })
       }
       trailing={<Amount value={refundAmount + payoutAmount} />}
+    />
+  );
+}
+
+/** Shares are equal whatever a family owes, so the treasurer is told before booking them. */
+function ArrearsNotice() {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  const debts = useClassDebts().data?.debts ?? [];
+  const amount = sumDebts(debts.filter((debt) => debt.installment.dueStatus === 'open'));
+  if (amount === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={t('reports.settlement.arrears', { amount: formatAmount(amount) })}
+      onPress={() => router.push('/reports/overview')}
     />
   );
 }
@@ -91,7 +108,10 @@ export function SettlementScreen() {
             icon="checkmark-done"
             title={t('reports.settlement.settledTitle')}
             message={t('reports.settlement.settledMessage')}
-            action={{ label: t('reports.title'), onPress: () => router.push('/reports') }}
+            action={{
+              label: t('reports.settlement.showPayouts'),
+              onPress: () => router.push('/credits'),
+            }}
           />
         </>
       );
@@ -110,6 +130,7 @@ export function SettlementScreen() {
           <Notice tone="danger" message={refusalMessage} />
         ) : (
           <>
+            <ArrearsNotice />
             <FieldFrame label={t('reports.settlement.method')}>
               <Segments
                 options={METHODS.map((value) => ({ value, label: t(`payments.methods.${value}`) }))}

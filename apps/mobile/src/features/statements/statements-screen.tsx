@@ -31,11 +31,13 @@ const GUIDE_ROWS = [
   { key: 'privacy', icon: 'lock-closed-outline' },
 ] as const;
 
-function ImportGuide() {
+/** After the first import only the first step is repeated, so that the imports stay in view. */
+function ImportGuide({ hasImports }: { hasImports: boolean }) {
   const { t } = useTranslation();
+  const rows = hasImports ? GUIDE_ROWS.slice(0, 1) : GUIDE_ROWS;
   return (
     <RowGroup>
-      {GUIDE_ROWS.map(({ key, icon }) => (
+      {rows.map(({ key, icon }) => (
         <Row
           key={key}
           leading={<IconTile icon={icon} />}
@@ -56,6 +58,8 @@ export function StatementsScreen() {
   const { preview, pickStatement, clearPreview, isLoading, errorMessage } = useStatementPreview();
   const [importToUndo, setImportToUndo] = useState<StatementImport>();
   const isAllowed = !isNotFound(query.error);
+  const imports = query.data?.pages.flatMap((page) => page.results) ?? [];
+  const hasImports = imports.length > 0;
 
   async function undoImport({ id }: StatementImport, reason: string) {
     await write('post', '/classes/{classId}/statements/{statementId}/undo', {
@@ -70,7 +74,7 @@ export function StatementsScreen() {
     <Screen title={t('statements.title')}>
       <QueryList
         query={query}
-        items={query.data?.pages.flatMap((page) => page.results) ?? []}
+        items={imports}
         getKey={({ id }) => id}
         renderItem={(item) => (
           <ImportCard statementImport={item} onUndo={() => setImportToUndo(item)} />
@@ -78,8 +82,8 @@ export function StatementsScreen() {
         header={
           isAllowed && (
             <>
-              <ImportGuide />
-              <Section title={t('statements.history')} />
+              <ImportGuide hasImports={hasImports} />
+              {hasImports && <Section title={t('statements.history')} />}
             </>
           )
         }
