@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { SheetForm } from '@/components/form/form';
-import { TextField } from '@/components/form/text-field';
-import { useAppForm } from '@/components/form/use-app-form';
+import { TextSheet } from '@/components/form/text-sheet';
 import { createTextSchema } from '@/lib/schemas';
 
 import type { EditorProps } from './editor';
@@ -12,22 +9,20 @@ const TITLE_MAX_LENGTH = 60;
 
 export function IncomeSheet({ item: { decision }, title, onSave, onClose }: EditorProps) {
   const { t } = useTranslation();
-  const form = useAppForm({
-    schema: z.object({ title: createTextSchema(t, TITLE_MAX_LENGTH) }),
-    // The bank's title is not copied in: it may name a child, and parents read this one.
-    defaultValues: { title: decision?.kind === 'income' ? decision.title : '' },
-    save: async (values) => onSave({ kind: 'income', ...values }),
-    onSaved: onClose,
-  });
   return (
-    <SheetForm title={title} form={form} submitLabel={t('common.done')} onClose={onClose}>
-      <TextField
-        control={form.control}
-        name="title"
-        label={t('statements.editor.incomeTitle')}
-        placeholder={t('statements.editor.incomePlaceholder')}
-        onSubmitEditing={form.submit}
-      />
-    </SheetForm>
+    <TextSheet
+      title={title}
+      field={{
+        name: 'title',
+        label: t('statements.editor.incomeTitle'),
+        placeholder: t('statements.editor.incomePlaceholder'),
+      }}
+      schema={createTextSchema(t, TITLE_MAX_LENGTH)}
+      // The bank's title is not copied in: it may name a child, and parents read this one.
+      initialText={decision?.kind === 'income' ? decision.title : ''}
+      submitLabel={t('common.done')}
+      save={async (incomeTitle) => onSave({ kind: 'income', title: incomeTitle })}
+      onClose={onClose}
+    />
   );
 }
