@@ -7,6 +7,9 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** A long Polish word cannot wrap, and above this scale it overflows half a row. */
+const SHARED_ROW_MAX_FONT_SCALE = 1.3;
+
 interface Variant {
   foreground: ColorName;
   background?: ColorName;
@@ -56,7 +59,13 @@ export function Button({ label, icon, variant = 'primary', isBusy, ...props }: B
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} color={foreground} />}
-      <Text variant="button" color={foreground} align="center" style={styles.label}>
+      <Text
+        variant="button"
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={props.grow ? SHARED_ROW_MAX_FONT_SCALE : 2}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -105,7 +114,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   grow: { flex: 1 },
   floating: { paddingHorizontal: spacing.xl, borderRadius: 18, boxShadow: floatingShadow },
   disabled: { opacity: 0.45 },
