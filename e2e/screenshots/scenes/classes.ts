@@ -3,6 +3,7 @@ import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
   { name: 'sign-in' },
+  { name: 'route-not-found', login: 'parent', path: '/missing' },
   { name: 'classes-empty', login: 'newcomer' },
   { name: 'classes', login: 'treasurer', path: '/classes' },
   { name: 'class-create', login: 'newcomer', path: '/classes/new' },

@@ -9,7 +9,7 @@ interface Tab {
   permission?: keyof SchoolClass['permissions'];
 }
 
-const TABS: Tab[] = [
+export const TABS: Tab[] = [
   { route: 'index', icon: 'home-outline', selectedIcon: 'home' },
   { route: 'dues', icon: 'wallet-outline', selectedIcon: 'wallet', permission: 'canSeeDues' },
   {
@@ -23,6 +23,6 @@ const TABS: Tab[] = [
   { route: 'more', icon: 'grid-outline', selectedIcon: 'grid' },
 ];
 
-export function listVisibleTabs({ permissions }: SchoolClass): Tab[] {
-  return TABS.filter((tab) => !tab.permission || permissions[tab.permission]);
+export function isTabVisible({ permission }: Tab, { permissions }: SchoolClass): boolean {
+  return !permission || permissions[permission];
 }

@@ -130,6 +130,12 @@ test('a teacher has no money tabs', async () => {
   ]);
 });
 
+test('a link to Dues leads a teacher to the Dashboard', async () => {
+  await openApp(await addMember(await createClass(), { role: 'teacher' }), { location: '/dues' });
+
+  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+});
+
 test('the session survives a restart', async () => {
   const { adapters } = await openApp((await createClass()).treasurer);
   await expectText('Class balance');

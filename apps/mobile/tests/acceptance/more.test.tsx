@@ -77,6 +77,20 @@ describe('the class', () => {
     await expectResponse(parent, '/classes', [{ permissions: { canSeeExpenses: true } }]);
   });
 
+  test("hiding expenses returns a parent's open Expenses tab to the Dashboard", async () => {
+    const { school, parent } = await arrangeFamily();
+    const saveSetting = (version, parentsSeeExpenses) =>
+      callApi(school.treasurer, 'PATCH', school.path, { version, parentsSeeExpenses });
+    await saveSetting(1, true);
+    const { services } = await openApp(parent);
+    await press('Expenses', 'tab');
+
+    await saveSetting(2, false);
+    await act(() => services.queryClient.invalidateQueries({ queryKey: ['classes'] }));
+
+    expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+  });
+
   test('a new account number notifies a parent, who can read it', async () => {
     const { school, parent } = await arrangeFamily();
     await openApp(school.treasurer, { location: '/class-details' });
@@ -102,9 +116,7 @@ describe('the class', () => {
 
     await press('Save');
 
-    await expectResponse(school.treasurer, '/classes', [
-      { label: '4B', startingBudget: 620_50 },
-    ]);
+    await expectResponse(school.treasurer, '/classes', [{ label: '4B', startingBudget: 620_50 }]);
   });
 
   test('a parent leaves the class', async () => {
@@ -164,7 +176,9 @@ describe('the account', () => {
   test('a user with no class deletes their account from the class picker', async () => {
     const user = await createUser('Karol Wiśniewski');
     await openApp(user);
+    await expectText('Welcome to Skarbik');
 
+    await press('More actions');
     await press('Delete account');
     await confirmDeletion();
 

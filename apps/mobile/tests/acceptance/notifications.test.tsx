@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestAdapters } from './support/adapters';
-import { expectText, launchApp, openApp, press } from './support/app';
+import { enterText, expectText, launchApp, openApp, press } from './support/app';
 import { arrangeFamily, expectResponse, getLatestNotification, setSwitch } from './support/more';
 import {
   callApi,
@@ -13,7 +15,7 @@ import {
 
 /** A parent in 3B, whose second class has a new due. */
 async function arrangeDueInSecondClass() {
-  const { parent } = await arrangeFamily();
+  const { school, parent } = await arrangeFamily();
   const secondSchool = await createClass({ names: ['Maja Dąbrowska'] });
   await callApi(secondSchool.treasurer, 'PATCH', secondSchool.path, { version: 1, label: '7A' });
   await callApi(parent, 'POST', '/invitations/accept', {
@@ -21,7 +23,7 @@ async function arrangeDueInSecondClass() {
     childIds: [secondSchool.children[0].id],
   });
   await createDue(secondSchool, { title: 'Theatre', amounts: [35_00] });
-  return parent;
+  return { school, parent };
 }
 
 function createAdaptersWithPermission(permission) {
@@ -67,7 +69,7 @@ test('marking all as read clears every unread mark', async () => {
 });
 
 test('a notification of another class switches to that class and opens the due', async () => {
-  await openApp(await arrangeDueInSecondClass());
+  await openApp((await arrangeDueInSecondClass()).parent);
   await expectText('Class 3B');
   await press('More', 'tab');
   await press('Notifications');
@@ -79,8 +81,22 @@ test('a notification of another class switches to that class and opens the due',
   await expectText('Class 7A');
 });
 
+test('a push of another class does not discard a form with unsaved input', async () => {
+  const { parent, school } = await arrangeDueInSecondClass();
+  const notification = await getLatestNotification(parent);
+  const announcement = { id: randomUUID(), title: 'Costumes', body: 'Fairy tales' };
+  await callApi(school.treasurer, 'POST', `${school.path}/announcements`, announcement);
+  const { adapters } = await openApp(parent, { location: `/announcement/${announcement.id}` });
+  await enterText('Write a comment', 'We have a dragon');
+
+  await act(async () => adapters.push.tap(notification));
+
+  await expectText('This notification is about another class. Save or close the form first.');
+  expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('We have a dragon');
+});
+
 test('a push tapped while signed out opens its due after signing in', async () => {
-  const parent = await arrangeDueInSecondClass();
+  const { parent } = await arrangeDueInSecondClass();
   const adapters = createTestAdapters();
   adapters.push.tap(await getLatestNotification(parent));
 
@@ -105,7 +121,7 @@ test('a push that launches the app opens its due above the Dashboard', async () 
 });
 
 test("a push for someone else's class opens nothing", async () => {
-  const notification = await getLatestNotification(await arrangeDueInSecondClass());
+  const notification = await getLatestNotification((await arrangeDueInSecondClass()).parent);
   const { adapters } = await openApp((await createClass()).treasurer);
   await expectText('Class balance');
 

@@ -6,17 +6,15 @@ import { TextField } from '@/components/form/text-field';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Footer, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
-import { createTextSchema } from '@/lib/schemas';
 
+import { createDisplayNameSchema, getDisplayNameFieldProps } from './display-name';
 import { useUpdateProfile } from './use-session';
-
-export const DISPLAY_NAME_MAX_LENGTH = 70;
 
 /** Apple lets a user withhold their name, but a class has to know who paid or wrote. */
 export function NameScreen() {
   const { t } = useTranslation();
   const form = useAppForm({
-    schema: z.object({ displayName: createTextSchema(t, DISPLAY_NAME_MAX_LENGTH) }),
+    schema: z.object({ displayName: createDisplayNameSchema(t) }),
     defaultValues: { displayName: '' },
     save: useUpdateProfile(),
   });
@@ -25,11 +23,7 @@ export function NameScreen() {
       <ScrollBody>
         <TextField
           control={form.control}
-          name="displayName"
-          label={t('auth.name.label')}
-          hint={t('auth.name.hint')}
-          autoComplete="name"
-          autoCapitalize="words"
+          {...getDisplayNameFieldProps(t)}
           onSubmitEditing={form.submit}
         />
       </ScrollBody>

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -12,7 +12,7 @@ import { BusyOverlay } from '@/components/busy-overlay';
 import { Logo } from '@/components/logo';
 import { Notice } from '@/components/notice';
 import { RowContent } from '@/components/row';
-import { Column } from '@/components/stack';
+import { Column, Inline } from '@/components/stack';
 import { Caption, Text } from '@/components/text';
 import { IconTile } from '@/components/tile';
 import { useAction } from '@/lib/use-action';
@@ -21,12 +21,16 @@ import { radius, spacing } from '@/theme/tokens';
 import { createStyles, useTheme } from '@/theme/use-theme';
 
 import { GoogleButton } from './google-button';
+import { SignInIllustration } from './sign-in-illustration';
 
 const BENEFITS = [
   { key: 'qr', icon: 'qr-code-outline' },
   { key: 'balance', icon: 'wallet-outline' },
   { key: 'privacy', icon: 'lock-closed-outline' },
 ] as const;
+
+/** On a shorter screen the sign-in buttons need the illustration's space. */
+const ILLUSTRATION_MIN_SCREEN_HEIGHT = 740;
 
 function useSignIn() {
   const { adapters, api, session } = useServices();
@@ -62,6 +66,7 @@ export function SignInScreen() {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
   const { adapters, session } = useServices();
   const { AppleButton } = adapters.identity;
   const isExpired = useStore(session, (state) => state.isExpired);
@@ -74,13 +79,18 @@ export function SignInScreen() {
         colors={[colors.summaryStart, colors.summaryEnd]}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
-        style={[styles.hero, { paddingTop: insets.top + spacing.xxl }]}
+        style={[styles.hero, { paddingTop: insets.top + spacing.lg }]}
       >
-        <Logo size={84} color={colors.onSummary} />
-        <Text variant="amount" color="onSummary" role="heading">
-          Skarbik
-        </Text>
-        <Text color="onSummarySecondary">{t('auth.tagline')}</Text>
+        {height / fontScale >= ILLUSTRATION_MIN_SCREEN_HEIGHT && <SignInIllustration />}
+        <Column gap="xs">
+          <Inline gap="sm">
+            <Logo size={48} color={colors.onSummary} />
+            <Text variant="amount" color="onSummary" role="heading" maxFontSizeMultiplier={1.3}>
+              Skarbik
+            </Text>
+          </Inline>
+          <Text color="onSummarySecondary">{t('auth.tagline')}</Text>
+        </Column>
       </LinearGradient>
 
       <Column gap="xxl" style={[styles.body, { paddingBottom: insets.bottom + spacing.lg }]}>
@@ -112,7 +122,7 @@ const useStyles = createStyles((colors) => ({
   hero: {
     flexGrow: 1,
     justifyContent: 'flex-end',
-    gap: spacing.xs,
+    gap: spacing.lg,
     padding: spacing.xxl,
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,

@@ -1,6 +1,9 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/button';
@@ -74,6 +77,19 @@ export function AnnouncementScreen() {
   const query = useQuery(getAnnouncementQuery(scope, announcementId));
   const commentsQuery = useInfiniteQuery(getCommentsQuery(scope, announcementId));
   const refetchAll = () => Promise.all([query.refetch(), commentsQuery.refetch()]);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isScrollPending = useRef(false);
+
+  function requestScroll() {
+    isScrollPending.current = true;
+  }
+
+  /** The user's comment can be scrolled to only once the list has grown by it. */
+  function scrollToNewComment() {
+    if (!isScrollPending.current) return;
+    isScrollPending.current = false;
+    scrollRef.current?.scrollToEnd();
+  }
 
   return (
     <Screen
@@ -83,12 +99,14 @@ export function AnnouncementScreen() {
       <QueryGate query={query}>
         {(announcement) => (
           <>
-            <ScrollBody onRefresh={refetchAll}>
+            <ScrollBody ref={scrollRef} onRefresh={refetchAll}>
               <StaleDataNotice query={query} />
               <AnnouncementBody announcement={announcement} />
-              <Comments announcementId={announcementId} />
+              <View onLayout={scrollToNewComment}>
+                <Comments announcementId={announcementId} />
+              </View>
             </ScrollBody>
-            <CommentComposer announcement={announcement} />
+            <CommentComposer announcement={announcement} onSend={requestScroll} />
           </>
         )}
       </QueryGate>

@@ -16,7 +16,13 @@ import { useTheme } from '@/theme/use-theme';
 import { type CommentValues, createCommentSchema } from './schemas';
 import { useCreateComment } from './use-create-comment';
 
-export function CommentComposer({ announcement }: { announcement: Schemas['Announcement'] }) {
+interface CommentComposerProps {
+  announcement: Schemas['Announcement'];
+  /** Called before the comment appears in the list. */
+  onSend: () => void;
+}
+
+export function CommentComposer({ announcement, onSend }: CommentComposerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const fieldStyles = useFieldStyles();
@@ -30,6 +36,7 @@ export function CommentComposer({ announcement }: { announcement: Schemas['Annou
   useDiscardGuard(body !== '');
 
   async function sendComment() {
+    onSend();
     const status = await createComment(draft ? id : generateId(), body, { body });
     // What was typed while the comment was being sent stays in the field.
     setText((currentText) => currentText.replace(text, ''));

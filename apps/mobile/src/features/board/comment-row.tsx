@@ -73,7 +73,7 @@ function CommentMenu({ comment }: { comment: Comment }) {
       {editedComment && (
         <CommentSheet
           title={t('board.comments.edit')}
-          initialBody={editedComment.body}
+          initialText={editedComment.body}
           save={(body) => updateComment({ body, version: editedComment.version })}
           onClose={() => setEditedComment(undefined)}
         />

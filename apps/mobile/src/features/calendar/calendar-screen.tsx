@@ -108,7 +108,7 @@ export function CalendarScreen() {
               onChange={setView}
             />
             <UnsentRows records={useUnsentRecords('event', 'signUp')} />
-            {isMonthView && (
+            {isMonthView && !query.isLoadingError && (
               <MonthGrid
                 month={period.month}
                 events={query.data ?? []}

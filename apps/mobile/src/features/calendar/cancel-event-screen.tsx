@@ -2,13 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
 import { useWrite } from '@/api/use-write';
-import { Divider } from '@/components/card';
+import { Card, Divider } from '@/components/card';
 import { Form } from '@/components/form/form';
 import { AmountField } from '@/components/form/text-field';
 import { useAppForm } from '@/components/form/use-app-form';
@@ -44,8 +44,15 @@ function createRefundsSchema(t: TFunction) {
   return z.object({ refunds: z.array(refundSchema) });
 }
 
-function RefundTotal({ total, leftAmount }: { total: number; leftAmount: number }) {
+interface RefundTotalProps {
+  control: Control<z.input<ReturnType<typeof createRefundsSchema>>, unknown, unknown>;
+  leftAmount: number;
+}
+
+function RefundTotal({ control, leftAmount }: RefundTotalProps) {
   const { t } = useTranslation();
+  const refunds = useWatch({ control, name: 'refunds' });
+  const total = sumAmounts(refunds.map(({ refundAmount }) => parseAmountOrZero(refundAmount)));
   const amount = useFormat().formatAmount(Math.abs(leftAmount - total));
   const outcome = total > leftAmount ? 'fundBears' : 'fundKeeps';
   return (
@@ -92,8 +99,6 @@ function CancellationForm(props: { event: EventDetail; preview: Schemas['Cancell
       goBack();
     },
   });
-  const refunds = useWatch({ control: form.control, name: 'refunds' });
-  const total = sumAmounts(refunds.map(({ refundAmount }) => parseAmountOrZero(refundAmount)));
   const effect = event.linkedDue ? 'effectWithDue' : 'effect';
 
   return (
@@ -106,20 +111,21 @@ function CancellationForm(props: { event: EventDetail; preview: Schemas['Cancell
       {event.linkedDue && (
         <FinancesCard finances={preview.finances}>
           <Divider />
-          <RefundTotal total={total} leftAmount={preview.finances.leftAmount} />
+          <RefundTotal control={form.control} leftAmount={preview.finances.leftAmount} />
         </FinancesCard>
       )}
       {proposals.length > 0 && (
         <Section title={t('calendar.cancellation.refunds')}>
           <Caption>{t('calendar.cancellation.refundsHint')}</Caption>
           {proposals.map(({ childId, childName, paidAmount }, index) => (
-            <AmountField
-              key={childId}
-              control={form.control}
-              name={`refunds.${index}.refundAmount`}
-              label={childName}
-              hint={t('calendar.paid', { amount: formatAmount(paidAmount) })}
-            />
+            <Card key={childId}>
+              <AmountField
+                control={form.control}
+                name={`refunds.${index}.refundAmount`}
+                label={childName}
+                hint={t('calendar.paid', { amount: formatAmount(paidAmount) })}
+              />
+            </Card>
           ))}
         </Section>
       )}

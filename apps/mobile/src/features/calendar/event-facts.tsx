@@ -13,9 +13,8 @@ import { joinDetails } from '@/lib/text';
 import { useAction } from '@/lib/use-action';
 import { useAdapters } from '@/services/provider';
 
-import { DateTile } from './date-tile';
 import type { EventDetail } from './events';
-import { describeSchedule, describeSeats, formatDayAndTime } from './labels';
+import { describeSeats, formatDayAndTime } from './labels';
 
 function SeatsRow({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
@@ -79,12 +78,8 @@ function DeviceCalendarRow({ event }: { event: EventDetail }) {
 }
 
 export function EventFacts({ event }: { event: EventDetail }) {
-  const { t } = useTranslation();
-  const format = useFormat();
   return (
     <RowGroup>
-      <Row leading={<DateTile instant={event.start} />} {...describeSchedule(event, t, format)} />
-      {!!event.place && <Row leading={<IconTile icon="location-outline" />} title={event.place} />}
       {event.trip && !event.cancelled && <SeatsRow event={event} />}
       {event.linkedDue && <DueRow event={event} due={event.linkedDue} />}
       {!event.cancelled && !isPast(event.end) && <DeviceCalendarRow event={event} />}

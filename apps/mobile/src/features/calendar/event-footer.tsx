@@ -30,10 +30,11 @@ function ConfirmationFooter({ event }: { event: EventDetail }) {
     ({ state, waitingPosition }) => state === 'requested' && waitingPosition === null,
   );
   if (requests.length === 0) return null;
+  const names = requests.map(({ childName }) => childName).join(', ');
   return (
     <Footer>
       <Caption align="center" numberOfLines={2}>
-        {requests.map(({ childName }) => childName).join(', ')}
+        {t('calendar.trip.awaitingNames', { names })}
       </Caption>
       <Button
         icon="checkmark"

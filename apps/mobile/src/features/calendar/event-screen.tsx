@@ -17,6 +17,7 @@ import { useUnsentRecords } from '@/offline/use-unsent-records';
 import { EventFacts } from './event-facts';
 import { EventFooter } from './event-footer';
 import { EventMenu } from './event-menu';
+import { EventSummaryCard } from './event-summary-card';
 import type { EventDetail } from './events';
 import { FamilyRegistrations } from './family-registrations';
 import { FinancesCard } from './finances-card';
@@ -80,7 +81,7 @@ export function EventScreen() {
 
   return (
     <Screen
-      title={data?.title ?? t('calendar.event')}
+      title={data && data.type !== 'other' ? t(`calendar.types.${data.type}`) : t('calendar.event')}
       actions={data && isTreasurer && <EventMenu event={data} />}
     >
       <QueryView query={query}>
@@ -89,6 +90,7 @@ export function EventScreen() {
             {event.cancelled && <CancellationNotices event={event} />}
             {isTreasurer && <BilledWithdrawalNotices event={event} />}
             <UnsentRows records={unsentRecords} />
+            <EventSummaryCard event={event} />
             <EventFacts event={event} />
             {!!event.description && (
               <Card>

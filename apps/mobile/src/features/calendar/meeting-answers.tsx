@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { Badge } from '@/components/badge';
-import { RowGroup } from '@/components/card';
+import { Card, RowGroup } from '@/components/card';
+import { ProgressBar } from '@/components/progress-bar';
 import { Row } from '@/components/row';
 import { GroupLabel, Section } from '@/components/section';
 import { Inline } from '@/components/stack';
@@ -26,14 +27,17 @@ export function MeetingAnswers({ meeting }: { meeting: Schemas['MeetingDetail'] 
 
   return (
     <Section title={t('calendar.meeting.attendance')}>
-      <Inline gap="sm" wrap>
-        <Badge
-          icon="checkmark"
-          tone="success"
-          label={t('calendar.meeting.yesCount', { yesCount })}
-        />
-        <Badge icon="close" tone="neutral" label={t('calendar.meeting.noCount', { noCount })} />
-      </Inline>
+      <Card>
+        <ProgressBar value={yesCount} total={yesCount + noCount} />
+        <Inline gap="sm" justify="space-between" wrap>
+          <Badge
+            icon="checkmark"
+            tone="success"
+            label={t('calendar.meeting.yesCount', { yesCount })}
+          />
+          <Badge icon="close" tone="neutral" label={t('calendar.meeting.noCount', { noCount })} />
+        </Inline>
+      </Card>
       {groups.map(({ key, members }) => (
         <Fragment key={key}>
           <GroupLabel>{t(`calendar.meeting.groups.${key}`)}</GroupLabel>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/button';
-import { RowGroup } from '@/components/card';
 import { Column, Inline } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -15,6 +14,8 @@ import { EVENT_TYPE_STYLES, type EventSummary, filterEventsByDays } from './even
 import { formatMonth, getMonth, getMonthRange, listWeeks, shiftMonth } from './months';
 
 const MAX_DOT_COUNT = 3;
+/** Seven touch targets, the card's borders and the screen's padding. */
+const INSET_GRID_MIN_WIDTH = 7 * size.touchTarget + 2 + 2 * spacing.lg;
 
 interface DayCellProps {
   day: string;
@@ -80,66 +81,72 @@ export function MonthGrid({ month, selectedDay, onMonthChange, ...props }: Month
   const { t } = useTranslation();
   const { language } = useFormat();
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < INSET_GRID_MIN_WIDTH;
   const { firstDay, lastDay } = getMonthRange(month);
   const events = filterEventsByDays(props.events, firstDay, lastDay);
   return (
-    <RowGroup>
-      <Column gap="none" style={styles.grid}>
-        <Inline gap="none">
-          <Text variant="heading" role="heading" style={styles.title}>
-            {formatMonth(month, language)}
-          </Text>
-          <IconButton
-            label={t('calendar.previousMonth')}
-            icon="chevron-back"
-            onPress={() => onMonthChange(shiftMonth(month, -1))}
-          />
-          <IconButton
-            label={t('calendar.nextMonth')}
-            icon="chevron-forward"
-            onPress={() => onMonthChange(shiftMonth(month, 1))}
-          />
+    <Column gap="none" style={[styles.grid, isNarrow && styles.fullWidthGrid]}>
+      <Inline gap="none">
+        <Text variant="heading" role="heading" style={styles.title}>
+          {formatMonth(month, language)}
+        </Text>
+        <IconButton
+          label={t('calendar.previousMonth')}
+          icon="chevron-back"
+          onPress={() => onMonthChange(shiftMonth(month, -1))}
+        />
+        <IconButton
+          label={t('calendar.nextMonth')}
+          icon="chevron-forward"
+          onPress={() => onMonthChange(shiftMonth(month, 1))}
+        />
+      </Inline>
+      <Inline gap="none" aria-hidden>
+        {t('calendar.weekdays')
+          .split(' ')
+          .map((weekday) => (
+            <Text
+              key={weekday}
+              variant="label"
+              color="secondaryText"
+              align="center"
+              maxFontSizeMultiplier={1.3}
+              style={styles.weekday}
+            >
+              {weekday}
+            </Text>
+          ))}
+      </Inline>
+      {listWeeks(month).map((days) => (
+        <Inline key={days[0]} gap="none">
+          {days.map((day) =>
+            getMonth(day) === month ? (
+              <DayCell
+                key={day}
+                day={day}
+                events={filterEventsByDays(events, day, day)}
+                isSelected={day === selectedDay}
+                onPress={() => props.onDayChange(day === selectedDay ? undefined : day)}
+              />
+            ) : (
+              <View key={day} style={styles.cell} />
+            ),
+          )}
         </Inline>
-        <Inline gap="none" aria-hidden>
-          {t('calendar.weekdays')
-            .split(' ')
-            .map((weekday) => (
-              <Text
-                key={weekday}
-                variant="label"
-                color="secondaryText"
-                align="center"
-                maxFontSizeMultiplier={1.3}
-                style={styles.weekday}
-              >
-                {weekday}
-              </Text>
-            ))}
-        </Inline>
-        {listWeeks(month).map((days) => (
-          <Inline key={days[0]} gap="none">
-            {days.map((day) =>
-              getMonth(day) === month ? (
-                <DayCell
-                  key={day}
-                  day={day}
-                  events={filterEventsByDays(events, day, day)}
-                  isSelected={day === selectedDay}
-                  onPress={() => props.onDayChange(day === selectedDay ? undefined : day)}
-                />
-              ) : (
-                <View key={day} style={styles.cell} />
-              ),
-            )}
-          </Inline>
-        ))}
-      </Column>
-    </RowGroup>
+      ))}
+    </Column>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  grid: { paddingVertical: spacing.sm },
+  grid: {
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  fullWidthGrid: { marginHorizontal: -spacing.lg, paddingHorizontal: spacing.xs, borderRadius: 0 },
   title: { flex: 1, paddingLeft: spacing.lg },
   weekday: { flex: 1, paddingVertical: spacing.xs },
   cell: { flex: 1, minHeight: size.touchTarget, alignItems: 'center', justifyContent: 'center' },

@@ -1,18 +1,17 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { Form } from '@/components/form/form';
-import { AmountField, BankAccountField, TextField } from '@/components/form/text-field';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Notice } from '@/components/notice';
-import { Section } from '@/components/section';
 import { useToast } from '@/components/toast';
 import { useFormat } from '@/i18n/use-format';
 import { extractAccountDigits, formatBankAccount } from '@/lib/bank-account';
 import { goBack } from '@/lib/navigation';
 
+import { ClassMoneyFields, ClassNameFields } from './class-fields';
 import { createClassSchema } from './class-schema';
 import { useUpdateClass } from './use-update-class';
 
@@ -46,8 +45,7 @@ export function ClassDetailsForm({ details }: { details: Details }) {
       goBack();
     },
   });
-  const { control } = form;
-  const accountText = useWatch({ control, name: 'bankAccount' });
+  const accountText = useWatch({ control: form.control, name: 'bankAccount' });
   const isAccountChanged = extractAccountDigits(accountText) !== initialValues.bankAccount;
 
   return (
@@ -55,37 +53,19 @@ export function ClassDetailsForm({ details }: { details: Details }) {
       form={form}
       submitLabel={isAccountChanged ? t('classes.details.saveAndNotify') : t('common.save')}
     >
-      <TextField control={control} name="school" label={t('classes.fields.school')} />
-      <TextField
-        control={control}
-        name="label"
-        label={t('classes.fields.label')}
-        autoCapitalize="characters"
-      />
-      <Section title={t('classes.create.money')}>
-        <BankAccountField
-          control={control}
-          name="bankAccount"
-          label={t('classes.fields.bankAccount')}
+      <FormProvider {...form}>
+        <ClassNameFields />
+        <ClassMoneyFields
+          budgetHint={t('classes.details.startingBudgetHint')}
+          accountNotice={
+            <Notice
+              tone={isAccountChanged ? 'warning' : 'neutral'}
+              icon="shield-checkmark-outline"
+              message={t('classes.details.accountWarning')}
+            />
+          }
         />
-        <Notice
-          tone={isAccountChanged ? 'warning' : 'neutral'}
-          icon="shield-checkmark-outline"
-          message={t('classes.details.accountWarning')}
-        />
-        <TextField
-          control={control}
-          name="accountHolder"
-          label={t('classes.fields.accountHolder')}
-          autoCapitalize="words"
-        />
-        <AmountField
-          control={control}
-          name="startingBudget"
-          label={t('classes.fields.startingBudget')}
-          hint={t('classes.details.startingBudgetHint')}
-        />
-      </Section>
+      </FormProvider>
     </Form>
   );
 }

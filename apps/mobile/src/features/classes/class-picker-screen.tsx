@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { Button, IconButton } from '@/components/button';
+import { ActionMenu } from '@/components/action-sheet';
 import { RowGroup } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
+import { Icon } from '@/components/icon';
 import { QueryView } from '@/components/query-states';
 import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
@@ -14,25 +16,43 @@ import { joinDetails } from '@/lib/text';
 import { useServices } from '@/services/provider';
 
 import { ClassAvatar } from './class-avatar';
-import { useOpenClass } from './current-class';
+import { findCurrentClass, useOpenClass } from './current-class';
 import { getClassesQuery } from './queries';
+
+/** A user without a class cannot reach these actions under More. */
+function AccountMenu() {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  return (
+    <ActionMenu
+      title={t('more.groups.account')}
+      actions={[
+        { label: t('auth.signOut'), icon: 'log-out-outline', onPress: signOut },
+        {
+          label: t('more.deleteAccount.title'),
+          icon: 'person-remove-outline',
+          isDestructive: true,
+          onPress: () => router.push('/delete-account'),
+        },
+      ]}
+    />
+  );
+}
 
 export function ClassPickerScreen() {
   const { t } = useTranslation();
-  const query = useQuery(getClassesQuery(useServices().api));
+  const { api, preferences } = useServices();
+  const query = useQuery(getClassesQuery(api));
+  const selectedClassId = useStore(preferences, (state) => state.selectedClassId);
+  const currentClassId = findCurrentClass(query.data ?? [], selectedClassId)?.id;
   const openClass = useOpenClass();
-  const signOut = useSignOut();
   const hasClasses = !!query.data?.length;
 
   return (
     <Screen
       title={t('classes.picker.title')}
       hasBackButton={hasClasses}
-      actions={
-        !hasClasses && (
-          <IconButton label={t('auth.signOut')} icon="log-out-outline" onPress={signOut} />
-        )
-      }
+      actions={!hasClasses && <AccountMenu />}
     >
       <QueryView query={query}>
         {(classes) => (
@@ -51,6 +71,11 @@ export function ClassPickerScreen() {
                   leading={<ClassAvatar label={label} />}
                   title={t('classes.name', { label })}
                   subtitle={joinDetails(t(`classes.roles.${role}`), school, schoolYear)}
+                  trailing={
+                    id === currentClassId ? (
+                      <Icon name="checkmark-circle" color="primary" size={22} />
+                    ) : undefined
+                  }
                   onPress={() => openClass(id)}
                 />
               ))}
@@ -69,13 +94,6 @@ export function ClassPickerScreen() {
                 onPress={() => router.push('/join')}
               />
             </RowGroup>
-            {!hasClasses && (
-              <Button
-                variant="plain"
-                label={t('more.deleteAccount.title')}
-                onPress={() => router.push('/delete-account')}
-              />
-            )}
           </>
         )}
       </QueryView>

@@ -18,3 +18,5 @@ export function createClassSchema(t: TFunction) {
     children: createNameListSchema(t),
   });
 }
+
+export type ClassFormValues = z.input<ReturnType<typeof createClassSchema>>;

@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '@/api/use-write';
 import { Form } from '@/components/form/form';
-import { AmountField, BankAccountField, TextField } from '@/components/form/text-field';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
-import { Column, Inline } from '@/components/stack';
 import { useUser } from '@/features/auth/use-session';
 import { toChildInputs } from '@/features/children/name-list';
 import { NameListField } from '@/features/children/name-list-field';
 import { getCurrentSchoolYear } from '@/lib/dates';
 import { useNewId } from '@/lib/ids';
 
+import { ClassMoneyFields, ClassNameFields } from './class-fields';
 import { createClassSchema } from './class-schema';
 import { useOpenClass } from './current-class';
 
@@ -47,55 +47,20 @@ export function CreateClassScreen() {
       router.push({ pathname: '/children/add', params: { names: remainingNames.join('\n') } });
     },
   });
-  const { control } = form;
 
   return (
     <Screen title={t('classes.create.title')}>
       <Form form={form} submitLabel={t('classes.create.submit')}>
-        <TextField
-          control={control}
-          name="school"
-          label={t('classes.fields.school')}
-          placeholder={t('classes.fields.schoolPlaceholder')}
-        />
-        <Inline align="flex-start">
-          <Column grow>
-            <TextField
-              control={control}
-              name="label"
-              label={t('classes.fields.label')}
-              placeholder={t('classes.fields.labelPlaceholder')}
-              autoCapitalize="characters"
-            />
-          </Column>
-          <Column grow>
-            <TextField control={control} name="schoolYear" label={t('classes.fields.schoolYear')} />
-          </Column>
-        </Inline>
-
-        <Section title={t('classes.create.money')}>
-          <BankAccountField
-            control={control}
-            name="bankAccount"
-            label={t('classes.fields.bankAccount')}
-            hint={t('classes.fields.bankAccountHint')}
-          />
-          <TextField
-            control={control}
-            name="accountHolder"
-            label={t('classes.fields.accountHolder')}
-            autoCapitalize="words"
-          />
-          <AmountField
-            control={control}
-            name="startingBudget"
-            label={t('classes.fields.startingBudget')}
-            hint={t('classes.fields.startingBudgetHint')}
-          />
-        </Section>
-
+        <FormProvider {...form}>
+          <ClassNameFields hasSchoolYear />
+          <ClassMoneyFields budgetHint={t('classes.fields.startingBudgetHint')} />
+        </FormProvider>
         <Section title={t('children.title')}>
-          <NameListField control={control} name="children" batchSize={MAX_INITIAL_CHILD_COUNT} />
+          <NameListField
+            control={form.control}
+            name="children"
+            batchSize={MAX_INITIAL_CHILD_COUNT}
+          />
         </Section>
       </Form>
     </Screen>

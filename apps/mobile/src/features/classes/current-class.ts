@@ -21,6 +21,11 @@ export function useClassScope(): ClassScope {
   return { api: useServices().api, classId: useCurrentClass().id };
 }
 
+/** The selected class, or the first one if none is selected or the user has left it. */
+export function findCurrentClass(classes: SchoolClass[], selectedClassId: string | null) {
+  return classes.find(({ id }) => id === selectedClassId) ?? classes[0];
+}
+
 /** Makes a class the current one, and shows its Dashboard. */
 export function useOpenClass() {
   const { preferences } = useServices();

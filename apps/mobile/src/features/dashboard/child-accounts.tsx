@@ -6,10 +6,10 @@ import { RowGroup } from '@/components/card';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { Amount } from '@/components/text';
-import { Avatar, IconTile } from '@/components/tile';
+import { IconTile } from '@/components/tile';
 import { useCurrentClass } from '@/features/classes/current-class';
 
-const openAccount = (childId: string) => router.push(`/child/${childId}`);
+import { OwnChildRow } from './own-child-row';
 
 export function FamilyCredits({ credits }: { credits: Schemas['FamilyCredit'][] }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function FamilyCredits({ credits }: { credits: Schemas['FamilyCredit'][] 
           title={toRefund ? t('dashboard.toRefund') : t('dashboard.credit')}
           subtitle={childName}
           trailing={<Amount value={amount} color="success" />}
-          onPress={() => openAccount(childId)}
+          onPress={() => router.push(`/child/${childId}`)}
         />
       ))}
     </RowGroup>
@@ -36,14 +36,8 @@ export function ChildAccounts() {
   return (
     <Section title={t('dashboard.ownChildren', { count: ownChildren.length })}>
       <RowGroup>
-        {ownChildren.map(({ id, name }) => (
-          <Row
-            key={id}
-            leading={<Avatar name={name} />}
-            title={name}
-            subtitle={t('dashboard.childAccount')}
-            onPress={() => openAccount(id)}
-          />
+        {ownChildren.map((child) => (
+          <OwnChildRow key={child.id} child={child} />
         ))}
       </RowGroup>
     </Section>

@@ -49,8 +49,8 @@ export function TreasurerSummary({ balance, overview }: TreasurerSummaryProps) {
           />
         ))}
       </RowGroup>
-      <QuickActions />
       <SetupGuide overview={overview} />
+      <QuickActions />
     </>
   );
 }

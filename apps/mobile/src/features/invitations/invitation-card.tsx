@@ -8,14 +8,13 @@ import { ActionMenu } from '@/components/action-sheet';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { RowContent } from '@/components/row';
-import { Inline } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Column, Inline } from '@/components/stack';
+import { Caption, Text } from '@/components/text';
 import { IconTile } from '@/components/tile';
 import { useCurrentClass } from '@/features/classes/current-class';
 import { ROLE_ICONS } from '@/features/classes/roles';
 import { useFormat } from '@/i18n/use-format';
 import { getWarsawDay } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
 import { useAction, useConfirm } from '@/lib/use-action';
 import { useAdapters } from '@/services/provider';
 
@@ -59,10 +58,7 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
         title={
           childName ? t('invitations.forChild', { childName }) : t(`invitations.forRole.${role}`)
         }
-        subtitle={joinDetails(
-          t('invitations.validUntil', { day: formatDay(getWarsawDay(expiresAt)) }),
-          t('invitations.usesLeft', { count: usesLeft }),
-        )}
+        subtitle={t('invitations.validUntil', { day: formatDay(getWarsawDay(expiresAt)) })}
         trailing={
           <ActionMenu
             title={code}
@@ -82,12 +78,14 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
           />
         }
       />
-      <Text variant="title" align="center" selectable>
-        {code}
-      </Text>
+      <Column gap="none">
+        <Text variant="title" align="center" selectable>
+          {code}
+        </Text>
+        <Caption align="center">{t('invitations.usesLeft', { count: usesLeft })}</Caption>
+      </Column>
       <Inline gap="sm">
         <Button
-          grow
           variant="outline"
           icon="copy-outline"
           label={t('common.copy')}

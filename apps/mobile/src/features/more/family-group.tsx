@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/card';
 import { Row } from '@/components/row';
 import { GroupLabel } from '@/components/section';
-import { Avatar, IconTile } from '@/components/tile';
+import { IconTile } from '@/components/tile';
 import { useCurrentClass } from '@/features/classes/current-class';
+import { OwnChildRow } from '@/features/dashboard/own-child-row';
 
 export function FamilyGroup() {
   const { t } = useTranslation();
@@ -19,14 +20,8 @@ export function FamilyGroup() {
     <>
       <GroupLabel>{t('more.groups.family')}</GroupLabel>
       <RowGroup>
-        {ownChildren.map(({ id, name }) => (
-          <Row
-            key={id}
-            leading={<Avatar name={name} />}
-            title={name}
-            subtitle={t('more.family.childHint')}
-            onPress={() => router.push(`/child/${id}`)}
-          />
+        {ownChildren.map((child) => (
+          <OwnChildRow key={child.id} child={child} />
         ))}
         {pendingChildCount > 0 && (
           <Row

@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,8 +7,9 @@ import { Column } from '@/components/stack';
 import { Caption, Text } from '@/components/text';
 import { IconTile } from '@/components/tile';
 import { useFormat } from '@/i18n/use-format';
-import { getToday, getWarsawDay, TIME_ZONE } from '@/lib/dates';
+import { getToday, getWarsawDay } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
+import { formatWarsawTime } from '@/lib/wall-time';
 import { radius } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 
@@ -32,7 +32,7 @@ export function NotificationRow({ notification, showsClass, onPress }: Notificat
   const dayText = day === getToday() ? t('common.today') : formatDay(day);
   const details = joinDetails(
     showsClass && t('classes.name', { label: classLabel }),
-    `${dayText}, ${formatInTimeZone(createdAt, TIME_ZONE, 'HH:mm')}`,
+    `${dayText}, ${formatWarsawTime(createdAt)}`,
   );
 
   return (

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
+import { usePreventRemoveContext } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 
 import { CLASSES_KEY } from '@/api/query-client';
 import type { SchoolClass } from '@/api/types';
 import { useWrite } from '@/api/use-write';
 import { useToast } from '@/components/toast';
-import { useOpenClass } from '@/features/classes/current-class';
+import { findCurrentClass, useOpenClass } from '@/features/classes/current-class';
 import { useServices } from '@/services/provider';
 
 import { getKindDetails } from './kinds';
@@ -25,6 +26,8 @@ export function useOpenNotification() {
   const openClass = useOpenClass();
   const showToast = useToast();
   const write = useWrite();
+  const { preventedRoutes } = usePreventRemoveContext();
+  const hasUnsavedInput = Object.values(preventedRoutes).some((route) => route.preventRemove);
 
   async function markRead(notificationId: string) {
     await write('post', '/notifications/{notificationId}/read', { ids: { notificationId } });
@@ -36,9 +39,11 @@ export function useOpenNotification() {
     const schoolClass = classes.find(({ id }) => id === classId);
     if (!schoolClass) return showToast(t('common.notFound.message'), 'error');
 
-    const { selectedClassId } = preferences.getState();
-    const currentClass = classes.find(({ id }) => id === selectedClassId) ?? classes[0];
-    if (schoolClass !== currentClass) openClass(classId);
+    if (schoolClass !== findCurrentClass(classes, preferences.getState().selectedClassId)) {
+      // Switching unmounts the current class's screens, which bypasses their discard guards.
+      if (hasUnsavedInput) return showToast(t('notifications.unsavedForm'), 'error');
+      openClass(classId);
+    }
     router.push(getKindDetails(kind).getRoute(recordId, schoolClass));
     // Without a connection the record opens from the cache, and the notification stays unread.
     markRead(notificationId).catch(() => undefined);

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { QueryGate } from '@/components/query-states';
 import { Screen } from '@/components/screen';
-import { CurrentClassContext } from '@/features/classes/current-class';
+import { CurrentClassContext, findCurrentClass } from '@/features/classes/current-class';
 import { getClassesQuery } from '@/features/classes/queries';
 import { ClassPrefetch } from '@/features/offline/prefetch';
 import { useServices } from '@/services/provider';
@@ -27,7 +27,7 @@ export function ClassLayout() {
     );
   }
 
-  const schoolClass = classes.find(({ id }) => id === selectedClassId) ?? classes[0];
+  const schoolClass = findCurrentClass(classes, selectedClassId);
   if (!schoolClass) return <Redirect href="/classes" />;
   return (
     <CurrentClassContext key={schoolClass.id} value={schoolClass}>

@@ -37,10 +37,16 @@ function SessionGate() {
   if (!user) return <SignInScreen />;
   if (!user.displayName) return <NameScreen />;
   return (
-    <>
-      <Stack screenOptions={stackOptions} />
-      <LiveUpdates />
-    </>
+    <Stack
+      screenOptions={stackOptions}
+      // Inside the navigator, a tapped push can see whether a form has unsaved input.
+      layout={({ children }) => (
+        <>
+          {children}
+          <LiveUpdates />
+        </>
+      )}
+    />
   );
 }
 

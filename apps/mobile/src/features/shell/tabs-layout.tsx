@@ -2,14 +2,16 @@ import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '@/components/tab-bar';
-import { listVisibleTabs } from '@/config/tabs';
+import { isTabVisible, TABS } from '@/config/tabs';
 import { useCurrentClass } from '@/features/classes/current-class';
 import { UnsentNoticeLayout } from '@/features/offline/unsent-notice';
 
 function RoleTabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const selectedRoute = state.routes[state.index]?.name;
-  const items = listVisibleTabs(useCurrentClass()).map(({ route, icon, selectedIcon }) => ({
+  const schoolClass = useCurrentClass();
+  const visibleTabs = TABS.filter((tab) => isTabVisible(tab, schoolClass));
+  const items = visibleTabs.map(({ route, icon, selectedIcon }) => ({
     label: t(`common.tabs.${route}`),
     icon: route === selectedRoute ? selectedIcon : icon,
     isSelected: route === selectedRoute,
@@ -18,10 +20,18 @@ function RoleTabBar({ state, navigation }: BottomTabBarProps) {
   return <TabBar items={items} />;
 }
 
+/** A tab that the role may not see leads to the Dashboard, also while it is open. */
 export function TabsLayout() {
+  const schoolClass = useCurrentClass();
   return (
     <UnsentNoticeLayout>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <RoleTabBar {...props} />} />
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <RoleTabBar {...props} />}>
+        {TABS.map((tab) => (
+          <Tabs.Protected key={tab.route} guard={isTabVisible(tab, schoolClass)}>
+            <Tabs.Screen name={tab.route} />
+          </Tabs.Protected>
+        ))}
+      </Tabs>
     </UnsentNoticeLayout>
   );
 }
