@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, expectText, openApp, press } from './support/app';
 import { arrangeFamily, expectResponse, getLatestNotification, setSwitch } from './support/more';
@@ -75,6 +75,32 @@ describe('the class', () => {
     await setSwitch('Parents see expenses', true);
 
     await expectResponse(parent, '/classes', [{ permissions: { canSeeExpenses: true } }]);
+  });
+
+  test('a switch moved while another is saving is saved too', async () => {
+    const school = await createClass();
+    await openApp(school.treasurer, { location: '/class-settings' });
+    const switches = await screen.findAllByLabelText(/^(Parents see|Teachers can post)/);
+
+    act(() => switches.forEach((control) => fireEvent(control, 'valueChange', true)));
+
+    await expectResponse(school.treasurer, '/classes', [
+      { settings: { parentsSeeExpenses: true, parentsSeeAllPayments: true, teacherCanPost: true } },
+    ]);
+  });
+
+  test('a treasurer links their own child from More', async () => {
+    const school = await createClass();
+    await openApp(school.treasurer, { location: '/more' });
+
+    await press('Add your child');
+    await press('Child: Choose');
+    await press('Zofia Kowalska');
+    await press('Save');
+
+    await expectResponse(school.treasurer, '/classes', [
+      { ownChildren: [{ name: 'Zofia Kowalska' }] },
+    ]);
   });
 
   test("hiding expenses returns a parent's open Expenses tab to the Dashboard", async () => {

@@ -95,7 +95,7 @@ test('confirming all requests leaves out those beyond the capacity', async () =>
 
   await press('Confirm 2 sign-ups');
 
-  await expectText('2 of 2 seats');
+  await expectText('2 of 2 seats taken');
   expect(await listRegistrationStates(school, trip)).toEqual([
     'confirmed',
     'confirmed',

@@ -32,7 +32,9 @@ function AnnouncementBody({ announcement }: { announcement: Schemas['Announcemen
       <Text variant="heading" role="heading" selectable>
         {announcement.title}
       </Text>
-      <Text selectable>{announcement.body}</Text>
+      <Text selectable dataDetectorType="link">
+        {announcement.body}
+      </Text>
       <AttachmentList attachments={announcement.attachments} />
     </Card>
   );

@@ -97,7 +97,9 @@ export function CommentRow({ comment }: { comment: Comment }) {
           </Column>
           {(comment.canEdit || comment.canDelete) && <CommentMenu comment={comment} />}
         </Inline>
-        <Text selectable>{comment.body}</Text>
+        <Text selectable dataDetectorType="link">
+          {comment.body}
+        </Text>
       </Column>
     </Inline>
   );

@@ -18,11 +18,12 @@ import { describeSeats, formatDayAndTime } from './labels';
 
 function SeatsRow({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
+  const seats = describeSeats(event, t);
   const deadline = formatDayAndTime(event.signupDeadline ?? event.start, useFormat());
   return (
     <Row
       leading={<IconTile icon="people-outline" />}
-      title={describeSeats(event, t)}
+      title={event.capacity === null ? seats : t('calendar.trip.takenSeats', { seats })}
       subtitle={
         event.isSignUpOpen ? t('calendar.trip.openUntil', { deadline }) : t('calendar.trip.closed')
       }

@@ -6,6 +6,7 @@ import { Badge } from '@/components/badge';
 import { Row } from '@/components/row';
 import { useIsTreasurer } from '@/features/classes/current-class';
 import { useFormat } from '@/i18n/use-format';
+import { getFirstName } from '@/lib/text';
 
 import { AnswerBadge, RegistrationBadge } from './badges';
 import { DateTile } from './date-tile';
@@ -19,7 +20,9 @@ function useEventBadge(event: EventSummary): ReactNode {
   const isTreasurer = useIsTreasurer();
   const { answer, isPending } = useOwnAnswer(event);
   const registrations = event.familyRegistrations.filter(isActiveRegistration);
-  const registration = registrations.find(({ state }) => state === 'requested') ?? registrations[0];
+  const confirmedNames = registrations
+    .filter(({ state }) => state === 'confirmed')
+    .map(({ childName }) => getFirstName(childName));
 
   if (event.cancelled) {
     return <Badge icon="close-circle" tone="danger" label={t('calendar.cancelled')} />;
@@ -33,7 +36,14 @@ function useEventBadge(event: EventSummary): ReactNode {
     const label = t('calendar.trip.requestCount', { count: event.requestedCount });
     return <Badge icon="hourglass-outline" tone="info" label={label} />;
   }
-  return registration && <RegistrationBadge state={registration.state} />;
+  if (confirmedNames.length > 0 && confirmedNames.length < registrations.length) {
+    const label = t('calendar.trip.confirmedNames', {
+      count: confirmedNames.length,
+      names: confirmedNames.join(', '),
+    });
+    return <Badge icon="checkmark-circle" tone="success" label={label} />;
+  }
+  return registrations[0] && <RegistrationBadge state={registrations[0].state} />;
 }
 
 export function EventRow({ event }: { event: EventSummary }) {

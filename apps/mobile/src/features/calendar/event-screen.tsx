@@ -94,7 +94,9 @@ export function EventScreen() {
             <EventFacts event={event} />
             {!!event.description && (
               <Card>
-                <Text selectable>{event.description}</Text>
+                <Text selectable dataDetectorType="link">
+                  {event.description}
+                </Text>
               </Card>
             )}
             <AttachmentList attachments={event.attachments} />

@@ -16,32 +16,42 @@ type Settings = SchoolClass['settings'];
 
 const SETTING_NAMES = ['parentsSeeExpenses', 'parentsSeeAllPayments', 'teacherCanPost'] as const;
 
-export function ClassSettingsScreen() {
+interface SettingSwitchProps {
+  name: keyof Settings;
+  save: (change: Partial<Settings>) => Promise<void>;
+}
+
+/** Moves at once, and returns to the saved value if the write fails. */
+function SettingSwitch({ name, save }: SettingSwitchProps) {
   const { t } = useTranslation();
   const { settings } = useCurrentClass();
   const { isBusy, runAction } = useAction();
-  const updateClass = useUpdateClass();
-  const [lastChange, setLastChange] = useState<Partial<Settings>>();
-  // A switch moves at once, and returns to the saved value if the write fails.
-  const shownSettings = isBusy ? { ...settings, ...lastChange } : settings;
+  const [pendingValue, setPendingValue] = useState(false);
 
-  async function saveChange(change: Partial<Settings>) {
-    setLastChange(change);
-    await updateClass(change);
+  function saveSetting(isOn: boolean) {
+    setPendingValue(isOn);
+    return save({ [name]: isOn });
   }
 
+  return (
+    <SwitchRow
+      title={t(`classes.settings.${name}.title`)}
+      subtitle={t(`classes.settings.${name}.hint`)}
+      isOn={isBusy ? pendingValue : settings[name]}
+      onChange={(isOn) => runAction(() => saveSetting(isOn), t('common.saved'))}
+    />
+  );
+}
+
+export function ClassSettingsScreen() {
+  const { t } = useTranslation();
+  const updateClass = useUpdateClass();
   return (
     <Screen title={t('classes.settings.title')}>
       <ScrollBody>
         <RowGroup>
           {SETTING_NAMES.map((name) => (
-            <SwitchRow
-              key={name}
-              title={t(`classes.settings.${name}.title`)}
-              subtitle={t(`classes.settings.${name}.hint`)}
-              isOn={shownSettings[name]}
-              onChange={(isOn) => runAction(() => saveChange({ [name]: isOn }), t('common.saved'))}
-            />
+            <SettingSwitch key={name} name={name} save={updateClass} />
           ))}
         </RowGroup>
         <Notice icon="lock-closed-outline" message={t('classes.settings.privacy')} />

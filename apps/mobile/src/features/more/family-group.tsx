@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/card';
@@ -8,9 +9,12 @@ import { IconTile } from '@/components/tile';
 import { useCurrentClass } from '@/features/classes/current-class';
 import { OwnChildRow } from '@/features/dashboard/own-child-row';
 
+import { LinkChildSheet } from './link-child-sheet';
+
 export function FamilyGroup() {
   const { t } = useTranslation();
-  const { role, ownChildren, pendingChildCount } = useCurrentClass();
+  const { membershipId, role, ownChildren, pendingChildCount } = useCurrentClass();
+  const [isLinking, setIsLinking] = useState(false);
   const hasChildren = ownChildren.length > 0;
   if (role === 'teacher' && !hasChildren && pendingChildCount === 0) return null;
 
@@ -33,9 +37,17 @@ export function FamilyGroup() {
           leading={<IconTile icon="add" tone="neutral" />}
           title={hasChildren ? t('more.family.addAnother') : t('more.family.add')}
           subtitle={isTreasurer ? t('more.family.pickHint') : t('more.family.codeHint')}
-          onPress={() => router.push(isTreasurer ? '/children' : '/join')}
+          onPress={() => (isTreasurer ? setIsLinking(true) : router.push('/join'))}
         />
       </RowGroup>
+      {isLinking && (
+        <LinkChildSheet
+          membershipId={membershipId}
+          linkedChildIds={ownChildren.map((child) => child.id)}
+          hint={t('more.family.linkHint')}
+          onClose={() => setIsLinking(false)}
+        />
+      )}
     </>
   );
 }

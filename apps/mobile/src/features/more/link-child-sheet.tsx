@@ -12,9 +12,19 @@ import { useToast } from '@/components/toast';
 import { getChildrenQuery, listChildOptions } from '@/features/children/queries';
 import { useClassScope } from '@/features/classes/current-class';
 
-import type { Member } from './queries';
+interface LinkChildSheetProps {
+  membershipId: string;
+  linkedChildIds: string[];
+  hint: string;
+  onClose: () => void;
+}
 
-export function LinkChildSheet({ member, onClose }: { member: Member; onClose: () => void }) {
+export function LinkChildSheet({
+  membershipId,
+  linkedChildIds,
+  hint,
+  onClose,
+}: LinkChildSheetProps) {
   const { t } = useTranslation();
   const query = useQuery(getChildrenQuery(useClassScope()));
   const showToast = useToast();
@@ -24,7 +34,7 @@ export function LinkChildSheet({ member, onClose }: { member: Member; onClose: (
     defaultValues: { childId: '' },
     save: ({ childId }) =>
       write('post', '/classes/{classId}/child-links', {
-        body: { childId, membershipId: member.id },
+        body: { childId, membershipId },
       }),
     onSaved() {
       showToast(t('children.links.approved'));
@@ -32,7 +42,7 @@ export function LinkChildSheet({ member, onClose }: { member: Member; onClose: (
     },
   });
   const options = listChildOptions(query.data ?? []).filter(
-    (option) => !member.childLinks.some((link) => link.childId === option.value),
+    (option) => !linkedChildIds.includes(option.value),
   );
 
   return (
@@ -49,7 +59,7 @@ export function LinkChildSheet({ member, onClose }: { member: Member; onClose: (
           control={form.control}
           name="childId"
           label={t('more.members.child')}
-          hint={t('more.members.linkHint', { displayName: member.displayName })}
+          hint={hint}
           options={options}
         />
       )}

@@ -111,7 +111,14 @@ export function MemberSheet({ member, isOpen, onClose }: MemberSheetProps) {
           },
         ]}
       />
-      {isLinking && <LinkChildSheet member={member} onClose={() => setIsLinking(false)} />}
+      {isLinking && (
+        <LinkChildSheet
+          membershipId={member.id}
+          linkedChildIds={member.childLinks.map((link) => link.childId)}
+          hint={t('more.members.linkHint', { displayName })}
+          onClose={() => setIsLinking(false)}
+        />
+      )}
     </>
   );
 }
