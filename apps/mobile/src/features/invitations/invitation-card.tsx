@@ -8,7 +8,7 @@ import { ActionMenu } from '@/components/action-sheet';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { RowContent } from '@/components/row';
-import { Column, Inline } from '@/components/stack';
+import { Column } from '@/components/stack';
 import { Caption, Text } from '@/components/text';
 import { IconTile } from '@/components/tile';
 import { useCurrentClass } from '@/features/classes/current-class';
@@ -84,7 +84,7 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
         </Text>
         <Caption align="center">{t('invitations.usesLeft', { count: usesLeft })}</Caption>
       </Column>
-      <Inline gap="sm">
+      <Column gap="sm">
         <Button
           variant="outline"
           icon="copy-outline"
@@ -92,13 +92,12 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
           onPress={() => runAction(() => Clipboard.setStringAsync(code), t('common.copied'))}
         />
         <Button
-          grow
           variant="tonal"
           icon="share-outline"
           label={t('common.share')}
           onPress={() => runAction(shareInvitation)}
         />
-      </Inline>
+      </Column>
       {isMailing && <MailInvitationSheet invitationId={id} onClose={() => setIsMailing(false)} />}
     </Card>
   );
