@@ -68,7 +68,7 @@ test('a new class collects its first payment', async () => {
   await press(parent, 'Dołącz do klasy');
   await press(parent, /^Zapłać$/);
   const payload = await decodeVisibleQr(parent);
-  await press(parent, /^Zapłacone/);
+  await press(parent, /^Zgłoś wpłatę/);
   await press(parent, 'Tak, zgłoś wpłatę');
   await parent.getByText('Wpłata zgłoszona').waitFor();
 

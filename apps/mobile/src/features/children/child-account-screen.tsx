@@ -27,7 +27,7 @@ import { ChildMenu } from './child-menu';
 import { CreditCard } from './credit-card';
 import { GuardiansSection } from './guardians-section';
 import { getChildAccountQuery } from './queries';
-import { listUnpaidInstallments } from './unpaid-installments';
+import { listOpenInstallments } from './unpaid-installments';
 
 type Account = Schemas['ChildAccount'];
 
@@ -93,7 +93,6 @@ function AccountContent({ account }: { account: Account }) {
         <SummaryDetails
           figures={[
             { label: t('children.account.paid'), amount: summary.paidAmount },
-            { label: t('ledger.credit'), amount: summary.credit },
             { label: t('children.account.refunded'), amount: summary.refundedAmount },
           ]}
         />
@@ -121,7 +120,7 @@ function AccountFooter({ account }: { account: Account }) {
   const { t } = useTranslation();
   const isTreasurer = useIsTreasurer();
   const { childId, active } = account.summary;
-  const canPay = listUnpaidInstallments(account).some(({ dueStatus }) => dueStatus === 'open');
+  const canPay = listOpenInstallments(account).length > 0;
   if (isTreasurer && (active || canPay)) {
     const recordPayment = () => router.push({ pathname: '/payment/new', params: { childId } });
     return (

@@ -11,6 +11,7 @@ import { useAction } from '@/lib/use-action';
 
 import { DeactivateChildSheet } from './deactivate-child-sheet';
 import { RenameChildSheet } from './rename-child-sheet';
+import { listOpenInstallments } from './unpaid-installments';
 
 export function ChildMenu({ account }: { account: Schemas['ChildAccount'] }) {
   const { t } = useTranslation();
@@ -20,7 +21,8 @@ export function ChildMenu({ account }: { account: Schemas['ChildAccount'] }) {
   const [openSheet, setOpenSheet] = useState<'rename' | 'payout' | 'deactivate' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const child = account.summary;
-  const documentActions = useChildDocuments(child.childId);
+  const [statementAction, slipAction] = useChildDocuments(child.childId);
+  const hasPayableInstallment = listOpenInstallments(account).length > 0;
 
   const reactivateChild = () =>
     write('post', '/classes/{classId}/children/{childId}/reactivate', {
@@ -57,7 +59,11 @@ export function ChildMenu({ account }: { account: Schemas['ChildAccount'] }) {
     <>
       <ActionMenu
         title={child.childName}
-        actions={[...documentActions, ...(isTreasurer ? treasurerActions : [])]}
+        actions={[
+          statementAction ?? false,
+          hasPayableInstallment && (slipAction ?? false),
+          ...(isTreasurer ? treasurerActions : []),
+        ]}
       />
       {openSheet === 'rename' && <RenameChildSheet child={child} onClose={closeSheet} />}
       {openSheet === 'payout' && <RefundSheet kind="payout" child={child} onClose={closeSheet} />}

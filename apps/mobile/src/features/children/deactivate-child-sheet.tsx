@@ -12,7 +12,7 @@ import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
 import { useFormat } from '@/i18n/use-format';
 
-import { listUnpaidInstallments, sumSelected, toInstallmentOption } from './unpaid-installments';
+import { listOpenInstallments, sumSelected, toInstallmentOption } from './unpaid-installments';
 
 interface DeactivateChildSheetProps {
   account: Schemas['ChildAccount'];
@@ -25,7 +25,7 @@ export function DeactivateChildSheet({ account, onClose }: DeactivateChildSheetP
   const showToast = useToast();
   const write = useWrite();
   const { childId, childName, credit } = account.summary;
-  const installments = listUnpaidInstallments(account).filter((item) => item.dueStatus === 'open');
+  const installments = listOpenInstallments(account);
   const form = useAppForm({
     schema: z.object({ waivedInstallmentIds: z.array(z.string()) }),
     defaultValues: { waivedInstallmentIds: [] },

@@ -29,6 +29,11 @@ export function listUnpaidInstallments(account: Schemas['ChildAccount']): Unpaid
     .sort((first, second) => first.dueDate.localeCompare(second.dueDate));
 }
 
+/** Return the unpaid installments of open dues. */
+export function listOpenInstallments(account: Schemas['ChildAccount']): UnpaidInstallment[] {
+  return listUnpaidInstallments(account).filter(({ dueStatus }) => dueStatus === 'open');
+}
+
 export function sumSelected(installments: UnpaidInstallment[], selectedIds: string[]): number {
   const selectedInstallments = installments.filter(({ id }) => selectedIds.includes(id));
   return sumAmounts(selectedInstallments.map(({ remainingAmount }) => remainingAmount));

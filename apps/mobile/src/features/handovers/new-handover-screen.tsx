@@ -33,6 +33,8 @@ import {
 } from './handover-form-values';
 import { PartyFields } from './party-fields';
 
+const isFuture = (day: string) => day > getToday();
+
 interface FormWithTotalProps {
   form: FormStatus & { control: Control<HandoverFormValues, unknown, unknown> };
   submitLabel: string;
@@ -94,7 +96,10 @@ function HandoverForm({ classDebts }: { classDebts: ClassDebts }) {
         draft: form.getValues(),
       }),
     onSaved(status) {
-      showSaveStatus(status, t('common.saved'));
+      showSaveStatus(
+        status,
+        isFuture(form.getValues('date')) ? t('handovers.scheduled') : t('handovers.accepted'),
+      );
       if (status === 'pending') goBack();
       else router.replace({ pathname: '/handover/[handoverId]', params: { handoverId: id } });
     },
@@ -106,7 +111,10 @@ function HandoverForm({ classDebts }: { classDebts: ClassDebts }) {
     name: 'payments',
     compute: (payments) => payments.map((payment) => payment.childId),
   });
-  const isScheduled = useWatch({ control, name: 'date' }) > getToday();
+  const isScheduled = isFuture(useWatch({ control, name: 'date' }));
+  const canAddSibling =
+    childIds.every(Boolean) &&
+    children.some((child) => child.active && !childIds.includes(child.id));
   const resetGiver = (childId: string) =>
     form.setValue('giverMembershipId', getDefaultGiver(childId));
 
@@ -133,7 +141,7 @@ function HandoverForm({ classDebts }: { classDebts: ClassDebts }) {
           </Fragment>
         ))}
         <FieldError message={form.formState.errors.payments?.message} />
-        {childIds.every(Boolean) && (
+        {canAddSibling && (
           <Button
             label={t('handovers.addSibling')}
             icon="person-add-outline"
