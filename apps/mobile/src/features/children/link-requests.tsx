@@ -37,7 +37,6 @@ function LinkRequestCard({ child, link }: { child: Child; link: Schemas['ChildLi
         <Button
           grow
           variant="tonal"
-          icon="checkmark"
           label={t('children.links.approve')}
           isDisabled={isBusy}
           onPress={() => runAction(approveLink, t('children.links.approved'))}

@@ -54,7 +54,6 @@ export function ClaimCard({ claim, onConfirm, onCorrect, onReject }: ClaimCardPr
         <Button grow variant="outline" label={t('payments.claims.reject')} onPress={onReject} />
         <Button
           grow
-          icon="checkmark"
           label={t('payments.claims.confirm')}
           isBusy={isBusy}
           onPress={() => runAction(onConfirm)}
