@@ -30,6 +30,8 @@ export function BalanceChart({ summary }: { summary: Schemas['ReportSummary'] })
   const { months, openingBalance } = summary;
 
   const balances = [openingBalance, ...months.map(({ balance }) => balance)];
+  if (balances.every((balance) => balance === 0)) return null;
+
   const { start, step, sectionCount } = buildAxis(balances);
   const spacing = (width - 2 * EDGE_SPACING) / months.length;
   const labelInterval = Math.ceil(MONTH_LABEL_WIDTH / spacing);

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -16,6 +17,7 @@ import { QueryGate } from '@/components/query-states';
 import { CheckRow, Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
+import { StaleDataNotice } from '@/components/stale-data-notice';
 import { SummaryFigure } from '@/components/summary-figure';
 import { Caption } from '@/components/text';
 import { IconTile } from '@/components/tile';
@@ -35,7 +37,13 @@ import { getNextYearQuery } from './queries';
 
 const LABEL_MAX_LENGTH = 20;
 
-function NextYearForm({ preview, debts }: { preview: Schemas['NextYearPreview']; debts: Debt[] }) {
+interface NextYearFormProps {
+  preview: Schemas['NextYearPreview'];
+  debts: Debt[];
+  notice: ReactNode;
+}
+
+function NextYearForm({ preview, debts, notice }: NextYearFormProps) {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
   const write = useWrite();
@@ -119,6 +127,7 @@ function NextYearForm({ preview, debts }: { preview: Schemas['NextYearPreview'];
       form={{ ...form, submit: confirmAndSubmit }}
       submitLabel={t('reports.nextYear.submit', { schoolYear })}
     >
+      {notice}
       <SummaryCard>
         <SummaryFigure
           label={t('reports.nextYear.balance', { schoolYear })}
@@ -198,7 +207,13 @@ export function NextYearScreen() {
       <QueryGate query={previewQuery}>
         {(preview) => (
           <QueryGate query={debtsQuery}>
-            {({ debts }) => <NextYearForm preview={preview} debts={debts} />}
+            {({ debts }) => (
+              <NextYearForm
+                preview={preview}
+                debts={debts}
+                notice={<StaleDataNotice query={previewQuery} />}
+              />
+            )}
           </QueryGate>
         )}
       </QueryGate>
