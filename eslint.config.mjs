@@ -1,13 +1,13 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { plugin as typescript } from 'typescript-eslint';
 
 export default defineConfig([
   globalIgnores(['**/.venv', '**/.expo', '**/dist', 'apps/mobile/src/api/schema.d.ts']),
   expo,
   {
     files: ['**/*.ts', '**/*.tsx'],
-    plugins: { typescript: typescript.plugin },
+    plugins: { typescript },
     rules: {
       'typescript/no-explicit-any': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -49,7 +49,7 @@ async function saveBothSchemes(page: Page, scene: Scene, state: string): Promise
   }
 }
 
-async function usePhone(
+async function captureOnPhone(
   preview: Preview,
   scene: Scene,
   options: PhoneOptions,
@@ -76,7 +76,7 @@ async function captureStates(preview: Preview, scene: Scene, route: string): Pro
   ];
   for (const [state, options] of states) {
     if (!options || !isSelected(state)) continue;
-    await usePhone(preview, scene, { path: route, ...options }, async (page) => {
+    await captureOnPhone(preview, scene, { path: route, ...options }, async (page) => {
       if (state === 'loading') await page.getByRole('heading').first().waitFor();
       else await waitForContent(page);
       await saveBothSchemes(page, scene, state);
@@ -86,7 +86,7 @@ async function captureStates(preview: Preview, scene: Scene, route: string): Pro
 
 async function captureScene(preview: Preview, scene: Scene): Promise<void> {
   let newRoute: string | undefined;
-  await usePhone(preview, scene, {}, async (page) => {
+  await captureOnPhone(preview, scene, {}, async (page) => {
     await scene.arrange?.(page);
     await waitForContent(page);
     const { pathname, search } = new URL(page.url());
@@ -114,7 +114,7 @@ async function captureScene(preview: Preview, scene: Scene): Promise<void> {
 
   if (isSelected('small')) {
     const options = { screen: 'small', interceptApi: answerWithLongestValues } as const;
-    await usePhone(preview, scene, options, async (page) => {
+    await captureOnPhone(preview, scene, options, async (page) => {
       await scene.arrange?.(page);
       await waitForContent(page);
       await saveScreenshot(page, scene, 'small');

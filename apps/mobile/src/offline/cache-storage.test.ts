@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'node:crypto';
 
-
 import { ApiError, NetworkError } from '@/api/errors';
 import { createQueryClient, getClassKey } from '@/api/query-client';
 

@@ -1,7 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
-
 import { createTestAdapters } from './support/adapters';
 import { enterText, expectText, launchApp, openApp, press } from './support/app';
 import { arrangeFamily, expectResponse, getLatestNotification, setSwitch } from './support/more';
