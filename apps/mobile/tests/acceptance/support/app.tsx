@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
+import { routingQueue } from 'expo-router/build/global-state/routingQueue';
 import { getMockContext } from 'expo-router/testing-library';
 import { Modal, Platform } from 'react-native';
 
@@ -10,6 +11,10 @@ import { ServicesProvider } from '@/services/provider';
 
 import { createTestAdapters } from './adapters';
 import { setConnected } from '../../network';
+
+const routes = getMockContext('./app');
+// With a cold cache, transforming every screen takes minutes, which must not count against a test.
+routes.keys().forEach((key) => routes(key));
 
 beforeEach(async () => {
   // A real server answers at any time, so updates outside act() are expected here.
@@ -23,10 +28,12 @@ export async function setOnline(isOnline) {
 }
 
 export function launchApp({ adapters = createTestAdapters(), location = '/' } = {}) {
+  // The router's queue is global, and has no public reset. A real restart would empty it.
+  routingQueue.queue = [];
   const services = createServices(adapters);
   render(
     <ServicesProvider services={services}>
-      <ExpoRoot context={getMockContext('./app')} location={location} />
+      <ExpoRoot context={routes} location={location} />
     </ServicesProvider>,
   );
   return { adapters, services };
