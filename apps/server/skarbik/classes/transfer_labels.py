@@ -12,8 +12,6 @@ from skarbik.classes.models import TRANSFER_LABEL_MAX_LENGTH, Child
 # Replaces a first name of under two letters, which could be misread as a due code such as "D2".
 FALLBACK_FIRST_NAME = "Dziecko"
 MAX_SURNAME_LETTER_COUNT = 4
-# The limit of the title field in a transfer's QR code.
-MAX_GENERATED_TITLE_LENGTH = 32
 
 
 def split_name(name: str) -> tuple[str, str]:

@@ -6,6 +6,8 @@ from typing import TypeVar
 from django.utils.translation import get_language
 
 MAX_AMOUNT = 99_999_999
+# The limit of the title field in a transfer's QR code.
+MAX_GENERATED_TITLE_LENGTH = 32
 
 NO_BREAK_SPACE = "\u00a0"
 

@@ -5,7 +5,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 
 from skarbik.billing.models import Due, Installment
-from skarbik.classes.transfer_labels import MAX_GENERATED_TITLE_LENGTH
+from skarbik.common.money import MAX_GENERATED_TITLE_LENGTH
 
 MAX_RECIPIENT_LENGTH = 20
 DISALLOWED_CHARACTERS = re.compile(r"[^A-Za-z0-9ĄĆĘŁŃÓŚŹŻąćęłńóśźż ,./-]")

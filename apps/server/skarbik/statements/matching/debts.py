@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
 from dataclasses import replace
 
-from skarbik.classes.transfer_labels import MAX_GENERATED_TITLE_LENGTH
+from skarbik.common.money import MAX_GENERATED_TITLE_LENGTH
 from skarbik.statements.matching.titles import Title, format_codes
 from skarbik.statements.matching.types import ChildEntry, Debt, Share
 
