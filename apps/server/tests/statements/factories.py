@@ -4,6 +4,7 @@ from pathlib import Path
 from django.core.files.uploadedfile import SimpleUploadedFile
 from openpyxl import Workbook
 
+from skarbik.reports.balance import get_balance
 from tests.client import create_client
 from tests.factories import get_day
 
@@ -77,3 +78,12 @@ def import_rows(school, *rows):
     response = post_bookings(school, preview_bookings(school, *rows))
     assert response.status_code == 201, response.json()
     return response.json()
+
+
+def get_inflow(school):
+    return get_balance(school.load_class()).inflow
+
+
+def import_income(school, row):
+    [transfer] = request_preview(school, row)["transfers"]
+    return post_bookings(school, [build_booking(transfer, kind="income", incomeTitle="Fair")])

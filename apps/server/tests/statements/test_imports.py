@@ -3,96 +3,32 @@ from uuid import uuid4
 
 import pytest
 from django.core import serializers
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from skarbik.api.models import IdempotencyRecord
 from skarbik.billing.models import Income, Payment
-from skarbik.billing.services.corrections import void_payment
-from skarbik.billing.services.refunds import record_refund
 from skarbik.classes.models import AuditEntry
 from skarbik.common.body_limit import JSON_BODY_LIMIT
-from skarbik.reports.balance import get_balance
 from skarbik.statements.models import ImportedTransfer, StatementImport
 from skarbik.statements.services.senders import anonymize_senders
-from tests.client import create_client, run_concurrently
+from tests.client import run_concurrently
 from tests.factories import (
     create_school,
     get_day,
     list_paid_amounts,
-    make_children,
     make_claim,
     make_due,
-    make_member,
     make_payment,
 )
 from tests.statements.factories import (
     build_booking,
     build_row,
-    build_upload,
+    get_inflow,
+    import_income,
     import_rows,
     post_bookings,
     preview_bookings,
     request_preview,
 )
-
-
-@pytest.fixture
-def due(school):
-    return make_due(school)
-
-
-def get_inflow(school):
-    return get_balance(school.load_class()).inflow
-
-
-def post_undo(school, statement_id):
-    url = f"{school.url}/statements/{statement_id}/undo"
-    return create_client(school.treasurer).post(url, {"reason": "Wrong account"}, "json")
-
-
-def import_income(school, row):
-    [transfer] = request_preview(school, row)["transfers"]
-    return post_bookings(school, [build_booking(transfer, kind="income", incomeTitle="Fair")])
-
-
-def test_preview_names_child_and_installment(school, due):
-    row = build_row("D1 R2 Antoni", "60,00", sender="TOMASZ BĄK UL. LIPOWA 4")
-
-    preview = request_preview(school, row, build_row("Zakup", "-5,00"))
-
-    [transfer] = preview["transfers"]
-    [share] = transfer["proposal"]["shares"]
-    assert (transfer["senderName"], transfer["proposal"]["confidence"]) == ("TOMASZ BĄK", "exact")
-    assert (share["childName"], share["installments"][0]["index"]) == ("Antoni Bąk", 2)
-    assert preview["outgoingCount"] == 1
-
-
-def test_preview_stores_nothing(school, due):
-    client = create_client(school.treasurer)
-    upload = build_upload(build_row("D1 Antoni", "120"))
-
-    with CaptureQueriesContext(connection) as queries:
-        client.post(
-            f"{school.url}/statements/preview",
-            upload,
-            "multipart",
-            headers={"Idempotency-Key": str(uuid4())},
-        )
-
-    writes = [query["sql"] for query in queries if query["sql"].startswith(("INSERT", "UPDATE"))]
-    assert [sql for sql in writes if "cache_entry" not in sql] == []
-
-
-def test_unreadable_file_is_a_field_error_in_users_language(school):
-    client = create_client(school.treasurer, language="pl")
-
-    response = client.post(
-        f"{school.url}/statements/preview", build_upload(build_row("D1", "x")), "multipart"
-    )
-
-    assert response.status_code == 400
-    assert response.json()["fields"]["file"].startswith("Nie można odczytać wiersza 2")
 
 
 def test_import_books_payment_on_transfer_date(school, due):
@@ -293,61 +229,6 @@ def test_confirmed_sender_suggests_same_child(school, due):
     )
 
 
-def test_undo_voids_payments_and_claims_and_offers_transfers_again(school, due):
-    make_claim(school.parent, school.children[0], due, 120_00)
-    rows = [build_row("D1 Antoni", "120"), build_row("D1 Zofia", "120")]
-
-    post_undo(school, import_rows(school, *rows)["id"])
-
-    assert list(Payment.objects.values_list("state", "reason")) == [("voided", "Wrong account")] * 2
-    assert len(preview_bookings(school, *rows)) == 2
-
-
-def test_undo_voids_income(school):
-    post_undo(school, import_income(school, build_row("Kiermasz", "310,50")).json()["id"])
-
-    assert Income.objects.get().voided
-
-
-def test_undo_keeps_linked_payment(school, due):
-    make_payment(school, school.children[0], due, 120_00)
-
-    post_undo(school, import_rows(school, build_row("D1 Antoni", "120"))["id"])
-
-    assert get_inflow(school) == 120_00
-
-
-def test_undo_skips_payment_that_is_already_voided(school, due):
-    result = import_rows(school, build_row("D1 Antoni", "120"))
-    void_payment(membership=school.treasurer, payment_id=Payment.objects.get().id, reason="Error")
-
-    assert post_undo(school, result["id"]).status_code == 204
-
-
-def test_second_undo_is_refused(school, due):
-    result = import_rows(school, build_row("D1 Antoni", "120"))
-    post_undo(school, result["id"])
-
-    assert post_undo(school, result["id"]).json()["code"] == "already_undone"
-
-
-def test_undo_is_refused_whole_when_money_was_refunded(school, due):
-    result = import_rows(school, build_row("D1 Antoni", "120"), build_row("D1 Zofia", "150"))
-    record_refund(
-        membership=school.treasurer,
-        id=uuid4(),
-        child_id=school.children[2].id,
-        kind="refund",
-        amount=30_00,
-        date=get_day(),
-        method="transfer",
-    )
-
-    response = post_undo(school, result["id"])
-
-    assert (response.json()["code"], get_inflow(school)) == ("payment_refunded", 270_00)
-
-
 def test_anonymizing_blanks_users_name_and_senders_for_their_child(school, due):
     school.parent.user.display_name = "Ewa Żak"
     import_rows(
@@ -361,46 +242,3 @@ def test_anonymizing_blanks_users_name_and_senders_for_their_child(school, due):
 
     names = ImportedTransfer.objects.values_list("sender_name", flat=True)
     assert sorted(names) == ["", "", "HALINA MAZUR"]
-
-
-@pytest.mark.parametrize("import_count", [1, 4])
-def test_list_has_constant_query_count(school, due, django_assert_num_queries, import_count):
-    for index in range(import_count):
-        import_rows(school, build_row("Antoni Bąk", "10", day_offset=-index))
-    client = create_client(school.treasurer)
-
-    with django_assert_num_queries(3):
-        assert len(client.get(f"{school.url}/statements").json()["results"]) == import_count
-
-
-@pytest.mark.parametrize("transfer_count", [1, 28])
-def test_booking_has_constant_query_count(school, django_assert_num_queries, transfer_count):
-    children = make_children(school.treasurer, ["Ola Lis"] * transfer_count)
-    make_due(school)
-    rows = [build_row(f"D1 {child.transfer_label}", "120") for child in children]
-    body = {"transfers": preview_bookings(school, *rows)}
-    client = create_client(school.treasurer)
-
-    with django_assert_num_queries(21):
-        response = client.post(f"{school.url}/statements", body, "json")
-
-    assert response.json()["bookedCount"] == transfer_count
-
-
-@pytest.mark.parametrize(("claim_count", "expected_query_count"), [(1, 25), (28, 79)])
-def test_each_further_claim_adds_only_its_notification_queries(
-    school, django_assert_num_queries, claim_count, expected_query_count
-):
-    children = make_children(school.treasurer, ["Ola Lis"] * claim_count)
-    due = make_due(school)
-    for child in children:
-        make_claim(make_member(school.load_class(), children=[child]), child, due, 120_00)
-    rows = [build_row(f"D1 {child.transfer_label}", "120") for child in children]
-    body = {"transfers": preview_bookings(school, *rows)}
-    client = create_client(school.treasurer)
-
-    with django_assert_num_queries(expected_query_count):
-        response = client.post(f"{school.url}/statements", body, "json")
-
-    assert response.json()["bookedAmount"] == claim_count * 120_00
-    assert list_paid_amounts(children[-1], due) == [60_00, 60_00]
