@@ -1,8 +1,7 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import uuid4
 
-from django.utils import timezone
-
+from dev.seed.dates import call_at, get_instant
 from dev.seed.people import People
 from skarbik.board.services import post_announcement, post_comment
 from skarbik.classes.models import Membership, SchoolClass
@@ -15,21 +14,28 @@ def add_announcement(
     *,
     title: str,
     body: str,
-    age: timedelta,
+    posted_at: datetime,
     comments: list[tuple[Membership, str]],
     pinned: bool = False,
 ) -> None:
-    announcement = post_announcement(
-        membership=author, id=uuid4(), title=title, body=body, pinned=pinned
+    announcement = call_at(
+        posted_at,
+        post_announcement,
+        membership=author,
+        id=uuid4(),
+        title=title,
+        body=body,
+        pinned=pinned,
     )
-    announcement.created_at = timezone.now() - age
-    announcement.save(update_fields=["created_at"])
     for index, (commenter, text) in enumerate(comments, 1):
-        comment = post_comment(
-            membership=commenter, announcement_id=announcement.id, id=uuid4(), body=text
+        call_at(
+            posted_at + index * COMMENT_INTERVAL,
+            post_comment,
+            membership=commenter,
+            announcement_id=announcement.id,
+            id=uuid4(),
+            body=text,
         )
-        comment.created_at = announcement.created_at + index * COMMENT_INTERVAL
-        comment.save(update_fields=["created_at"])
 
 
 def seed_board(people: People) -> None:
@@ -42,7 +48,7 @@ def seed_board(people: People) -> None:
             "kodu QR, a po przelewie zgłoście wpłatę.\n\n"
             "Gotówkę przyjmuję na zebraniach i zawsze wystawiam pokwitowanie."
         ),
-        age=timedelta(days=21),
+        posted_at=get_instant(-21, 19, 12),
         pinned=True,
         comments=[
             (people.guardians["Maja Lis"], "Czy za bliźniaczki można zapłacić jednym przelewem?"),
@@ -56,7 +62,7 @@ def seed_board(people: People) -> None:
             "Będziemy omawiać „Dzieci z Bullerbyn”. W szkolnej bibliotece jest 15 egzemplarzy, "
             "więc zachęcam do wymieniania się książkami."
         ),
-        age=timedelta(days=4),
+        posted_at=get_instant(-4, 14, 35),
         comments=[(people.guardians["Jan Wójcik"], "Mamy w domu dwie sztuki, chętnie pożyczymy.")],
     )
     add_announcement(
@@ -66,7 +72,7 @@ def seed_board(people: People) -> None:
             "Tematem balu są postacie z bajek. Nie trzeba niczego kupować: jeśli macie stroje, "
             "z których dzieci wyrosły, napiszcie w komentarzu."
         ),
-        age=timedelta(days=1),
+        posted_at=get_instant(-1, 17, 48),
         comments=[
             (people.guardians["Zofia Kowalska"], "Oddamy strój Pippi, rozmiar 128."),
             (people.guardians["Antoni Bąk"], "U nas czeka smok i dwa kapelusze pirackie."),

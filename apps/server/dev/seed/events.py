@@ -1,10 +1,8 @@
 from collections.abc import Iterable
-from datetime import datetime, time
+from datetime import datetime, timedelta
 from uuid import uuid4
 
-from django.utils import timezone
-
-from dev.seed.dates import get_day
+from dev.seed.dates import call_at, get_instant
 from dev.seed.people import People
 from skarbik.billing.models import AddedBy
 from skarbik.events.models import AttendanceAnswer, Event, EventType
@@ -12,15 +10,17 @@ from skarbik.events.services.attendance import set_attendance
 from skarbik.events.services.events import create_event
 from skarbik.events.services.registrations import confirm_registrations, sign_up_children
 
-
-def get_instant(day_offset: int, hour: int, minute: int = 0) -> datetime:
-    return timezone.make_aware(datetime.combine(get_day(day_offset), time(hour, minute)))
+SIGN_UP_INTERVAL = timedelta(hours=2, minutes=23)
 
 
-def add_sign_ups(people: People, trip: Event, child_names: Iterable[str]) -> None:
+def add_sign_ups(
+    people: People, trip: Event, child_names: Iterable[str], *, start: datetime
+) -> None:
     """The treasurer signs up the children whose families do not use the app."""
-    for name in child_names:
-        sign_up_children(
+    for index, name in enumerate(child_names, 1):
+        call_at(
+            start + index * SIGN_UP_INTERVAL,
+            sign_up_children,
             membership=people.guardians.get(name, people.treasurer),
             event_id=trip.id,
             registrations=[{"id": uuid4(), "child_id": people.children[name].id}],
@@ -31,8 +31,12 @@ def confirm_participants(people: People, trip: Event) -> None:
     """Confirm the children whom the trip's due already bills, so that no amount owed changes."""
     assert trip.linked_due is not None
     participants = trip.linked_due.participants.filter(removed=False).order_by("child__name")
-    add_sign_ups(people, trip, participants.values_list("child__name", flat=True))
-    confirm_registrations(
+    add_sign_ups(
+        people, trip, participants.values_list("child__name", flat=True), start=trip.created_at
+    )
+    call_at(
+        trip.created_at + timedelta(days=4),
+        confirm_registrations,
         membership=people.treasurer,
         event_id=trip.id,
         registration_ids=[registration.id for registration in trip.registrations.all()],
@@ -40,7 +44,9 @@ def confirm_participants(people: People, trip: Event) -> None:
 
 
 def add_meeting(people: People) -> None:
-    meeting = create_event(
+    meeting = call_at(
+        get_instant(-3, 12, 10),
+        create_event,
         membership=people.treasurer,
         id=uuid4(),
         type=EventType.MEETING,
@@ -54,12 +60,20 @@ def add_meeting(people: People) -> None:
     absent_names = {"Ignacy Król", "Leon Majewski", "Nikodem Stępień"}
     for name, guardian in list(people.guardians.items())[7:]:
         answer = AttendanceAnswer.NO if name in absent_names else AttendanceAnswer.YES
-        set_attendance(membership=guardian, event_id=meeting.id, answer=answer)
+        call_at(
+            get_instant(-2, 19),
+            set_attendance,
+            membership=guardian,
+            event_id=meeting.id,
+            answer=answer,
+        )
 
 
 def add_theatre_trip(people: People) -> None:
     due = people.treasurer.school_class.dues.get(title="Teatr Miniatura")
-    trip = create_event(
+    trip = call_at(
+        get_instant(-14, 18, 45),
+        create_event,
         membership=people.treasurer,
         id=uuid4(),
         type=EventType.TRIP,
@@ -75,12 +89,14 @@ def add_theatre_trip(people: People) -> None:
     confirm_participants(people, trip)
     # As if each had joined by confirmation, so that a withdrawal removes an unpaid charge.
     due.participants.update(added_by=AddedBy.TRIP_CONFIRM)
-    add_sign_ups(people, trip, ["Leon Majewski", "Ignacy Król"])
+    add_sign_ups(people, trip, ["Leon Majewski", "Ignacy Król"], start=get_instant(-2, 15))
 
 
 def add_residential_trip(people: People) -> None:
     due = people.treasurer.school_class.dues.get(title="Zielona szkoła")
-    trip = create_event(
+    trip = call_at(
+        get_instant(-40, 20, 30),
+        create_event,
         membership=people.treasurer,
         id=uuid4(),
         type=EventType.TRIP,
@@ -96,7 +112,9 @@ def add_residential_trip(people: People) -> None:
 
 
 def seed_events(people: People) -> None:
-    create_event(
+    call_at(
+        get_instant(-26, 17, 20),
+        create_event,
         membership=people.treasurer,
         id=uuid4(),
         type=EventType.OTHER,
@@ -106,7 +124,9 @@ def seed_events(people: People) -> None:
         place="pracownia plastyczna",
     )
     add_residential_trip(people)
-    create_event(
+    call_at(
+        get_instant(-7, 20, 55),
+        create_event,
         membership=people.treasurer,
         id=uuid4(),
         type=EventType.OTHER,

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from django.core.files.base import ContentFile
 
-from dev.seed.dates import get_day
+from dev.seed.dates import call_at, get_day, get_instant
 from dev.seed.documents import draw_invoice, draw_till_receipt
 from dev.seed.people import People
 from skarbik.expenses.models import ExpenseCategory
@@ -24,11 +24,17 @@ def add_expense(
 ) -> None:
     """`items` maps each purchase to its amount. With a `seller`, their document is attached."""
     day = get_day(day_offset)
+    recorded_at = get_instant(day_offset, 16, 25)
     file_keys = []
     if seller:
         document = draw_document(seller=seller, day=day, items=items)
-        file_keys.append(upload_file(membership=people.treasurer, id=uuid4(), file=document).id)
-    record_expense(
+        file = call_at(
+            recorded_at, upload_file, membership=people.treasurer, id=uuid4(), file=document
+        )
+        file_keys.append(file.id)
+    call_at(
+        recorded_at,
+        record_expense,
         membership=people.treasurer,
         id=uuid4(),
         title=title,

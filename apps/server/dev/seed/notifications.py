@@ -6,7 +6,7 @@ UNREAD_COUNT = 3
 
 
 def mark_older_notifications_read() -> None:
-    """Seeding notifies of every record at once, so leave each user only the newest unread."""
+    """Leave each user only their newest UNREAD_COUNT notifications unread."""
     for user in User.objects.all():
         older_ids = user.notifications.order_by("-created_at").values("id")[UNREAD_COUNT:]
         user.notifications.filter(id__in=older_ids).update(read_at=timezone.now())

@@ -1,17 +1,20 @@
 from dataclasses import dataclass
+from datetime import timedelta
 from uuid import uuid4
 
 from anyascii import anyascii
 
-from dev.seed.dates import get_school_year
+from dev.seed.dates import call_at, get_instant, get_school_year
 from skarbik.accounts.models import AuthProvider, User
 from skarbik.classes.models import Child, Invitation, Membership, Role
 from skarbik.classes.services.classes import create_class
-from skarbik.classes.services.invitations import create_invitation
+from skarbik.classes.services.invitations import DEFAULT_VALID_DAY_COUNT, create_invitation
 from skarbik.workflows.child_links import link_child
 from skarbik.workflows.join_class import join_class
 
 PARENT_INVITATION_CODE = "KWTA3HEJ"
+CLASS_AGE_DAYS = 112
+JOIN_INTERVAL = timedelta(hours=2, minutes=41)
 
 # Each child and their guardian; None is a family that does not use the app.
 GUARDIAN_NAMES = {
@@ -75,7 +78,10 @@ def create_user(display_name: str) -> User:
 
 
 def seed_people() -> People:
-    treasurer = create_class(
+    created_at = get_instant(-CLASS_AGE_DAYS, 18)
+    treasurer = call_at(
+        created_at,
+        create_class,
         user=create_user("Anna Nowak"),
         id=uuid4(),
         school="SP 12 w Gdańsku",
@@ -87,32 +93,55 @@ def seed_people() -> People:
         children=[{"id": uuid4(), "name": name} for name in GUARDIAN_NAMES],
     )
     children = {child.name: child for child in treasurer.school_class.children.all()}
-    link_child(
-        membership=treasurer, child_id=children["Franciszek Nowak"].id, membership_id=treasurer.id
+    call_at(
+        created_at + timedelta(minutes=5),
+        link_child,
+        membership=treasurer,
+        child_id=children["Franciszek Nowak"].id,
+        membership_id=treasurer.id,
     )
 
-    invitation = create_invitation(membership=treasurer, id=uuid4(), role=Role.PARENT)
+    invitation = call_at(
+        created_at,
+        create_invitation,
+        membership=treasurer,
+        id=uuid4(),
+        role=Role.PARENT,
+        valid_day_count=CLASS_AGE_DAYS + DEFAULT_VALID_DAY_COUNT,
+    )
     Invitation.objects.filter(id=invitation.id).update(code=PARENT_INVITATION_CODE)
     members = {"Anna Nowak": treasurer}
     for guardian_name in dict.fromkeys(GUARDIAN_NAMES.values()):
         if guardian_name and guardian_name not in members:
             names = [name for name in children if GUARDIAN_NAMES[name] == guardian_name]
-            members[guardian_name] = join_class(
+            members[guardian_name] = call_at(
+                created_at + len(members) * JOIN_INTERVAL,
+                join_class,
                 user=create_user(guardian_name),
                 code=PARENT_INVITATION_CODE,
                 child_ids=[children[name].id for name in names],
             )
 
     # A second guardian, whose link waits for approval.
-    join_class(
+    call_at(
+        get_instant(-2, 7, 52),
+        join_class,
         user=create_user("Robert Cieślak"),
         code=PARENT_INVITATION_CODE,
         child_ids=[children["Hanna Cieślak"].id],
     )
-    teacher_code = create_invitation(membership=treasurer, id=uuid4(), role=Role.TEACHER).code
+    teacher_code = call_at(
+        created_at, create_invitation, membership=treasurer, id=uuid4(), role=Role.TEACHER
+    ).code
+    teacher = call_at(
+        created_at + timedelta(hours=20),
+        join_class,
+        user=create_user("Barbara Zielińska"),
+        code=teacher_code,
+    )
     return People(
         treasurer=treasurer,
-        teacher=join_class(user=create_user("Barbara Zielińska"), code=teacher_code),
+        teacher=teacher,
         children=children,
         guardians={
             child_name: members[guardian_name]
