@@ -1,3 +1,4 @@
+from functools import partial
 from json import JSONDecodeError
 from unittest.mock import Mock
 from urllib.parse import parse_qsl
@@ -29,9 +30,10 @@ CLAIMS = {
 
 @pytest.fixture(autouse=True)
 def fetch_keys(monkeypatch, provider_http):
-    key_client = jwt.PyJWKClient(apple.key_client.uri)
+    key_client = jwt.PyJWKClient(apple.apple_key_client.uri)
     key_client.fetch_data = Mock(return_value=export_key_set())
-    monkeypatch.setattr(apple, "key_client", key_client)
+    verifier = partial(apple.verify_apple_credential, key_client=key_client)
+    monkeypatch.setattr(apple, "verify_apple_credential", verifier)
     return key_client.fetch_data
 
 

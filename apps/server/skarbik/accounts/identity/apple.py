@@ -22,10 +22,12 @@ logger = logging.getLogger(__name__)
 
 APPLE_URL = "https://appleid.apple.com"
 
-key_client = jwt.PyJWKClient(f"{APPLE_URL}/auth/keys", timeout=PROVIDER_TIMEOUT_SECONDS)
+apple_key_client = jwt.PyJWKClient(f"{APPLE_URL}/auth/keys", timeout=PROVIDER_TIMEOUT_SECONDS)
 
 
-def verify_apple_credential(credential: Credential) -> Identity:
+def verify_apple_credential(
+    credential: Credential, key_client: jwt.PyJWKClient = apple_key_client
+) -> Identity:
     try:
         claims = jwt.decode(
             credential.identity_token,

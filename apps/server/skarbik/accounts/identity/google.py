@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from functools import partial
 from json import JSONDecodeError
 
@@ -20,12 +21,14 @@ from skarbik.accounts.identity.types import (
 from skarbik.accounts.models import AuthProvider
 
 # CacheControl keeps Google's certificates for as long as their response headers allow.
-certificate_request = partial(
+cached_request = partial(
     Request(session=CacheControl(requests.Session())), timeout=PROVIDER_TIMEOUT_SECONDS
 )
 
 
-def verify_google_credential(credential: Credential) -> Identity:
+def verify_google_credential(
+    credential: Credential, certificate_request: Callable[..., object] = cached_request
+) -> Identity:
     try:
         claims = id_token.verify_oauth2_token(  # type: ignore[no-untyped-call]
             credential.identity_token,
