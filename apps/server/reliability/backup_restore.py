@@ -10,7 +10,7 @@ from typing import Any
 
 from dev.sandbox import Environment, create_environment, run_api, run_worker
 from dev.services import run_postgres, run_redis
-from reliability.checks import Checks
+from reliability.checks import Checks, run_checks
 from reliability.client import Client, sign_in
 from reliability.receipts import is_receipt_readable, wait_for_receipts
 
@@ -44,7 +44,7 @@ def fetch_snapshot(client: Client, class_path: str) -> dict[str, Any]:
     }
 
 
-def check_backup_restore(checks: Checks, backup_directory: str, redis_url: str) -> None:
+def compare_restored_server(checks: Checks, backup_directory: str, redis_url: str) -> None:
     with (
         run_postgres() as postgres,
         create_environment(DATABASE_URL=postgres.url, REDIS_URL=redis_url) as environment,
@@ -75,8 +75,10 @@ def check_backup_restore(checks: Checks, backup_directory: str, redis_url: str) 
             )
 
 
-if __name__ == "__main__":
-    results = Checks()
+def check_backup_restore(checks: Checks) -> None:
     with TemporaryDirectory() as directory, run_redis() as redis:
-        check_backup_restore(results, directory, redis.url)
-    results.exit_on_failure()
+        compare_restored_server(checks, directory, redis.url)
+
+
+if __name__ == "__main__":
+    run_checks(check_backup_restore)

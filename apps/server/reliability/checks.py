@@ -1,4 +1,5 @@
 import sys
+from collections.abc import Callable
 
 
 class Checks:
@@ -17,6 +18,10 @@ class Checks:
     def expect_below(self, description: str, actual: float, limit: float) -> None:
         self.expect_equal(f"{description}: {actual:.2f}, limit {limit:g}", actual < limit, True)
 
-    def exit_on_failure(self) -> None:
-        if self.failure_count:
-            sys.exit(f"{self.failure_count} checks failed")
+
+def run_checks(script: Callable[[Checks], None]) -> None:
+    """Run `script`, and exit with an error if any of its checks failed."""
+    checks = Checks()
+    script(checks)
+    if checks.failure_count:
+        sys.exit(f"{checks.failure_count} checks failed")

@@ -21,7 +21,7 @@ import requests
 from dev.sandbox import create_environment, get_free_port, run_api_process, run_module, run_worker
 from dev.services import run_postgres, run_redis, wait_until
 from dev.settings import TIME_ZONE
-from reliability.checks import Checks
+from reliability.checks import Checks, run_checks
 from reliability.client import Client, sign_in
 from reliability.receipts import is_receipt_readable, wait_for_receipts
 
@@ -181,6 +181,4 @@ def check_crash_recovery(checks: Checks) -> None:
 
 
 if __name__ == "__main__":
-    results = Checks()
-    check_crash_recovery(results)
-    results.exit_on_failure()
+    run_checks(check_crash_recovery)

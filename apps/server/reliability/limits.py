@@ -12,7 +12,7 @@ from typing import Any
 from uuid import uuid4
 
 from dev.sandbox import create_environment, get_free_port, run_api_process
-from reliability.checks import Checks
+from reliability.checks import Checks, run_checks
 from reliability.client import Client, sign_in
 from reliability.oversize_inputs import (
     build_csv,
@@ -131,6 +131,4 @@ def check_limits(checks: Checks) -> None:
 
 
 if __name__ == "__main__":
-    results = Checks()
-    check_limits(results)
-    results.exit_on_failure()
+    run_checks(check_limits)

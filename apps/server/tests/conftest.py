@@ -2,7 +2,6 @@ from unittest.mock import patch
 
 import pytest
 from django.contrib.contenttypes.management import create_contenttypes
-from django.core.cache import cache
 from django.db import connection
 from django.db.models.signals import post_migrate
 from django.utils import translation
@@ -49,5 +48,4 @@ def school(db):
 @pytest.fixture
 def committed_school(transactional_db):
     """Like `school`, but committed: for other threads, and for `on_commit` callbacks."""
-    yield create_school()
-    cache.clear()
+    return create_school()

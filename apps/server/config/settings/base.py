@@ -74,15 +74,6 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "reconnect_timeout": 5,
 }
 
-# Throttle counters live in the database, so that requests are served while Redis is down.
-CACHES = {
-    "default": {
-        "BACKEND": "django.core.cache.backends.db.DatabaseCache",
-        "LOCATION": "cache_entry",
-        "OPTIONS": {"MAX_ENTRIES": 100_000},
-    }
-}
-
 REDIS_URL = get_required("REDIS_URL")
 # Deployments that share one Redis have separate key spaces, named after their databases.
 REDIS_KEY_PREFIX = DATABASES["default"]["NAME"]
@@ -104,6 +95,10 @@ CELERY_BEAT_SCHEDULE = {
     "delete-expired-tokens": {
         "task": "skarbik.accounts.tasks.delete_expired_tokens",
         "schedule": 24 * 60 * 60,
+    },
+    "delete-expired-throttle-counters": {
+        "task": "skarbik.api.tasks.delete_expired_throttle_counters",
+        "schedule": 60 * 60,
     },
     "delete-orphaned-files": {
         "task": "skarbik.files.tasks.delete_orphaned_files",

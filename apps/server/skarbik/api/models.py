@@ -18,3 +18,11 @@ class IdempotencyRecord(BaseModel):
         constraints = [
             models.UniqueConstraint(fields=["user", "key"], name="idempotency_key_unique")
         ]
+
+
+class ThrottleCounter(models.Model):
+    """The requests of one user or address in one scope, since its window opened."""
+
+    key = models.CharField(primary_key=True, max_length=200)
+    request_count = models.PositiveIntegerField()
+    expires_at = models.DateTimeField()

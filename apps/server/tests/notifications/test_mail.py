@@ -3,8 +3,8 @@ from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
-from rest_framework.throttling import ScopedRateThrottle
 
+from skarbik.api.throttling import AtomicRateThrottle
 from skarbik.classes.models import Invitation
 from skarbik.notifications.mail import send_receipt_mail
 from skarbik.notifications.models import Delivery, NotificationGroup
@@ -119,7 +119,7 @@ def test_invitation_revoked_before_sending_is_not_mailed(school, mailoutbox):
 
 
 def test_invitation_mail_is_throttled(school, monkeypatch):
-    monkeypatch.setitem(ScopedRateThrottle.THROTTLE_RATES, "mail", "2/day")
+    monkeypatch.setitem(AtomicRateThrottle.THROTTLE_RATES, "mail", "2/day")
     invitation = make_invitation(school)
 
     statuses = [mail_invitation(school, invitation).status_code for _ in range(3)]

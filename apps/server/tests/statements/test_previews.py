@@ -1,3 +1,4 @@
+import re
 from uuid import uuid4
 
 from django.db import connection
@@ -35,8 +36,8 @@ def test_preview_stores_nothing(school, due):
             headers={"Idempotency-Key": str(uuid4())},
         )
 
-    writes = [query["sql"] for query in queries if query["sql"].startswith(("INSERT", "UPDATE"))]
-    assert [sql for sql in writes if "cache_entry" not in sql] == []
+    writes = [query["sql"] for query in queries if re.match(r"\s*(INSERT|UPDATE)", query["sql"])]
+    assert [sql for sql in writes if "api_throttlecounter" not in sql] == []
 
 
 def test_unreadable_file_is_a_field_error_in_users_language(school):

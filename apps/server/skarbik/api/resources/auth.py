@@ -4,7 +4,6 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import ScopedRateThrottle
 
 from skarbik.accounts.identity.types import Credential
 from skarbik.accounts.models import AuthProvider, DeviceToken
@@ -13,6 +12,7 @@ from skarbik.accounts.tokens import issue_token
 from skarbik.api.fields import LineField
 from skarbik.api.resources.me import UserSerializer
 from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.throttling import AtomicRateThrottle
 from skarbik.api.views import ApiView, respond_no_content
 from skarbik.realtime.publisher import disconnect_user
 
@@ -35,7 +35,7 @@ class SessionSerializer(Serializer):
 class SignInView(ApiView):
     authentication_classes = []
     permission_classes = []
-    throttle_classes = [ScopedRateThrottle]
+    throttle_classes = [AtomicRateThrottle]
     throttle_scope = "sign_in"
 
     def start_session(self, provider: AuthProvider, credential: Credential) -> Response:

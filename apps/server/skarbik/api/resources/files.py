@@ -9,11 +9,11 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import serializers, status
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import ScopedRateThrottle
 
 from skarbik.api.downloads import stream_file
 from skarbik.api.fields import ClientIdField
 from skarbik.api.serializers import Serializer, parse_input, parse_query
+from skarbik.api.throttling import AtomicRateThrottle
 from skarbik.api.views import ApiView, DownloadView
 from skarbik.classes.access import can_post
 from skarbik.classes.selectors import get_membership
@@ -52,7 +52,7 @@ class FileQuerySerializer(Serializer):
 
 class FileListView(ApiView):
     parser_classes = [CamelCaseMultiPartParser]
-    throttle_classes = [ScopedRateThrottle]
+    throttle_classes = [AtomicRateThrottle]
     throttle_scope = "upload"
 
     @extend_schema(request=FileUploadSerializer, responses={201: AttachmentSerializer})

@@ -5,11 +5,11 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import ScopedRateThrottle
 
 from skarbik.api.idempotency import idempotent
 from skarbik.api.resources.invitations import INVITATIONS_PATH
 from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.throttling import AtomicRateThrottle
 from skarbik.api.views import ClassView, respond_no_content
 from skarbik.classes.access import is_treasurer
 from skarbik.notifications.mail import send_invitation_mail
@@ -23,7 +23,7 @@ class InvitationMailSerializer(Serializer):
 
 class InvitationMailView(ClassView):
     access = {"POST": is_treasurer}
-    throttle_classes = [ScopedRateThrottle]
+    throttle_classes = [AtomicRateThrottle]
     throttle_scope = "mail"
 
     @extend_schema(request=InvitationMailSerializer, responses={204: None})

@@ -5,11 +5,11 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import ScopedRateThrottle
 
 from skarbik.api.fields import ClientIdField
 from skarbik.api.idempotency import idempotent
 from skarbik.api.serializers import CreatedSerializer, Serializer, parse_input
+from skarbik.api.throttling import AtomicRateThrottle
 from skarbik.api.views import ApiView, ClassView, respond_created, respond_no_content
 from skarbik.classes.access import is_treasurer
 from skarbik.classes.models import MAX_CHILD_COUNT, Role
@@ -94,7 +94,7 @@ class InvitationDetailView(ClassView):
 class InvitationCodeView(ApiView):
     """Codes travel in the body, which keeps them out of access logs."""
 
-    throttle_classes = [ScopedRateThrottle]
+    throttle_classes = [AtomicRateThrottle]
     throttle_scope = "invitation_code"
 
 

@@ -6,9 +6,9 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import ScopedRateThrottle
 
 from skarbik.api.serializers import Serializer, parse_input
+from skarbik.api.throttling import AtomicRateThrottle
 from skarbik.api.views import ClassView
 from skarbik.classes.access import is_treasurer
 from skarbik.statements.matching.types import Caveat, Confidence, ProposalKind, Reason
@@ -76,7 +76,7 @@ class StatementPreviewSerializer(Serializer):
 class StatementPreviewView(ClassView):
     access = {"POST": is_treasurer}
     parser_classes = [CamelCaseMultiPartParser]
-    throttle_classes = [ScopedRateThrottle]
+    throttle_classes = [AtomicRateThrottle]
     throttle_scope = "upload"
 
     # Not @idempotent: it writes nothing, and a stored response would keep the statement's text.
