@@ -36,6 +36,8 @@ export interface PhoneOptions {
   language?: 'pl' | 'en';
   scheme?: 'light' | 'dark';
   screen?: keyof typeof SCREENS;
+  /** The phone's text size setting: 2 is 200%. */
+  fontScale?: number;
   /** Handles the app's API requests in place of the server. */
   interceptApi?: (route: Route) => unknown;
 }
@@ -105,7 +107,10 @@ export class Preview {
       storageState: { cookies: [], origins: [{ origin: APP_URL, localStorage: [storedSession] }] },
     });
     context.setDefaultTimeout(TIMEOUT_MS);
-    await context.addInitScript(`globalThis.skarbikApiUrl = '${this.apiUrl}'`);
+    await context.addInitScript((globals) => Object.assign(globalThis, globals), {
+      skarbikApiUrl: this.apiUrl,
+      skarbikFontScale: options.fontScale,
+    });
     await context.route(`${APP_URL}/**`, (route) => this.serveBundle(route));
     if (options.interceptApi) await context.route(`${this.apiUrl}/**`, options.interceptApi);
 

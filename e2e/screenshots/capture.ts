@@ -9,7 +9,7 @@ import path from 'node:path';
 import type { Page } from 'playwright-core';
 
 import { type PhoneOptions, Preview } from '../preview';
-import { enlargeText, listViolations } from './accessibility';
+import { listViolations } from './accessibility';
 import { answerWithError, answerWithLongestValues, neverAnswer } from './api-states';
 import type { Scene } from './scene';
 
@@ -18,6 +18,12 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const SETTLE_TIME_MS = 400;
 const WORKER_COUNT = 3;
 const UUID = /[0-9a-f-]{36}/g;
+
+const REGULAR_VARIANTS = ['light', 'dark', 'offline', 'loading', 'error', 'empty'];
+const LAYOUT_VARIANTS: Record<string, PhoneOptions> = {
+  'large-text': { fontScale: 2 },
+  small: { screen: 'small', interceptApi: answerWithLongestValues },
+};
 
 const [scenePattern = '', variantPattern = ''] = process.argv.slice(2);
 const capturedRoutes = new Set<string>();
@@ -35,6 +41,11 @@ async function waitForContent(page: Page): Promise<void> {
   await page.locator('#root [dir=auto]').first().waitFor({ state: 'attached' });
   await page.waitForTimeout(SETTLE_TIME_MS);
   await page.getByRole('progressbar', { name: 'Wczytywanie' }).first().waitFor({ state: 'hidden' });
+}
+
+async function arrangeScene(page: Page, scene: Scene): Promise<void> {
+  await scene.arrange?.(page);
+  await waitForContent(page);
 }
 
 async function saveScreenshot(page: Page, scene: Scene, variant: string): Promise<void> {
@@ -56,7 +67,7 @@ async function captureOnPhone(
   capture: (page: Page) => Promise<void>,
 ): Promise<void> {
   const page = await preview.openPhone({ login: scene.login, path: scene.path, ...options });
-  page.on('pageerror', (error) => reportProblem(scene, error.stack));
+  if (!scene.isFailure) page.on('pageerror', (error) => reportProblem(scene, error.stack));
   try {
     await capture(page);
   } catch (error) {
@@ -84,15 +95,18 @@ async function captureStates(preview: Preview, scene: Scene, route: string): Pro
   }
 }
 
-async function captureScene(preview: Preview, scene: Scene): Promise<void> {
+/** Returns the scene's route if it is the first one for its role. */
+async function captureSchemes(preview: Preview, scene: Scene): Promise<string | undefined> {
   let newRoute: string | undefined;
   await captureOnPhone(preview, scene, {}, async (page) => {
-    await scene.arrange?.(page);
-    await waitForContent(page);
+    await arrangeScene(page, scene);
     const { pathname, search } = new URL(page.url());
     const routeKey = `${scene.login} ${pathname.replace(UUID, '')}`;
-    if (scene.login && !capturedRoutes.has(routeKey)) newRoute = pathname + search;
-    capturedRoutes.add(routeKey);
+    const isNewRoute = scene.login && !scene.isFailure && !capturedRoutes.has(routeKey);
+    if (isNewRoute) {
+      newRoute = pathname + search;
+      capturedRoutes.add(routeKey);
+    }
 
     for (const colorScheme of (['dark', 'light'] as const).filter(isSelected)) {
       await page.emulateMedia({ colorScheme });
@@ -102,25 +116,23 @@ async function captureScene(preview: Preview, scene: Scene): Promise<void> {
     if (newRoute && isSelected('offline')) {
       await page.context().setOffline(true);
       await saveBothSchemes(page, scene, 'offline');
-      await page.context().setOffline(false);
-    }
-    if (isSelected('large-text')) {
-      await page.emulateMedia({ colorScheme: 'light' });
-      await waitForContent(page);
-      await enlargeText(page);
-      await saveScreenshot(page, scene, 'large-text');
     }
   });
+  return newRoute;
+}
 
-  if (isSelected('small')) {
-    const options = { screen: 'small', interceptApi: answerWithLongestValues } as const;
+async function captureScene(preview: Preview, scene: Scene): Promise<void> {
+  if (REGULAR_VARIANTS.some(isSelected)) {
+    const newRoute = await captureSchemes(preview, scene);
+    if (newRoute) await captureStates(preview, scene, newRoute);
+  }
+  for (const [variant, options] of Object.entries(LAYOUT_VARIANTS)) {
+    if (!isSelected(variant)) continue;
     await captureOnPhone(preview, scene, options, async (page) => {
-      await scene.arrange?.(page);
-      await waitForContent(page);
-      await saveScreenshot(page, scene, 'small');
+      await arrangeScene(page, scene);
+      await saveScreenshot(page, scene, variant);
     });
   }
-  if (newRoute) await captureStates(preview, scene, newRoute);
 }
 
 async function createEmptyClass(preview: Preview): Promise<void> {

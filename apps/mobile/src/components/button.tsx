@@ -4,7 +4,7 @@ import { type ColorName, floatingShadow, radius, size, spacing } from '@/theme/t
 import { useTheme } from '@/theme/use-theme';
 
 import { Icon, type IconName } from './icon';
-import { Text } from './text';
+import { MAX_FONT_SCALE, Text } from './text';
 import { Touchable } from './touchable';
 
 /** A long Polish word cannot wrap, and above this scale it overflows half a row. */
@@ -63,7 +63,7 @@ export function Button({ label, icon, variant = 'primary', isBusy, ...props }: B
         variant="button"
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={props.grow ? SHARED_ROW_MAX_FONT_SCALE : 2}
+        maxFontSizeMultiplier={props.grow ? SHARED_ROW_MAX_FONT_SCALE : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

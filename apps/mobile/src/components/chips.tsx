@@ -1,6 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { radius, size, spacing } from '@/theme/tokens';
+import { type ColorName, radius, size, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 
 import { Text } from './text';
@@ -17,8 +17,36 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface RadioOptionsProps<Value> extends ChoiceProps<Value> {
+  getStyle: (isSelected: boolean) => StyleProp<ViewStyle>;
+  selectedColor: ColorName;
+  targetStyle: ViewStyle;
+}
+
+function RadioOptions<Value extends string>({ options, ...props }: RadioOptionsProps<Value>) {
+  return options.map(({ value, label }) => {
+    const isSelected = value === props.value;
+    const color = isSelected ? props.selectedColor : 'secondaryText';
+    return (
+      <Touchable
+        key={value}
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => props.onChange(value)}
+        style={props.targetStyle}
+      >
+        <View style={props.getStyle(isSelected)}>
+          <Text variant="captionStrong" color={color} align="center">
+            {label}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  });
+}
+
 /** A scrolling row of filters. */
-export function Chips<Value extends string>({ options, value, onChange }: ChoiceProps<Value>) {
+export function Chips<Value extends string>(props: ChoiceProps<Value>) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -28,53 +56,27 @@ export function Chips<Value extends string>({ options, value, onChange }: Choice
       style={styles.scroll}
       contentContainerStyle={styles.chips}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <Text variant="captionStrong" color={isSelected ? 'page' : 'secondaryText'}>
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      <RadioOptions
+        {...props}
+        targetStyle={styles.chipTarget}
+        getStyle={(isSelected) => [styles.chip, isSelected && styles.selectedChip]}
+        selectedColor="page"
+      />
     </ScrollView>
   );
 }
 
 /** Two to four choices that fill one line of a form. */
-export function Segments<Value extends string>({ options, value, onChange }: ChoiceProps<Value>) {
+export function Segments<Value extends string>(props: ChoiceProps<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" style={styles.segments}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
-          >
-            <Text
-              variant="captionStrong"
-              color={isSelected ? 'text' : 'secondaryText'}
-              align="center"
-            >
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      <RadioOptions
+        {...props}
+        targetStyle={styles.segmentTarget}
+        getStyle={(isSelected) => [styles.segment, isSelected && styles.selectedSegment]}
+        selectedColor="text"
+      />
     </View>
   );
 }
@@ -82,9 +84,10 @@ export function Segments<Value extends string>({ options, value, onChange }: Cho
 const useStyles = createStyles((colors) => ({
   scroll: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   chips: { paddingHorizontal: spacing.lg, gap: spacing.sm },
-  target: { minHeight: size.touchTarget, justifyContent: 'center' },
+  chipTarget: { minHeight: size.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: 36,
+    paddingVertical: spacing.xs,
     paddingHorizontal: 14,
     borderRadius: radius.pill,
     justifyContent: 'center',
@@ -98,9 +101,9 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.fill,
   },
+  segmentTarget: { flexGrow: 1, minWidth: '24%', maxWidth: '100%' },
   segment: {
     flexGrow: 1,
-    minWidth: '24%',
     minHeight: size.touchTarget,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.control - 3,

@@ -15,15 +15,17 @@ interface RowContentProps {
   title: string;
   subtitle?: ReactNode;
   leading?: ReactNode;
+  /** Drops below the text when both do not fit on one line. */
   trailing?: ReactNode;
+  /** An icon or a switch that always stays at the end of the row. */
+  accessory?: ReactNode;
 }
 
-export function RowContent({ title, subtitle, leading, trailing }: RowContentProps) {
+export function RowContent({ title, subtitle, leading, trailing, accessory }: RowContentProps) {
   const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.content}>
       {leading}
-      {/* The trailing part drops below the text when both do not fit on one line. */}
       <View style={styles.wrapping}>
         <View style={[styles.text, { flexBasis }]}>
           <Text variant="strong">{title}</Text>
@@ -31,6 +33,7 @@ export function RowContent({ title, subtitle, leading, trailing }: RowContentPro
         </View>
         {trailing}
       </View>
+      {accessory}
     </View>
   );
 }
@@ -40,19 +43,19 @@ interface RowProps extends RowContentProps {
   accessibilityLabel?: string;
 }
 
-/** A row that can be pressed ends in a chevron, unless it has a `trailing` part. */
-export function Row({ onPress, accessibilityLabel, trailing, ...content }: RowProps) {
+/** A row that can be pressed ends in a chevron, unless it has a `trailing` part or an `accessory`. */
+export function Row({ onPress, accessibilityLabel, ...content }: RowProps) {
   if (!onPress) {
     return (
       <View style={styles.row}>
-        <RowContent {...content} trailing={trailing} />
+        <RowContent {...content} />
       </View>
     );
   }
   const chevron = <Icon name="chevron-forward" color="secondaryText" size={18} />;
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
-      <RowContent {...content} trailing={trailing ?? chevron} />
+      <RowContent accessory={content.trailing === undefined && chevron} {...content} />
     </Touchable>
   );
 }
@@ -90,7 +93,7 @@ export function CheckRow({ isChecked, onToggle, ...content }: CheckRowProps) {
   );
 }
 
-interface SwitchRowProps extends Omit<RowContentProps, 'trailing'> {
+interface SwitchRowProps extends Omit<RowContentProps, 'trailing' | 'accessory'> {
   isOn: boolean;
   onChange: (isOn: boolean) => unknown;
 }
@@ -106,7 +109,7 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
       thumbColor={colors.onSummary}
     />
   );
-  return <Row {...content} trailing={toggle} />;
+  return <Row {...content} accessory={toggle} />;
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,9 @@ import { Button, type ButtonProps, IconButton } from './button';
 import { useTabBarOffset } from './tab-bar';
 import { Text } from './text';
 
+/** The header does not scroll, so it must leave room for the content. */
+const HEADER_MAX_FONT_SCALE = 1.3;
+
 const BottomSpaceContext = createContext(0);
 
 /** The padding that keeps scrolling content clear of the tab bar, floating button or home bar. */
@@ -43,6 +46,7 @@ export function Screen({ title, actions, hasBackButton = true, children }: Scree
           variant={hasBackButton ? 'heading' : 'title'}
           role="heading"
           numberOfLines={2}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           style={styles.title}
         >
           {title}

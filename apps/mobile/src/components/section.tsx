@@ -16,7 +16,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps) {
   return (
     <Column gap="none">
-      <Inline style={styles.header}>
+      <Inline wrap gap="none" style={styles.header}>
         <Text variant="heading" role="heading" style={styles.title}>
           {title}
         </Text>
@@ -37,8 +37,8 @@ export function GroupLabel({ children }: { children: string }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: size.touchTarget },
-  title: { flex: 1 },
+  header: { minHeight: size.touchTarget, alignContent: 'center', columnGap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1 },
   groupLabel: {
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.xs,

@@ -17,13 +17,16 @@ export interface SheetProps {
   onClose: () => void;
   /** Called on iOS, once the sheet has left the screen. */
   onDismiss?: () => void;
+  /** The main action, which stays in view while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ title, isOpen, onClose, onDismiss, children }: SheetProps) {
+export function Sheet({ title, isOpen, onClose, onDismiss, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: insets.bottom + spacing.lg };
   return (
     <Modal
       transparent
@@ -46,10 +49,11 @@ export function Sheet({ title, isOpen, onClose, onDismiss, children }: SheetProp
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+            contentContainerStyle={[styles.content, !footer && bottomPadding]}
           >
             {children}
           </ScrollView>
+          {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -72,5 +76,6 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.md,
   },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

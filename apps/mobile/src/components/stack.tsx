@@ -1,6 +1,8 @@
+import { Children } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-large-text';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';
@@ -22,6 +24,16 @@ export function Column({ gap = 'md', grow, align, justify, wrap, style, ...props
 
 export function Inline({ align = 'center', style, ...props }: StackProps) {
   return <Column align={align} style={[styles.inline, style]} {...props} />;
+}
+
+/** Buttons or fields of equal width on one line, and one under another at a large text size. */
+export function EqualColumns({ children, gap = 'sm' }: Pick<StackProps, 'children' | 'gap'>) {
+  if (useIsLargeText()) return <Column gap={gap}>{children}</Column>;
+  return (
+    <Inline gap={gap} align="flex-start">
+      {Children.map(children, (child) => child && <View style={styles.grow}>{child}</View>)}
+    </Inline>
+  );
 }
 
 const styles = StyleSheet.create({

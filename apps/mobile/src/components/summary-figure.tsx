@@ -15,12 +15,7 @@ export function SummaryFigure(props: { label: string; amount: number; caption?: 
       <Text variant="caption" color="onSummarySecondary">
         {props.label}
       </Text>
-      <Amount
-        value={props.amount}
-        variant={isTight ? 'title' : 'amount'}
-        color="onSummary"
-        maxFontSizeMultiplier={1.3}
-      />
+      <Amount value={props.amount} variant={isTight ? 'title' : 'amount'} color="onSummary" />
       {!!props.caption && (
         <Text variant="caption" color="onSummarySecondary">
           {props.caption}

@@ -10,11 +10,20 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
+export const MAX_FONT_SCALE = 2;
+
+/** As on both platforms, text that is already large grows less than body text. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  amount: 1.3,
+  title: 1.4,
+  heading: 1.7,
+};
+
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

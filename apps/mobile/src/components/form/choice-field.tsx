@@ -52,7 +52,7 @@ export function SelectField<Values extends FieldValues>(
               key={option.value}
               title={option.label}
               subtitle={option.description}
-              trailing={option === selectedOption && <Icon name="checkmark" color="primary" />}
+              accessory={option === selectedOption && <Icon name="checkmark" color="primary" />}
               onPress={() => {
                 setIsOpen(false);
                 field.onChange(option.value);

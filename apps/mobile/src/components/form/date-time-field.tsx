@@ -43,7 +43,7 @@ export function DateTimeField<Values extends FieldValues>(props: DateTimeFieldPr
 
   return (
     <FieldFrame label={label} hint={props.hint} error={fieldState.error?.message}>
-      <Inline gap="sm" align="stretch">
+      <Inline wrap gap="sm" align="stretch">
         <Touchable
           aria-label={`${label}: ${dayText}`}
           onPress={() => setMode('date')}
@@ -74,4 +74,7 @@ export function DateTimeField<Values extends FieldValues>(props: DateTimeFieldPr
   );
 }
 
-const styles = StyleSheet.create({ day: { flex: 1 }, time: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  day: { flexGrow: 1, flexShrink: 1 },
+  time: { fontVariant: ['tabular-nums'] },
+});

@@ -60,5 +60,5 @@ export const useFieldStyles = createStyles((colors) => ({
     outlineWidth: 0,
   },
   multilineInput: { minHeight: 120, paddingVertical: spacing.md, textAlignVertical: 'top' },
-  value: { flex: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
 }));

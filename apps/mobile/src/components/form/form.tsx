@@ -41,10 +41,18 @@ export function useDiscardGuard(hasUnsavedInput: boolean): void {
   });
 }
 
+function FormNotice({ form }: { form: FormStatus }) {
+  const { t } = useTranslation();
+  if (form.needsConnection) {
+    return <Notice tone="warning" icon="cloud-offline-outline" message={t('common.offlineForm')} />;
+  }
+  return !!form.errorMessage && <Notice tone="danger" message={form.errorMessage} />;
+}
+
 export function SubmitButton({ form, submitLabel, submitVariant }: Omit<FormProps, 'children'>) {
   return (
     <>
-      {!!form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
+      <FormNotice form={form} />
       <Button
         label={submitLabel}
         variant={submitVariant}
@@ -71,15 +79,21 @@ export function Form({ children, ...props }: FormProps) {
 /** A short form in a sheet. Mount it only while it is open, so that it starts afresh. */
 export function SheetForm(props: FormProps & { title: string; onClose: () => void }) {
   const confirmDiscard = useConfirmDiscard();
+  // Saving may remove the screen under the sheet, as deleting a class does.
+  useDiscardGuard(props.form.hasUnsavedInput && !props.form.isSaving);
 
   async function closeSheet() {
     if (!props.form.hasUnsavedInput || (await confirmDiscard())) props.onClose();
   }
 
   return (
-    <Sheet title={props.title} isOpen onClose={() => void closeSheet()}>
+    <Sheet
+      title={props.title}
+      isOpen
+      onClose={() => void closeSheet()}
+      footer={<SubmitButton {...props} />}
+    >
       {props.children}
-      <SubmitButton {...props} />
     </Sheet>
   );
 }

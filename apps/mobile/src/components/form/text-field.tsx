@@ -9,7 +9,7 @@ import { useFormat } from '@/i18n/use-format';
 import { extractAccountDigits } from '@/lib/bank-account';
 import { useTheme } from '@/theme/use-theme';
 
-import { Text } from '../text';
+import { MAX_FONT_SCALE, Text } from '../text';
 import { FieldFrame, useFieldStyles } from './field-frame';
 
 export interface FieldProps<Values extends FieldValues> {
@@ -60,7 +60,7 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
           {...(!isLastField && NEXT_FIELD_PROPS)}
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.primary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
           {...inputProps}
         />

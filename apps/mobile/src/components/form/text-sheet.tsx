@@ -18,6 +18,7 @@ interface TextSheetProps {
   submitLabel?: string;
   submitVariant?: ButtonProps['variant'];
   save: (text: string) => Promise<unknown>;
+  worksOffline?: boolean;
   onClose: () => void;
 }
 
@@ -28,6 +29,7 @@ export function TextSheet({
   schema,
   initialText = '',
   save,
+  worksOffline,
   ...sheet
 }: TextSheetProps) {
   const { t } = useTranslation();
@@ -35,6 +37,7 @@ export function TextSheet({
     schema: z.record(z.string(), schema),
     defaultValues: { [field.name]: initialText },
     save: (values) => save(values[field.name] ?? ''),
+    worksOffline,
     onSaved: sheet.onClose,
   });
   return (

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { ApiError, getErrorMessage } from '@/api/errors';
+import { useIsOnline } from '@/offline/device-state';
 
 interface AppFormOptions<Input extends FieldValues, Output, Result> {
   schema: z.ZodType<Output, Input>;
@@ -19,6 +20,8 @@ interface AppFormOptions<Input extends FieldValues, Output, Result> {
   /** Values to start from that count as unsaved input. */
   draft?: NoInfer<Input>;
   save: (values: Output) => Promise<Result>;
+  /** `save` needs no connection: it queues a record, or changes only local state. */
+  worksOffline?: boolean;
   /** Runs once the form no longer asks before leaving, so it may navigate. */
   onSaved?: (result: Result) => void;
 }
@@ -27,6 +30,8 @@ export interface FormStatus {
   submit: () => Promise<void>;
   isSaving: boolean;
   hasUnsavedInput: boolean;
+  /** Saving needs a connection, and the phone has none. */
+  needsConnection: boolean;
   /** Why the last submission failed. */
   errorMessage: string | undefined;
 }
@@ -37,6 +42,7 @@ export function useAppForm<Input extends FieldValues, Output, Result>({
   defaultValues,
   draft,
   save,
+  worksOffline = false,
   onSaved,
 }: AppFormOptions<Input, Output, Result>): UseFormReturn<Input, unknown, Output> & FormStatus {
   const { t } = useTranslation();
@@ -45,6 +51,7 @@ export function useAppForm<Input extends FieldValues, Output, Result>({
   const [saved, setSaved] = useState<{ result: Result } | null>(null);
   const [saveErrorMessage, setSaveErrorMessage] = useState<string>();
   const isRunning = useRef(false);
+  const isOnline = useIsOnline();
 
   const loadDraft = useEffectEvent(() => draft && form.reset(draft, { keepDefaultValues: true }));
   useEffect(() => loadDraft(), []);
@@ -85,6 +92,7 @@ export function useAppForm<Input extends FieldValues, Output, Result>({
     submit,
     isSaving: isSubmitting,
     hasUnsavedInput: isDirty && !saved,
+    needsConnection: !worksOffline && !isOnline,
     errorMessage: saveErrorMessage ?? (hasFieldErrors ? t('common.errors.checkFields') : undefined),
   };
 }

@@ -1,8 +1,6 @@
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
@@ -12,8 +10,8 @@ import { SignInScreen } from '@/features/auth/sign-in-screen';
 import { LiveUpdates } from '@/realtime/live-updates';
 import { useAdapters, useServices } from '@/services/provider';
 import { fontAssets } from '@/theme/fonts';
-import { SchemeContext } from '@/theme/use-theme';
 
+import { SchemeProvider } from './scheme-provider';
 import { useStackOptions } from './use-stack-options';
 
 void SplashScreen.preventAutoHideAsync();
@@ -53,9 +51,6 @@ function SessionGate() {
 export function RootLayout() {
   const isReady = useIsReady();
   const { Overlay } = useAdapters();
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = useStore(useServices().preferences, (state) => state.theme);
-  const scheme = theme === 'system' ? systemScheme : theme;
 
   useEffect(() => {
     if (isReady) void SplashScreen.hideAsync();
@@ -63,14 +58,13 @@ export function RootLayout() {
 
   if (!isReady) return null;
   return (
-    <SchemeContext value={scheme}>
+    <SchemeProvider>
       <KeyboardProvider>
         <ToastProvider>
-          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           <SessionGate />
           {Overlay && <Overlay />}
         </ToastProvider>
       </KeyboardProvider>
-    </SchemeContext>
+    </SchemeProvider>
   );
 }
