@@ -820,6 +820,44 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /classes/{classId}/children/{childId}/dues:
+    get:
+      operationId: getChildDueList
+      parameters:
+      - in: path
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountDuePage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /classes/{classId}/children/{childId}/payment-slip:
     get:
       operationId: getPaymentSlip
@@ -852,6 +890,44 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /classes/{classId}/children/{childId}/payments:
+    get:
+      operationId: getChildPaymentList
+      parameters:
+      - in: path
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: classId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountPaymentPage'
           description: ''
         default:
           description: An error
@@ -3310,6 +3386,11 @@ paths:
           format: uuid
         required: true
       - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
         name: schoolYear
         schema:
           type: string
@@ -4111,6 +4192,19 @@ components:
       - remainingAmount
       - status
       - title
+    AccountDuePage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountDue'
+      required:
+      - nextCursor
+      - results
     AccountInstallment:
       type: object
       properties:
@@ -4208,6 +4302,19 @@ components:
       - reason
       - state
       - version
+    AccountPaymentPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountPayment'
+      required:
+      - nextCursor
+      - results
     AccountSummary:
       type: object
       properties:
@@ -4224,6 +4331,8 @@ components:
           type: boolean
         transferLabel:
           type: string
+        version:
+          type: integer
         paidAmount:
           type: integer
         refundedAmount:
@@ -4237,6 +4346,7 @@ components:
       - refundedAmount
       - toRefund
       - transferLabel
+      - version
     Allocation:
       type: object
       properties:
@@ -4526,6 +4636,8 @@ components:
           type: string
         active:
           type: boolean
+        version:
+          type: integer
         links:
           type: array
           items:
@@ -4536,6 +4648,7 @@ components:
       - links
       - name
       - transferLabel
+      - version
     ChildAccount:
       type: object
       properties:
@@ -4547,16 +4660,24 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AccountDue'
+          description: Every unpaid due, and the newest 10 paid ones.
+        hasMoreDues:
+          type: boolean
         payments:
           type: array
           items:
             $ref: '#/components/schemas/AccountPayment'
+          description: The newest 10.
+        hasMorePayments:
+          type: boolean
         refunds:
           type: array
           items:
             $ref: '#/components/schemas/Refund'
       required:
       - dues
+      - hasMoreDues
+      - hasMorePayments
       - owedAmount
       - payments
       - refunds
@@ -4703,6 +4824,9 @@ components:
     ChildRenameRequest:
       type: object
       properties:
+        version:
+          type: integer
+          description: If sent, it must be current.
         name:
           type: string
           minLength: 1
@@ -6982,6 +7106,9 @@ components:
     Overview:
       type: object
       properties:
+        nextCursor:
+          type: string
+          nullable: true
         dues:
           type: array
           items:
@@ -6993,6 +7120,7 @@ components:
       required:
       - children
       - dues
+      - nextCursor
     OverviewCell:
       type: object
       properties:

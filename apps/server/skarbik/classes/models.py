@@ -39,6 +39,7 @@ class Child(BaseModel):
     name = models.CharField(max_length=CHILD_NAME_MAX_LENGTH, db_collation=POLISH_COLLATION)
     transfer_label = models.CharField(max_length=TRANSFER_LABEL_MAX_LENGTH)
     active = models.BooleanField(default=True)
+    version = models.PositiveIntegerField(default=1)
 
     class Meta:
         constraints = [

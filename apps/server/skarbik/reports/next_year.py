@@ -8,8 +8,8 @@ from django.utils import timezone
 from skarbik.billing.models import Due, DueStatus
 from skarbik.billing.selectors.dues import get_progress_by_due
 from skarbik.classes.models import SchoolClass
+from skarbik.reports.arrears import ChildArrears, list_arrears
 from skarbik.reports.balance import get_balance
-from skarbik.reports.overview import OverviewRow, get_overview
 
 ROMAN_GRADES = ["I", "II", "III", "IV", "V", "VI", "VII", "VIII"]
 # A Roman grade is followed by at most one letter, so that "Iskierki" is not read as one.
@@ -31,7 +31,7 @@ class NextYearPreview:
     school_year: str
     suggested_label: str
     balance: int
-    children: list[OverviewRow]
+    children: list[ChildArrears]
     open_dues: list[OpenDue]
 
 
@@ -53,9 +53,9 @@ def suggest_next_label(label: str) -> str:
 
 
 def get_next_year_preview(school_class: SchoolClass) -> NextYearPreview:
-    overview = get_overview(school_class)
-    dues = [due for due in overview.dues if due.status == DueStatus.OPEN]
-    progress_by_due = get_progress_by_due(dues)
+    dues = school_class.dues.filter(status=DueStatus.OPEN).order_by("number")
+    progress_by_due = get_progress_by_due(list(dues))
+    today = timezone.localdate()
     open_dues = []
     for due in dues:
         progress = progress_by_due[due.id]
@@ -65,7 +65,7 @@ def get_next_year_preview(school_class: SchoolClass) -> NextYearPreview:
                 due=due,
                 remaining_amount=remaining_amount,
                 unpaid_count=progress.participant_count - progress.paid_count,
-                is_closing_suggested=not remaining_amount and due.deadline < timezone.localdate(),
+                is_closing_suggested=not remaining_amount and due.deadline < today,
             )
         )
     return NextYearPreview(
@@ -73,6 +73,6 @@ def get_next_year_preview(school_class: SchoolClass) -> NextYearPreview:
         school_year=get_next_year_name(school_class.school_year),
         suggested_label=suggest_next_label(school_class.label),
         balance=get_balance(school_class).total,
-        children=[row for row in overview.children if row.child.active],
+        children=[row for row in list_arrears(school_class.id, dues=dues) if row.child.active],
         open_dues=open_dues,
     )

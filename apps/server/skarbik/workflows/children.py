@@ -8,6 +8,7 @@ from django.db import transaction
 from skarbik.billing.services.participants import add_children_to_dues, waive_installments
 from skarbik.classes.models import Membership
 from skarbik.classes.services.children import ChildInput, add_children, lock_child, set_child_active
+from skarbik.common.records import check_version
 from skarbik.events.services.registrations import withdraw_from_future_trips
 from skarbik.realtime.publisher import publish_class_change
 
@@ -23,11 +24,16 @@ def enroll_children(
 
 
 @transaction.atomic
-def rename_child(*, membership: Membership, child_id: UUID, name: str) -> None:
+def rename_child(
+    *, membership: Membership, child_id: UUID, name: str, version: int | None = None
+) -> None:
     """The transfer label stays, because families keep it in their banks' saved transfers."""
     child = lock_child(membership, child_id)
+    if version is not None:
+        check_version(stored_version=child.version, edited_version=version)
     child.name = name
-    child.save(update_fields=["name"])
+    child.version += 1
+    child.save(update_fields=["name", "version"])
     publish_class_change(membership.school_class_id)
 
 

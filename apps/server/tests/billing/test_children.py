@@ -73,6 +73,17 @@ def test_rename_keeps_transfer_label(school, child):
     assert (child.name, child.transfer_label) == ("Antek Bąk", "Antoni")
 
 
+def test_rename_of_a_stale_version_is_refused(school, child):
+    send_request(school, "patch", f"children/{child.id}", {"name": "Antek Bąk", "version": 1})
+
+    response = send_request(
+        school, "patch", f"children/{child.id}", {"name": "Tosiek", "version": 1}
+    )
+
+    child.refresh_from_db()
+    assert (response.json()["code"], child.name) == ("stale_version", "Antek Bąk")
+
+
 def test_children_are_in_polish_order(school):
     make_children(school.treasurer, ["Żaneta", "Maja", "Laura"])
 

@@ -40,8 +40,10 @@ def test_list_has_constant_query_count(
         ("treasurer", "history", 4),
         ("treasurer", "dues/{due_id}", 9),
         ("parent", "dues/{due_id}", 10),
-        ("treasurer", "children/{child_id}/account", 7),
-        ("parent", "children/{child_id}/account", 8),
+        ("treasurer", "children/{child_id}/account", 8),
+        ("parent", "children/{child_id}/account", 9),
+        ("treasurer", "children/{child_id}/dues", 5),
+        ("treasurer", "children/{child_id}/payments", 5),
     ],
 )
 def test_ledger_read_has_constant_query_count(

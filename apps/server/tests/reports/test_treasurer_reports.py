@@ -60,6 +60,18 @@ def test_overview_has_a_cell_per_due_and_arrears_from_open_dues(school):
     ]
 
 
+def test_each_overview_page_has_its_own_cells_and_the_arrears_of_all_dues(school):
+    for _ in range(41):
+        make_due(school, amounts=[1_00])
+
+    first_page = fetch_json(school, "reports/overview")
+    last_page = fetch_json(school, f"reports/overview?cursor={first_page['nextCursor']}")
+
+    rows = [page["children"][0] for page in (first_page, last_page)]
+    assert [(len(row["cells"]), row["owedAmount"]) for row in rows] == [(40, 41_00), (1, 41_00)]
+    assert last_page["nextCursor"] is None
+
+
 @pytest.mark.parametrize("record_count", [1, 5])
 @pytest.mark.parametrize(
     ("path", "expected_query_count"),
@@ -67,8 +79,8 @@ def test_overview_has_a_cell_per_due_and_arrears_from_open_dues(school):
         ("reports/class-report", 7),
         ("reports/ledger", 7),
         ("reports/summary", 6),
-        ("reports/overview", 5),
-        ("children/{child_id}/statement", 7),
+        ("reports/overview", 6),
+        ("children/{child_id}/statement", 8),
         ("children/{child_id}/payment-slip", 4),
         ("school-years", 4),
         ("school-years/next", 7),

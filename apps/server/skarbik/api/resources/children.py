@@ -39,6 +39,7 @@ class ChildrenInputSerializer(Serializer):
 
 
 class ChildRenameSerializer(Serializer):
+    version = serializers.IntegerField(required=False, help_text="If sent, it must be current.")
     name = LineField(max_length=CHILD_NAME_MAX_LENGTH)
 
 
@@ -60,6 +61,7 @@ class ChildSerializer(Serializer):
     name = serializers.CharField()
     transfer_label = serializers.CharField()
     active = serializers.BooleanField()
+    version = serializers.IntegerField()
     links = ChildLinkSerializer(many=True, source="sorted_links")
 
 

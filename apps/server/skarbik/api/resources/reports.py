@@ -7,18 +7,24 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from skarbik.api.fields import SchoolYearField
+from skarbik.api.pagination import PageQuerySerializer, PageSerializer, paginate
 from skarbik.api.serializers import Serializer, parse_query
 from skarbik.api.views import ClassView
 from skarbik.billing.models import DueStatus
 from skarbik.billing.status import ChargeStatus
 from skarbik.classes.access import can_see_expenses, is_treasurer
 from skarbik.expenses.models import ExpenseCategory
-from skarbik.reports.overview import get_overview
+from skarbik.reports.arrears import list_arrears
+from skarbik.reports.overview import filter_overview_dues, list_overview_rows
 from skarbik.reports.summary import get_summary
 
 
 class ReportYearQuerySerializer(Serializer):
     school_year = SchoolYearField(required=False)
+
+
+class OverviewQuerySerializer(ReportYearQuerySerializer, PageQuerySerializer):
+    pass
 
 
 class SchoolYearSerializer(Serializer):
@@ -79,7 +85,9 @@ class OverviewRowSerializer(ChildArrearsSerializer):
     )
 
 
-class OverviewSerializer(Serializer):
+class OverviewSerializer(PageSerializer):
+    """A page holds some of the dues, and every child with the totals over all pages."""
+
     dues = OverviewDueSerializer(many=True)
     children = OverviewRowSerializer(many=True)
 
@@ -97,11 +105,14 @@ class ReportSummaryView(ClassView):
 class OverviewView(ClassView):
     access = {"GET": is_treasurer}
 
-    @extend_schema(parameters=[ReportYearQuerySerializer], responses=OverviewSerializer)
+    @extend_schema(parameters=[OverviewQuerySerializer], responses=OverviewSerializer)
     def get(self, request: Request, class_id: UUID) -> Response:
-        query = parse_query(ReportYearQuerySerializer, request)
-        overview = get_overview(self.membership.school_class, **query)
-        return Response(OverviewSerializer(overview).data)
+        school_year = parse_query(OverviewQuerySerializer, request).get("school_year")
+        all_dues = filter_overview_dues(self.membership.school_class, school_year=school_year)
+        dues, next_cursor = paginate(all_dues, request, ordering=("number",))
+        rows = list_overview_rows(list_arrears(class_id, dues=all_dues), dues)
+        page = {"dues": dues, "children": rows, "next_cursor": next_cursor}
+        return Response(OverviewSerializer(page).data)
 
 
 urlpatterns = [

@@ -55,6 +55,9 @@ class Payment(BaseModel):
     claim = models.ForeignKey(Claim, on_delete=models.CASCADE, null=True, related_name="payments")
     created_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
 
+    # Prefetched by `filter_child_payments`.
+    sorted_allocations: list["Allocation"]
+
     class Meta:
         indexes = [models.Index(fields=["school_class", "state"], name="payment_class_state")]
         constraints = [

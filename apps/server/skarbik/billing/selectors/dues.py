@@ -15,6 +15,7 @@ from skarbik.classes.models import Child, Membership
 from skarbik.common.queries import build_once
 
 UNPAID = Q(paid_amount__lt=F("amount"))
+REMAINING_AMOUNT = F("amount") - F("paid_amount")
 
 
 class DueFilter(models.TextChoices):
@@ -94,7 +95,7 @@ def build_progress_query(today: date) -> QuerySet[Charge, Any]:
         overdue_count=Count("child_id", distinct=True, filter=is_overdue),
         expected_amount=Sum("amount"),
         collected_amount=Sum("paid_amount"),
-        claimed_amount=Sum(F("amount") - F("paid_amount"), filter=is_claimed, default=0),
+        claimed_amount=Sum(REMAINING_AMOUNT, filter=is_claimed, default=0),
     )
 
 

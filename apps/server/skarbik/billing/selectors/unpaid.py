@@ -1,11 +1,11 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import F, OuterRef, QuerySet
+from django.db.models import OuterRef, QuerySet
 from django.db.models.functions import Coalesce
 
 from skarbik.billing.models import Charge, DueStatus, Installment
-from skarbik.billing.selectors.dues import UNPAID
+from skarbik.billing.selectors.dues import REMAINING_AMOUNT, UNPAID
 from skarbik.classes.models import Membership
 from skarbik.common.queries import build_sum_subquery
 
@@ -42,9 +42,7 @@ def list_unpaid_installments(*, membership: Membership) -> list[UnpaidInstallmen
 
 def group_by_installment(charges: QuerySet[Charge]) -> list[UnpaidInstallment]:
     debts: dict[UUID, list[Debt]] = {}
-    rows = charges.values_list(
-        "installment_id", "child_id", F("amount") - F("paid_amount"), "open_claim_id"
-    )
+    rows = charges.values_list("installment_id", "child_id", REMAINING_AMOUNT, "open_claim_id")
     for installment_id, child_id, remaining_amount, claim_id in rows:
         debt = Debt(child_id=child_id, remaining_amount=remaining_amount, claim_id=claim_id)
         debts.setdefault(installment_id, []).append(debt)
@@ -58,4 +56,4 @@ def group_by_installment(charges: QuerySet[Charge]) -> list[UnpaidInstallment]:
 def build_outstanding_expression() -> Coalesce:
     """For a query on `SchoolClass`: what is still owed in its open dues."""
     charges = filter_unpaid_charges(OuterRef("pk")).filter(due__status=DueStatus.OPEN)
-    return build_sum_subquery(charges, F("amount") - F("paid_amount"))
+    return build_sum_subquery(charges, REMAINING_AMOUNT)

@@ -61,7 +61,7 @@ def build_payment_table(account: ChildAccount) -> Table:
     """Notes are left out: one guardian does not see another's."""
     rows = [
         (
-            describe_allocations(payment.allocations.all()),
+            describe_allocations(payment.sorted_allocations),
             format_date(payment.date),
             get_choice_name(payment.method),
             payment.amount,

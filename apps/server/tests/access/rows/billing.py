@@ -112,6 +112,8 @@ ROWS = [
     Row("POST", f"{CHILD}/deactivate", 204, 403, 403, arrange_child),
     Row("POST", f"{CHILD}/reactivate", 204, 403, 403, arrange_child),
     Row("GET", f"{CHILD}/account", 200, 200, 403, arrange_child),
+    Row("GET", f"{CHILD}/dues", 200, 200, 403, arrange_child),
+    Row("GET", f"{CHILD}/payments", 200, 200, 403, arrange_child),
     Row("POST", f"{CHILD}/apply-credit", 204, 403, 403, arrange_credit),
     Row("GET", f"{CLASS}/credits", 200, 200, 403),
     Row("PATCH", f"{CLASS}/payments/{{payment_id}}", 204, 403, 403, arrange_payment),
