@@ -4,6 +4,7 @@ import re
 
 from anyascii import anyascii
 
+NON_ASCII_RUN = re.compile(r"[^\x00-\x7f]+")
 WORD = re.compile(r"[a-z0-9]+")
 STREET_PREFIX = r"\b(?:ul|al|os|pl)\.|\b(?:ul|ulica|aleja|aleje|osiedle)\s"
 ADDRESS_START = re.compile(rf"{STREET_PREFIX}|\d|[|,]", re.IGNORECASE)
@@ -11,12 +12,13 @@ ADDRESS_START = re.compile(rf"{STREET_PREFIX}|\d|[|,]", re.IGNORECASE)
 
 def split_words(text: str) -> list[str]:
     """Return the words of `text` in lowercase ASCII."""
-    return WORD.findall(anyascii(text).lower())
+    # anyascii loops over every character in Python, so it gets only those that it would change.
+    return WORD.findall(NON_ASCII_RUN.sub(lambda match: anyascii(match[0]), text).lower())
 
 
 def fold_text(text: str) -> str:
     """Return `text` in lowercase ASCII, without spaces and punctuation."""
-    return "".join(split_words(text))
+    return "".join(split_words(text)) if text else ""
 
 
 def extract_sender_name(sender: str) -> str:

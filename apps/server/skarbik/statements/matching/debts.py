@@ -6,7 +6,7 @@ from dataclasses import replace
 
 from skarbik.common.money import MAX_GENERATED_TITLE_LENGTH
 from skarbik.statements.matching.titles import Title, format_codes
-from skarbik.statements.matching.types import ChildEntry, Debt, Share
+from skarbik.statements.matching.types import ChildEntry, Debt, InstallmentEntry, Share
 
 # Bounds the subset search, which is exponential in the number of debts.
 MAX_SUBSET_COUNT = 256
@@ -30,22 +30,21 @@ class DebtBook:
 
     def pay_debts(self, debts: Sequence[Debt], amount: int, *, payer: ChildEntry) -> list[Share]:
         """Spread `amount` over `debts` in order. A surplus is credit, `payer`'s if none is owed."""
-        paid_parts: dict[ChildEntry, list[Debt]] = defaultdict(list)
+        installments_by_child: dict[ChildEntry, list[InstallmentEntry]] = defaultdict(list)
+        amounts_by_child: dict[ChildEntry, int] = defaultdict(int)
         for debt in debts:
             paid_amount = min(amount, debt.amount)
             if paid_amount:
                 amount -= paid_amount
-                paid_parts[debt.child].append(replace(debt, amount=paid_amount))
+                installments_by_child[debt.child].append(debt.installment)
+                amounts_by_child[debt.child] += paid_amount
                 self.reduce_debt(debt, paid_amount)
         shares = [
-            Share(
-                child=child,
-                installments=[part.installment for part in parts],
-                amount=sum(part.amount for part in parts),
-            )
-            for child, parts in paid_parts.items()
+            Share(child=child, installments=installments, amount=amounts_by_child[child])
+            for child, installments in installments_by_child.items()
         ] or [Share(child=payer, installments=[], amount=0)]
-        shares[0] = replace(shares[0], amount=shares[0].amount + amount, credit_amount=amount)
+        if amount:
+            shares[0] = replace(shares[0], amount=shares[0].amount + amount, credit_amount=amount)
         return shares
 
     def reduce_debt(self, debt: Debt, paid_amount: int) -> None:

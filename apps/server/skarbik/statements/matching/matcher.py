@@ -1,6 +1,7 @@
 """Proposes what to do with each transfer. Only a title that the app generated is exact."""
 
 from collections.abc import Sequence
+from functools import cache
 
 from skarbik.statements.matching.debts import (
     DebtBook,
@@ -32,8 +33,8 @@ from skarbik.statements.transfer import Transfer
 
 def match_transfers(transfers: Sequence[Transfer], ledger: Ledger) -> list[Proposal]:
     """Return a proposal for each of `transfers`. No two take the same debt, claim or payment."""
-    parser = TitleParser(ledger)
-    titles = [parser.parse_title(transfer.title) for transfer in transfers]
+    parse_title = cache(TitleParser(ledger).parse_title)
+    titles = [parse_title(transfer.title) for transfer in transfers]
     matcher = Matcher(ledger)
     # Generated titles go first, so that a guess cannot take what one of them names.
     order = sorted(

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
+from functools import cache
 from itertools import permutations
 
 from skarbik.statements.matching.inflection import list_first_name_forms, list_name_forms
@@ -62,11 +63,13 @@ class NameIndex:
                     self.guardians[first_name, surname].add(child)
             for sender_name in child.sender_names:
                 self.known_senders[build_sender_key(sender_name)].add(child)
+        # A statement repeats each family's sender many times.
+        self.get_family = cache(self.identify_family)
 
     def identify_children(self, title: Title, sender: str) -> Identification:
         by_first_name = look_up_words(self.first_names, title.words)
         by_surname = look_up_words(self.surnames, title.words)
-        family = self.identify_family(sender)
+        family = self.get_family(sender)
         labelled_children = set(title.labelled_children)
         # "D14 Ola" from the parent of an Aleksandra may be typed, and not mean the label Ola.
         named_family_members = by_first_name & family.children

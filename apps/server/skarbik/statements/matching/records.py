@@ -44,6 +44,8 @@ def find_equal_record(
     is_named_debt_open: bool,
 ) -> PaymentRecord | None:
     """Return the record of the same amount for the same children, closest in date."""
+    if not records:
+        return None
 
     def is_plausible(record: PaymentRecord) -> bool:
         is_recent = abs(record.date - transfer.date) <= MAX_DATE_DISTANCE

@@ -66,7 +66,13 @@ def get_stems(words: Sequence[str]) -> set[str]:
 class TitleParser:
     def __init__(self, ledger: Ledger) -> None:
         self.children_by_label = {child.transfer_label.lower(): child for child in ledger.children}
-        self.folded_names = {child: fold_text(child.name) for child in ledger.children}
+        names = {child: fold_text(child.name) for child in ledger.children}
+        # Labels that begin the name of another child.
+        self.prefix_labels = {
+            label
+            for label, owner in self.children_by_label.items()
+            if any(name.startswith(label) and child is not owner for child, name in names.items())
+        }
         first_names = {child: fold_text(child.name.split()[0]) for child in ledger.children}
         self.shared_labels = {
             first_name
@@ -140,8 +146,4 @@ class TitleParser:
         if label in self.shared_labels:
             return True
         # "Jan K." is not the label JanK when another Jan's surname starts with K.
-        is_one_word = any(label in word for word in words)
-        return not is_one_word and any(
-            name.startswith(label) and child is not self.children_by_label[label]
-            for child, name in self.folded_names.items()
-        )
+        return label in self.prefix_labels and not any(label in word for word in words)

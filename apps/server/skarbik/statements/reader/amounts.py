@@ -9,6 +9,7 @@ from skarbik.statements.reader.errors import CellError
 HOME_CURRENCY = "PLN"
 CURRENCY_SYMBOLS = {"ZŁ": "PLN", "ZL": "PLN", "€": "EUR", "$": "USD", "£": "GBP"}
 CURRENCY = re.compile(r"[A-Z]{3}|Z[ŁL]|[€$£]")
+DIGIT_GROUPING = re.compile(r"[\s'’]")
 SIGNED_NUMBER = re.compile(r"[+-]?([\d.,]+)|([\d.,]+)-|\(([\d.,]+)\)")
 # A lone separator before three digits, as in 1,234, could be either kind and matches none.
 NUMBER_FORMATS = [
@@ -34,13 +35,13 @@ def parse_currency(text: str) -> str:
 
 def parse_money(text: str) -> Money:
     """Return the signed grosze in `text`, and the currency if it names one."""
-    compact_text = re.sub(r"[\s'’]", "", text).upper().replace("−", "-").replace("–", "-")
+    compact_text = DIGIT_GROUPING.sub("", text).upper().replace("−", "-").replace("–", "-")
     currency = CURRENCY.search(compact_text)
     signed_number = SIGNED_NUMBER.fullmatch(CURRENCY.sub("", compact_text, count=1))
     number = "".join(signed_number.groups("")) if signed_number else ""
     for number_format in NUMBER_FORMATS:
         if match := number_format.fullmatch(number):
-            zlote = re.sub("[.,]", "", match["zlote"])
+            zlote = match["zlote"].replace(".", "").replace(",", "")
             amount = round(Decimal(f"{zlote}.{match['fraction'] or 0}") * 100)
             is_negative = "-" in compact_text or "(" in compact_text
             return Money(

@@ -13,6 +13,8 @@ from skarbik.statements.text import STREET_PREFIX, fold_text
 MAX_TEXT_LENGTH = 1000
 
 ACCOUNT_NUMBER = re.compile(r"(?:PL)?\d{2}(?: ?\d{4}){6}")
+LINE_SEPARATOR = re.compile(r"[|\r\n]")
+CONTROL_CHARACTER = re.compile(r"[\x00-\x1f]")
 TITLE_LABEL = re.compile(r"^tytu[łl] ?: ?", re.IGNORECASE)
 PHONE_TRANSFER_SUFFIX = re.compile(r" ?OD: ?[\d+*][\d+* ]*DO: ?[\d+*x ]+$", re.IGNORECASE)
 OPERATION_TYPE = re.compile(r"\sPRZELEW (?:\w+ ){1,2}PRZYCHODZ[ĄA]CY", re.IGNORECASE)
@@ -34,7 +36,7 @@ def read_sender_and_title(row: Row, header: Header) -> tuple[str, str]:
         title = values.get("tytul", "" if sender else title)
     elif header.text_format == TextFormat.COMBINED:
         sender, title = split_description(title)
-    sender_lines = re.split(r"[|\r\n]", ACCOUNT_NUMBER.sub("", sender))
+    sender_lines = LINE_SEPARATOR.split(ACCOUNT_NUMBER.sub("", sender))
     return (
         ", ".join(filter(None, map(clean_text, sender_lines))),
         PHONE_TRANSFER_SUFFIX.sub("", TITLE_LABEL.sub("", clean_text(title))),
@@ -59,4 +61,4 @@ def split_description(description: str) -> tuple[str, str]:
 
 def clean_text(text: str) -> str:
     """Return `text` on one line, in composed Unicode, without control characters."""
-    return " ".join(re.sub(r"[\x00-\x1f]", " ", unicodedata.normalize("NFC", text)).split())
+    return " ".join(CONTROL_CHARACTER.sub(" ", unicodedata.normalize("NFC", text)).split())

@@ -47,7 +47,7 @@ class Header:
         return row.cells[index] if index is not None and index < len(row.cells) else ""
 
     def has_any(self, *columns: Column) -> bool:
-        return any(column in self.indexes for column in columns)
+        return not self.indexes.keys().isdisjoint(columns)
 
     @property
     def required_column_count(self) -> int:
