@@ -16,13 +16,14 @@ import django
 import hypothesis
 import schemathesis
 from django.conf import settings
-from schemathesis import APIOperation, Case, GenerationMode
+from schemathesis import APIOperation, Case, GenerationMode, Response
 from schemathesis.errors import FailureGroup
 
 from dev.database import get_database_name
 from dev.sandbox import create_environment, run_api
 from dev.settings import BASE_DIR
 from reliability.client import TIMEOUT_SECONDS, Client, sign_in
+from reliability.fuzz_scenarios import Scenarios
 from reliability.fuzz_values import RealValues
 
 # The subjects of test logins. The treasurer is last, and alone gets far with most writes.
@@ -91,13 +92,14 @@ def list_cases(operation: Operation, *, case_count: int, seed: int) -> list[Case
 
 
 class Fuzzer:
-    def __init__(self, values: RealValues) -> None:
+    def __init__(self, operations: list[Operation], values: RealValues) -> None:
+        self.operations_by_label = {operation.label: operation for operation in operations}
         self.values = values
         self.status_counts: Counter[int] = Counter()
         self.successful_labels: set[str] = set()
         self.failure_counts: Counter[str] = Counter()
 
-    def send_case(self, template: Case[Any], client: Client) -> None:
+    def send_generated_case(self, template: Case[Any], client: Client) -> None:
         path_parameters, record = self.values.build_path_parameters(template.path)
         case = template.operation.Case(
             path_parameters=path_parameters,
@@ -105,6 +107,18 @@ class Fuzzer:
             body=self.values.replace_values(template.body, record=record),
             media_type=template.media_type,
         )
+        self.send_case(case, client)
+
+    def send_valid_request(
+        self, client: Client, label: str, body: Any, path_parameters: dict[str, str]
+    ) -> None:
+        options = {} if body is None else {"body": body}
+        case = self.operations_by_label[label].Case(path_parameters=path_parameters, **options)
+        response = self.send_case(case, client)
+        if response.status_code >= 300:
+            raise RuntimeError(f"{label} answered {response.status_code}: {response.text}")
+
+    def send_case(self, case: Case[Any], client: Client) -> Response:
         headers = client.headers | {"Idempotency-Key": str(self.values.generate_id())}
         response = case.call(
             client.url, headers=headers, timeout=TIMEOUT_SECONDS, allow_redirects=False
@@ -119,29 +133,33 @@ class Fuzzer:
             if case.operation.label not in self.failure_counts:
                 print(f"FAILED {case.operation.label}\n{failures.message}", flush=True)
             self.failure_counts[case.operation.label] += 1
+        return response
 
 
 def fuzz_api(url: str, *, case_count: int, seed: int, pattern: str) -> int:
     """Return the number of failed requests."""
     schema = schemathesis.openapi.from_path(BASE_DIR / "openapi.yaml")
     operations = [schema[path][method] for path in schema for method in schema[path]]
-    operations = [operation for operation in operations if re.search(pattern, operation.label)]
     other_clients = [Client(url), *(sign_in(url, subject) for subject in OTHER_SUBJECTS)]
     treasurer = sign_in(url, "treasurer")
     random = Random(seed)
-    fuzzer = Fuzzer(RealValues(class_id=UUID(treasurer.fetch_class_id()), random=random))
+    values = RealValues(class_id=UUID(treasurer.fetch_class_id()), random=random)
+    fuzzer = Fuzzer(operations, values)
+    Scenarios(url, fuzzer.send_valid_request).run_all()
 
+    operations = [operation for operation in operations if re.search(pattern, operation.label)]
     for operation in sorted(operations, key=get_rank):
         cases = list_cases(operation, case_count=case_count, seed=seed)
         for client in other_clients:
             for case in random.choices(cases, k=OTHER_ROLE_CASE_COUNT):
-                fuzzer.send_case(case, client)
+                fuzzer.send_generated_case(case, client)
         for case in cases:
-            fuzzer.send_case(case, treasurer)
+            fuzzer.send_generated_case(case, treasurer)
 
     print(f"{fuzzer.status_counts.total()} requests: {dict(sorted(fuzzer.status_counts.items()))}")
-    print(f"{len(fuzzer.successful_labels)} of {len(operations)} operations answered 2xx")
-    for label in sorted({operation.label for operation in operations} - fuzzer.successful_labels):
+    refused_labels = {operation.label for operation in operations} - fuzzer.successful_labels
+    print(f"{len(operations) - len(refused_labels)} of {len(operations)} operations answered 2xx")
+    for label in sorted(refused_labels):
         print(f"  only refusals: {label}")
     return fuzzer.failure_counts.total()
 

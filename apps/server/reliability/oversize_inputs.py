@@ -1,4 +1,4 @@
-"""Builds inputs that are small to send and large to process."""
+"""Builds inputs that are large, or small to send and large to process."""
 
 import struct
 import zipfile
@@ -12,6 +12,12 @@ from PIL import ExifTags, Image
 
 PNG_RGBA_COLOR_TYPE = 6
 EXIF_ROTATED_90 = 6
+
+
+def build_pdf(size: int) -> bytes:
+    """Return `size` bytes that pass the upload's check of a PDF's start and end."""
+    trailer = b"\nstartxref\n0\n%%EOF"
+    return b"%PDF-1.4\n".ljust(size - len(trailer)) + trailer
 
 
 def build_png_chunk(kind: bytes, data: bytes) -> bytes:

@@ -1,0 +1,111 @@
+"""Valid requests to the operations whose preconditions generated input does not meet."""
+
+from collections.abc import Callable
+from datetime import timedelta
+from typing import Any
+from uuid import uuid4
+
+from django.utils import timezone
+
+from reliability.client import Client, sign_in
+
+AMOUNT = 35_00
+# Each kind of proposal for the seeded class: exact, claimed, recorded, suggested and unmatched.
+STATEMENT_ROWS = [
+    "EWA KOWALSKA;D3 Zofia;35,00",
+    "TOMASZ BĄK;D4 R2 Antoni;60,00",
+    "KAROLINA MAZUR;D4 R2 Aleksander;60,00",
+    "MARTA LIS;za dziewczynki;500,00",
+    "FIRMA;Faktura 7;99,00",
+]
+
+# Takes a client, an operation's label, its body and its path parameters. Raises on a refusal.
+SendRequest = Callable[[Client, str, Any, dict[str, str]], None]
+
+
+class Scenarios:
+    def __init__(self, url: str, send_request: SendRequest) -> None:
+        self.url = url
+        self.send_request = send_request
+        self.treasurer = sign_in(url, "treasurer")
+        self.class_id = self.treasurer.fetch_class_id()
+        self.class_path = f"/classes/{self.class_id}"
+        self.today = timezone.localdate().isoformat()
+
+    def run_all(self) -> None:
+        self.preview_statement()
+        self.create_and_withdraw_claim()
+        self.apply_credit()
+        self.confirm_handover()
+        self.book_settlement()
+
+    def post_checked(self, client: Client, path: str, body: Any = None, **ids: str) -> None:
+        label = f"POST /classes/{{classId}}/{path}"
+        self.send_request(client, label, body, {"classId": self.class_id} | ids)
+
+    def build_parent_payment(self, parent: Client) -> dict[str, Any]:
+        unpaid = parent.fetch_json("GET", f"{self.class_path}/dashboard")["familyInstallments"][0]
+        return {
+            "childId": unpaid["debts"][0]["childId"],
+            "installmentIds": [unpaid["installment"]["id"]],
+            "amount": AMOUNT,
+        }
+
+    def preview_statement(self) -> None:
+        lines = ["Data;Nadawca;Tytuł;Kwota", *(f"{self.today};{row}" for row in STATEMENT_ROWS)]
+        self.post_checked(self.treasurer, "statements/preview", {"file": "\n".join(lines).encode()})
+
+    def create_and_withdraw_claim(self) -> None:
+        parent, claim_id = sign_in(self.url, "parent"), str(uuid4())
+        payments = [self.build_parent_payment(parent)]
+        self.post_checked(
+            parent, "claims", {"id": claim_id, "payments": payments, "date": self.today}
+        )
+        self.post_checked(parent, "claims/{claimId}/withdraw", claimId=claim_id)
+
+    def apply_credit(self) -> None:
+        payment = self.build_parent_payment(sign_in(self.url, "parent"))
+        body = {
+            "payments": [payment | {"installmentIds": []}],
+            "date": self.today,
+            "method": "cash",
+        }
+        self.post_checked(self.treasurer, "payments", body)
+        self.post_checked(
+            self.treasurer,
+            "children/{childId}/apply-credit",
+            {"installmentIds": payment["installmentIds"]},
+            childId=payment["childId"],
+        )
+
+    def confirm_handover(self) -> None:
+        tomorrow = timezone.localtime() + timedelta(days=1)
+        handover = {
+            "id": str(uuid4()),
+            "payments": [self.build_parent_payment(sign_in(self.url, "parent"))],
+            "date": tomorrow.date().isoformat(),
+            "giverName": "Ewa Kowalska",
+        }
+        self.post_checked(self.treasurer, "handovers", handover)
+        self.treasurer.send("POST", "/dev/clock", json={"now": tomorrow.isoformat()})
+        self.post_checked(
+            self.treasurer, "handovers/{handoverId}/confirm", handoverId=str(handover["id"])
+        )
+        self.treasurer.send("POST", "/dev/clock", json={"now": None})
+
+    def book_settlement(self) -> None:
+        """Uses a class of its own, because a settlement leaves no money or credit to fuzz."""
+        treasurer = sign_in(self.url, "settling-treasurer")
+        school_class = {
+            "school": "SP 1",
+            "label": "8A",
+            "schoolYear": "2026/27",
+            "startingBudget": AMOUNT,
+            "bankAccount": "61109010140000071219812874",
+            "accountHolder": "Ewa Lis",
+            "children": [{"name": "Ola Lis"}],
+        }
+        class_id = treasurer.fetch_json("POST", "/classes", json=school_class)["id"]
+        fingerprint = treasurer.fetch_json("GET", f"/classes/{class_id}/settlement")["fingerprint"]
+        body = {"fingerprint": fingerprint, "method": "cash"}
+        self.post_checked(treasurer, "settlement", body, classId=class_id)
