@@ -15,10 +15,13 @@ def build_csv(*rows, header="Data operacji;Nadawca;Tytuł;Kwota"):
     return "\r\n".join([header, *rows]).encode()
 
 
-def build_xlsx(rows):
+def build_xlsx(*sheets):
     workbook = Workbook()
-    for row in rows:
-        workbook.active.append(row)
+    workbook.remove(workbook.active)
+    for rows in sheets:
+        sheet = workbook.create_sheet()
+        for row in rows:
+            sheet.append(row)
     buffer = io.BytesIO()
     workbook.save(buffer)
     return buffer.getvalue()

@@ -119,6 +119,14 @@ def test_fingerprints_do_not_depend_on_layout_or_letter_case(name, change_case):
     assert sorted(fingerprints) == sorted(compute_fingerprints(pekao_transfers))
 
 
+def test_workbook_is_read_from_the_first_sheet_with_a_header():
+    data = build_xlsx(
+        [["Podsumowanie"]], [["Data", "Tytuł", "Kwota"], ["2027-01-04", "D1 Ola", "60,00"]]
+    )
+
+    assert [transfer.amount for transfer in read_statement(data).transfers] == [60_00]
+
+
 def test_bnp_workbook_keeps_only_completed_incoming_pln_rows():
     day = datetime.fromisoformat("2027-01-04")
     sender = "61109010140000071219812874\nEWA KOWALSKA\nUL. LIPOWA 4"

@@ -53,6 +53,10 @@ class Header:
     def required_column_count(self) -> int:
         return sum(self.has_any(*columns) for columns in REQUIRED_COLUMNS)
 
+    @property
+    def is_complete(self) -> bool:
+        return self.required_column_count == len(REQUIRED_COLUMNS)
+
 
 def find_header(rows: Sequence[Row]) -> Header | None:
     """Return the first of `rows` that names a date, an amount and a text, or else the closest."""
@@ -61,7 +65,7 @@ def find_header(rows: Sequence[Row]) -> Header | None:
         names = get_column_names(row)
         if len(map_columns(names)) >= MIN_KNOWN_COLUMN_COUNT:
             header = build_header(rows[: row_index + 1], names)
-            if header.required_column_count == len(REQUIRED_COLUMNS):
+            if header.is_complete:
                 return header
             candidates.append(header)
     return max(candidates, key=lambda header: header.required_column_count, default=None)

@@ -1,18 +1,21 @@
-"""Turns the first sheet of an XLSX workbook into numbered rows of text cells."""
+"""Turns the statement sheet of an XLSX workbook into numbered rows of text cells."""
 
 import io
 import warnings
 import zipfile
 from datetime import datetime
+from typing import Any
 
 from django.utils.translation import gettext as _
 from openpyxl import load_workbook
 
 from skarbik.common.body_limit import MEGABYTE
 from skarbik.statements.reader.errors import StatementError
+from skarbik.statements.reader.header import find_header
 from skarbik.statements.reader.limits import (
     MAX_COLUMN_COUNT,
     MAX_FILE_ROW_COUNT,
+    MAX_PREAMBLE_ROW_COUNT,
     MAX_ROW_COUNT,
     TooManyRowsError,
 )
@@ -24,6 +27,7 @@ MAX_TAG_COUNT = 100 * MAX_ROW_COUNT
 MAX_CELL_COUNT = 25 * MAX_ROW_COUNT
 MAX_STYLES_SIZE = MEGABYTE
 MAX_SHEET_ROW_NUMBER = 1_048_576
+MAX_SHEET_COUNT = 5
 
 
 class UnpackedSizeError(StatementError):
@@ -36,7 +40,7 @@ def read_xlsx_rows(data: bytes) -> list[Row]:
     try:
         check_unpacked_size(data)
         with warnings.catch_warnings(action="ignore", category=UserWarning):
-            return read_first_sheet(data)
+            return read_statement_sheet(data)
     except StatementError:
         raise
     # zipfile and openpyxl report a malformed workbook through many unrelated exception types.
@@ -66,9 +70,21 @@ def check_unpacked_size(data: bytes) -> None:
                 raise UnpackedSizeError
 
 
-def read_first_sheet(data: bytes) -> list[Row]:
+def read_statement_sheet(data: bytes) -> list[Row]:
+    """Return the first sheet with a complete header, or else the first, whose fault is reported."""
     workbook = load_workbook(io.BytesIO(data), read_only=True, data_only=True, keep_links=False)
-    sheet = workbook.worksheets[0]
+    sheets = []
+    for sheet in workbook.worksheets[:MAX_SHEET_COUNT]:
+        rows = read_sheet(sheet)
+        header = find_header(rows[:MAX_PREAMBLE_ROW_COUNT])
+        if header and header.is_complete:
+            return rows
+        sheets.append(rows)
+    return sheets[0]
+
+
+def read_sheet(sheet: Any) -> list[Row]:
+    """`sheet` is openpyxl's read-only worksheet, whose class is private."""
     # Some exporters declare a smaller range than they fill.
     sheet.reset_dimensions()
     rows = []
