@@ -1,6 +1,7 @@
 """Loads what matching needs to know about a class, in a fixed number of queries."""
 
 from collections import defaultdict
+from operator import attrgetter
 from uuid import UUID
 
 from django.db.models import F
@@ -93,13 +94,14 @@ def load_records(
         child_id__in=children,
     )
     installments_by_payment = defaultdict(list)
-    choices = payments.order_by("installments__due_date", "installments__index")
-    for payment_id, installment_id in choices.values_list("id", "installments"):
+    for payment_id, installment_id in payments.values_list("id", "installments"):
         if installment_id in installments:
             installments_by_payment[payment_id].append(installments[installment_id])
 
     records: dict[UUID, PaymentRecord] = {}
-    for payment in payments.order_by("created_at", "id"):
+    # Tuples, because a class has thousands of such payments and models are slow to build.
+    rows = payments.values_list("id", "child_id", "claim_id", "state", "date", "amount", named=True)
+    for payment in rows.order_by("created_at", "id"):
         open_claim_id = payment.claim_id if payment.state == PaymentState.CLAIMED else None
         record = records.setdefault(
             payment.claim_id or payment.id,
@@ -108,7 +110,9 @@ def load_records(
         record.shares.append(
             Share(
                 child=children[payment.child_id],
-                installments=installments_by_payment[payment.id],
+                installments=sorted(
+                    installments_by_payment[payment.id], key=attrgetter("due_date", "index")
+                ),
                 amount=payment.amount,
                 payment_id=payment.id,
             )
