@@ -4,14 +4,13 @@ import json
 import logging
 import time
 import traceback
-from collections.abc import Awaitable, Callable
+from collections.abc import Callable
 from datetime import UTC, datetime
 from typing import Any
 
 from django.http import HttpRequest, HttpResponseBase
-from django.utils.decorators import async_only_middleware
 
-AsyncHandler = Callable[[HttpRequest], Awaitable[HttpResponseBase]]
+Handler = Callable[[HttpRequest], HttpResponseBase]
 
 request_logger = logging.getLogger("skarbik.request")
 
@@ -44,13 +43,12 @@ def describe_exception(error: BaseException) -> dict[str, Any]:
     }
 
 
-@async_only_middleware
-def log_requests(get_response: AsyncHandler) -> AsyncHandler:
+def log_requests(get_response: Handler) -> Handler:
     """Log each request by its route pattern, which has no id, query string or client address."""
 
-    async def handle_request(request: HttpRequest) -> HttpResponseBase:
+    def handle_request(request: HttpRequest) -> HttpResponseBase:
         start_time = time.perf_counter()
-        response = await get_response(request)
+        response = get_response(request)
         fields = {
             "method": request.method,
             "route": request.resolver_match.route if request.resolver_match else None,
