@@ -23,6 +23,10 @@ PathParameters = ParamSpec("PathParameters")
 Handler = Callable[Concatenate[ViewT, Request, PathParameters], Response]
 
 
+class KeyAlreadyStoredError(Exception):
+    pass
+
+
 def idempotent(handler: Handler[ViewT, PathParameters]) -> Handler[ViewT, PathParameters]:
     """Run a write in one transaction, and replay its response for a repeated Idempotency-Key.
 
@@ -31,43 +35,50 @@ def idempotent(handler: Handler[ViewT, PathParameters]) -> Handler[ViewT, PathPa
     """
 
     @wraps(handler)
-    @transaction.atomic
     def handle_once(view: ViewT, request: Request, /, *args: Any, **kwargs: Any) -> Response:
         if IDEMPOTENCY_HEADER not in request.headers:
-            return handler(view, request, *args, **kwargs)
+            with transaction.atomic():
+                return handler(view, request, *args, **kwargs)
 
-        request_hash = hash_request(request)
-        record, is_created = reserve_key(view.user, parse_key(request), request_hash=request_hash)
-        if record.request_hash != request_hash:
-            message = _("This was already sent with different details.")
-            raise ConflictError("idempotency_key_reused", message)
-        if not is_created:
-            return Response(record.response_body, status=record.response_status)
-
-        response = handler(view, request, *args, **kwargs)
-        if response.status_code != record.response_status:
-            record.response_status = response.status_code
-            record.response_body = response.data
-            record.save(update_fields=["response_status", "response_body"])
-        return response
+        key, request_hash = parse_key(request), hash_request(request)
+        try:
+            with transaction.atomic():
+                record = reserve_key(view.user, key, request_hash=request_hash)
+                response = handler(view, request, *args, **kwargs)
+                store_response(record, response)
+                return response
+        except KeyAlreadyStoredError:
+            return replay_response(view.user, key, request_hash=request_hash)
 
     # Read by ApiSchema, which documents the header.
     handle_once.is_idempotent = True  # type: ignore[attr-defined]
     return handle_once
 
 
-def reserve_key(user: User, key: UUID, *, request_hash: str) -> tuple[IdempotencyRecord, bool]:
-    """Like `get_or_create`, but inserts first, since nearly every key is new."""
+def reserve_key(user: User, key: UUID, *, request_hash: str) -> IdempotencyRecord:
+    """The unique index makes a concurrent duplicate wait here until the first one commits."""
     try:
-        # The unique index makes a concurrent duplicate wait here until the first one commits.
-        with transaction.atomic():
-            # Most writes answer 204, and then the record needs no update.
-            record = IdempotencyRecord.objects.create(
-                user=user, key=key, request_hash=request_hash, response_status=HTTP_204_NO_CONTENT
-            )
+        # Most writes answer 204, and then the record needs no update.
+        return IdempotencyRecord.objects.create(
+            user=user, key=key, request_hash=request_hash, response_status=HTTP_204_NO_CONTENT
+        )
     except IntegrityError:
-        return IdempotencyRecord.objects.get(user=user, key=key), False
-    return record, True
+        raise KeyAlreadyStoredError from None
+
+
+def store_response(record: IdempotencyRecord, response: Response) -> None:
+    if response.status_code != record.response_status:
+        record.response_status = response.status_code
+        record.response_body = response.data
+        record.save(update_fields=["response_status", "response_body"])
+
+
+def replay_response(user: User, key: UUID, *, request_hash: str) -> Response:
+    record = IdempotencyRecord.objects.get(user=user, key=key)
+    if record.request_hash != request_hash:
+        message = _("This was already sent with different details.")
+        raise ConflictError("idempotency_key_reused", message)
+    return Response(record.response_body, status=record.response_status)
 
 
 def parse_key(request: Request) -> UUID:

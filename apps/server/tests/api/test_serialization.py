@@ -1,4 +1,5 @@
 import json
+from types import SimpleNamespace
 
 from rest_framework import serializers
 
@@ -40,3 +41,11 @@ def test_renderer_converts_nested_keys_and_leaves_values():
 
 def test_renderer_gives_no_body_for_no_data():
     assert CamelCaseRenderer().render(None) == b""
+
+
+class OwnerSerializer(Serializer):
+    name = serializers.CharField(source="owner.name", allow_null=True)
+
+
+def test_nullable_source_across_a_missing_relation_is_null():
+    assert OwnerSerializer(SimpleNamespace(owner=None)).data == {"name": None}
