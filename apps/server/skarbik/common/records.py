@@ -24,7 +24,7 @@ def check_ids_unused(model: type[Model], ids: Collection[UUID], *, field: str = 
 
 
 def update_rows(model: type[ModelT], rows: Iterable[ModelT], fields: list[str]) -> None:
-    """Save `fields` of `rows`, which the caller has read under the class lock.
+    """Save `fields` of `rows`, which the caller has read under the class lock, and insert new ones.
 
     An upsert, because `bulk_update` builds a CASE branch for every row and field.
     """

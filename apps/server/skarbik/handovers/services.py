@@ -79,18 +79,23 @@ def create_handover(
     handover.payments.add(*saved_payments)
     if date > timezone.localdate():
         audit_and_publish(handover, actor=membership, action=AuditAction.HANDOVER_SCHEDULED)
-        return handover
-    return confirm_handover(membership=membership, handover_id=id)
+    else:
+        book_handover(handover, actor=membership)
+    return handover
 
 
 @transaction.atomic
 def confirm_handover(*, membership: Membership, handover_id: UUID) -> CashHandover:
     handover = lock_scheduled_handover(membership, handover_id)
-    today = timezone.localdate()
-    if handover.date > today:
+    if handover.date > timezone.localdate():
         message = _("A handover can be confirmed on its date or later.")
         raise ConflictError("handover_not_due", message)
+    book_handover(handover, actor=membership)
+    return handover
 
+
+def book_handover(handover: CashHandover, *, actor: Membership) -> None:
+    """Confirm the payments of a scheduled `handover` and number its receipt, under the lock."""
     payments = list(handover.payments.select_related("child").order_by("child__name"))
     payments_with_charges = list_chosen_charges(payments)
     # The family may have claimed the same installments since the handover was scheduled.
@@ -98,15 +103,15 @@ def confirm_handover(*, membership: Membership, handover_id: UUID) -> CashHandov
     handover.payments.update(state=PaymentState.CONFIRMED)
     allocate_payments(payments_with_charges)
 
+    today = timezone.localdate()
     handover.state = HandoverState.CONFIRMED
     handover.receipt_date = today
     handover.receipt_year = today.year
     handover.receipt_index = get_next_receipt_index(handover.school_class_id, year=today.year)
     handover.receipt_lines = [line for payment in payments for line in build_receipt_lines(payment)]
     handover.save()
-    audit_and_publish(handover, actor=membership, action=AuditAction.HANDOVER_CONFIRMED)
+    audit_and_publish(handover, actor=actor, action=AuditAction.HANDOVER_CONFIRMED)
     enqueue_on_commit(generate_receipt, handover.id)
-    return handover
 
 
 @transaction.atomic
@@ -119,7 +124,7 @@ def cancel_handover(*, membership: Membership, handover_id: UUID) -> None:
 
 
 def get_giver(class_id: UUID, membership_id: UUID) -> User:
-    member = filter_members(class_id).filter(id=membership_id).first()
+    member = filter_members(class_id).select_related("user").filter(id=membership_id).first()
     if member is None:
         message = _("This person is not in the class.")
         raise InvalidInputError("unknown_giver", message, field="giver_membership_id")
@@ -127,7 +132,7 @@ def get_giver(class_id: UUID, membership_id: UUID) -> User:
 
 
 def get_receiver(class_id: UUID, membership_id: UUID) -> User:
-    treasurer = filter_treasurers(class_id).filter(id=membership_id).first()
+    treasurer = filter_treasurers(class_id).select_related("user").filter(id=membership_id).first()
     if treasurer is None:
         message = _("Only a treasurer can receive the cash.")
         raise InvalidInputError("invalid_receiver", message, field="receiver_membership_id")
@@ -138,6 +143,8 @@ def check_single_family(child_ids: Sequence[UUID]) -> None:
     """Each child's guardians read the whole receipt, so children who have any must share one."""
     if len(set(child_ids)) < len(child_ids):
         raise InvalidInputError("repeated_child", _("List each child once."), field="payments")
+    if len(child_ids) == 1:
+        return
     guardian_sets = [guardians for id in child_ids if (guardians := set(filter_guardians([id])))]
     if guardian_sets and not set.intersection(*guardian_sets):
         message = _("These children have no guardian in common. Record a handover for each family.")

@@ -1,7 +1,7 @@
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import F, Q, QuerySet
 
 from skarbik.accounts.models import User
-from skarbik.classes.models import Membership, Role
+from skarbik.classes.models import Role
 from skarbik.common.queries import build_once
 from skarbik.notifications.models import Notification, NotificationKind
 
@@ -15,14 +15,11 @@ TREASURER_KINDS = [
 
 @build_once
 def build_readable_query() -> QuerySet[Notification]:
-    memberships = Membership.objects.filter(
-        user_id=OuterRef("user_id"),
-        school_class_id=OuterRef("school_class_id"),
-        created_at__lte=OuterRef("created_at"),
-    )
+    # One call to filter(), so that every condition applies to the same membership.
     return Notification.objects.filter(
-        Q(Exists(memberships), ~Q(kind__in=TREASURER_KINDS))
-        | Exists(memberships.filter(role=Role.TREASURER))
+        Q(user__memberships__role=Role.TREASURER) | ~Q(kind__in=TREASURER_KINDS),
+        user__memberships__school_class=F("school_class"),
+        user__memberships__created_at__lte=F("created_at"),
     )
 
 

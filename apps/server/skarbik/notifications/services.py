@@ -1,3 +1,5 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
@@ -6,12 +8,20 @@ from django.utils import timezone
 
 from skarbik.accounts.models import User
 from skarbik.classes.models import Membership
-from skarbik.common.queries import build_once
+from skarbik.classes.selectors import filter_members
 from skarbik.common.records import get_or_not_found
-from skarbik.notifications.models import Delivery, DeliveryKind, Notification, NotificationKind
-from skarbik.notifications.preferences import build_channel_conditions
+from skarbik.notifications.models import Delivery, Notification, NotificationKind
+from skarbik.notifications.recipients import Recipient, list_recipients
 from skarbik.notifications.tasks import enqueue_deliveries
 from skarbik.realtime.publisher import publish_notification
+
+
+@dataclass(frozen=True, kw_only=True)
+class NotificationContent:
+    # The record that the notification opens.
+    record_id: UUID
+    # These hold no user's name.
+    parameters: dict[str, Any]
 
 
 def notify_members(
@@ -22,10 +32,7 @@ def notify_members(
     record_id: UUID,
     parameters: dict[str, Any] | None = None,
 ) -> int:
-    """Notify each of `recipients` except `actor`, and return their number.
-
-    `record_id` is the record that the notification opens. `parameters` hold no user's name.
-    """
+    """Send the same notification to each of `recipients` except `actor`, and count them."""
     return create_notifications(
         class_id=actor.school_class_id,
         recipients=recipients.exclude(user_id=actor.user_id),
@@ -33,14 +40,6 @@ def notify_members(
         record_id=record_id,
         parameters=parameters or {},
     )
-
-
-@build_once
-def build_channel_query(kind: NotificationKind) -> QuerySet[Membership, tuple[Any, ...]]:
-    """Each row has a membership's id and user id, and whether push and mail reach the member."""
-    conditions = build_channel_conditions(kind)
-    members = Membership.objects.annotate(by_push=conditions.push, by_mail=conditions.mail)
-    return members.values_list("id", "user_id", "by_push", "by_mail")
 
 
 def create_notifications(
@@ -51,29 +50,51 @@ def create_notifications(
     record_id: UUID,
     parameters: dict[str, Any],
 ) -> int:
-    """Store a notification per recipient with its pending push and mail, in three queries."""
-    rows = build_channel_query(kind).filter(id__in=recipients)
+    content = NotificationContent(record_id=record_id, parameters=parameters)
+    messages = [(recipient, content) for recipient in list_recipients(recipients, kind)]
+    save_notifications(messages, class_id=class_id, kind=kind)
+    return len(messages)
+
+
+def notify_individually(
+    *,
+    actor: Membership,
+    kind: NotificationKind,
+    contents: Sequence[tuple[UUID, NotificationContent]],
+) -> None:
+    """`contents` pairs a user's id with what they receive. Skips `actor` and former members."""
+    user_ids = {user_id for user_id, _content in contents} - {actor.user_id}
+    members = filter_members(actor.school_class_id).filter(user_id__in=user_ids)
+    recipients = {recipient.user_id: recipient for recipient in list_recipients(members, kind)}
+    messages = [(recipients[id], content) for id, content in contents if id in recipients]
+    save_notifications(messages, class_id=actor.school_class_id, kind=kind)
+
+
+def save_notifications(
+    messages: Sequence[tuple[Recipient, NotificationContent]],
+    *,
+    class_id: UUID,
+    kind: NotificationKind,
+) -> None:
+    """Store each notification with its pending push and mail, in two queries."""
     notifications, deliveries = [], []
-    for membership_id, user_id, by_push, by_mail in rows:
+    for recipient, content in messages:
         notification = Notification(
-            user_id=user_id,
-            school_class_id=class_id,
-            kind=kind,
-            record_id=record_id,
-            parameters=parameters,
+            user_id=recipient.user_id, school_class_id=class_id, kind=kind, **vars(content)
         )
         notifications.append(notification)
-        channels = {DeliveryKind.PUSH: by_push, DeliveryKind.NOTIFICATION_MAIL: by_mail}
         deliveries += [
-            Delivery(kind=delivery_kind, membership_id=membership_id, notification=notification)
-            for delivery_kind, is_enabled in channels.items()
-            if is_enabled
+            Delivery(
+                kind=delivery_kind,
+                membership_id=recipient.membership_id,
+                notification_id=notification.id,
+            )
+            for delivery_kind in recipient.delivery_kinds
         ]
     if notifications:
         Notification.objects.bulk_create(notifications)
         publish_notification(class_id, [notification.user_id for notification in notifications])
         enqueue_deliveries(deliveries)
-    return len(notifications)
 
 
 def mark_read(*, user: User, notification_id: UUID) -> None:

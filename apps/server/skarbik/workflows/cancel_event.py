@@ -7,7 +7,7 @@ from skarbik.billing.services.dues import close_due
 from skarbik.billing.services.participants import (
     filter_pending_payments,
     flag_for_refund,
-    set_private_amount,
+    set_private_amounts,
 )
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
@@ -34,14 +34,9 @@ def cancel_event(
     if due is None:
         return
 
+    proposed_amounts = {proposal.child.id: proposal.share_amount for proposal in proposals}
     edited_amounts = {share["child_id"]: share["amount"] for share in shares}
-    for proposal in proposals:
-        set_private_amount(
-            membership=membership,
-            due_id=due.id,
-            child_id=proposal.child.id,
-            amount=edited_amounts.get(proposal.child.id, proposal.share_amount),
-        )
+    set_private_amounts(due, proposed_amounts | edited_amounts, actor=membership)
     # No charge has room for these, so confirming one adds its whole amount to the credit.
     flag_for_refund(filter_pending_payments(due))
     close_due(membership=membership, due_id=due.id)

@@ -3,7 +3,7 @@ import pytest
 from tests.board.factories import make_announcement
 from tests.client import create_client
 from tests.events.factories import get_event_url, make_event, make_registration, make_trip_with_due
-from tests.factories import get_day, make_member
+from tests.factories import get_day, make_children, make_member, make_payment
 
 
 @pytest.mark.parametrize("trip_count", [1, 5])
@@ -57,3 +57,39 @@ def test_meeting_has_constant_query_count(school, django_assert_num_queries, ext
 
     with django_assert_num_queries(6):
         assert client.get(get_event_url(meeting)).status_code == 200
+
+
+def make_children_with_guardians(school, child_count):
+    children = make_children(school.treasurer, ["Ola Lis"] * child_count)
+    for child in children:
+        make_member(school.load_class(), children=[child])
+    return children
+
+
+@pytest.mark.parametrize("child_count", [1, 8])
+def test_confirming_sign_ups_has_constant_query_count(
+    school, django_assert_num_queries, child_count
+):
+    trip = make_trip_with_due(school)
+    children = make_children_with_guardians(school, child_count)
+    body = {"registrationIds": [make_registration(school, trip, child).id for child in children]}
+    client = create_client(school.treasurer)
+
+    with django_assert_num_queries(30):
+        response = client.post(f"{get_event_url(trip)}/registrations/confirm", body)
+
+    assert response.status_code == 204
+
+
+@pytest.mark.parametrize("child_count", [1, 8])
+def test_cancelling_a_paid_trip_has_constant_query_count(
+    school, django_assert_num_queries, child_count
+):
+    trip = make_trip_with_due(school)
+    for child in make_children_with_guardians(school, child_count):
+        make_registration(school, trip, child, confirmed=True)
+        make_payment(school, child, trip.linked_due, 100_00)
+    client = create_client(school.treasurer)
+
+    with django_assert_num_queries(34):
+        assert client.post(f"{get_event_url(trip)}/cancellation", {}).status_code == 204

@@ -19,7 +19,7 @@ from skarbik.api.serializers import CreatedSerializer, parse_input, parse_query
 from skarbik.api.views import ClassView, respond_created, respond_no_content
 from skarbik.billing.selectors.due_detail import get_due_detail
 from skarbik.billing.selectors.dues import filter_dues, summarize_dues
-from skarbik.billing.services.due_edits import update_due
+from skarbik.billing.services.due_edits import preview_due_update, update_due
 from skarbik.billing.services.dues import close_due, delete_due, reopen_due
 from skarbik.classes.access import can_see_dues, is_treasurer
 from skarbik.workflows.link_due import create_linked_due
@@ -75,7 +75,7 @@ class DuePreviewView(ClassView):
     @extend_schema(request=DueEditSerializer, responses=DueEditEffectSerializer)
     def post(self, request: Request, class_id: UUID, due_id: UUID) -> Response:
         values = parse_input(DueEditSerializer, request.data)
-        effect = update_due(membership=self.membership, due_id=due_id, is_preview=True, **values)
+        effect = preview_due_update(membership=self.membership, due_id=due_id, **values)
         return Response(DueEditEffectSerializer(effect).data)
 
 

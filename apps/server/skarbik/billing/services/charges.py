@@ -62,7 +62,13 @@ def sync_charges(
     amounts = compute_charge_amounts(participants, installments)
     surplus_by_payment = release_surplus(due, child_ids, amounts)
     save_charges(due, child_ids, amounts)
+    mark_claimed_charges(child_ids)
+    return reallocate_surplus(due, surplus_by_payment) if surplus_by_payment else {}
 
+
+def reallocate_surplus(due: Due, surplus_by_payment: dict[Payment, int]) -> dict[Payment, int]:
+    """Spread each surplus over its child's charges in `due`, and return what does not fit."""
+    child_ids = {payment.child_id for payment in surplus_by_payment}
     charges_by_child = defaultdict(list)
     for charge in due.charges.filter(child_id__in=child_ids).select_related("installment"):
         charges_by_child[charge.child_id].append(charge)
@@ -74,7 +80,6 @@ def sync_charges(
         ]
     ):
         surplus_by_payment[allocation.payment] -= allocation.amount
-    mark_claimed_charges(child_ids)
     return {payment: amount for payment, amount in surplus_by_payment.items() if amount}
 
 

@@ -22,12 +22,12 @@ from skarbik.billing.services.payments import (
 from skarbik.classes.audit import AuditAction
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
-from skarbik.classes.selectors import filter_members, filter_treasurers
+from skarbik.classes.selectors import filter_treasurers
 from skarbik.common.errors import ConflictError, InvalidInputError, NotFoundError
 from skarbik.common.money import MAX_AMOUNT, format_amount
 from skarbik.common.records import check_ids_unused, get_or_not_found, update_rows
 from skarbik.notifications.models import NotificationKind
-from skarbik.notifications.services import notify_members
+from skarbik.notifications.services import NotificationContent, notify_individually, notify_members
 from skarbik.realtime.publisher import ClassEvent, publish_class_event
 
 
@@ -137,8 +137,11 @@ def confirm_claims(actor: Membership, confirmations: Sequence[Confirmation]) -> 
     audit_payments(
         payments, actor=actor, action=AuditAction.PAYMENT_CONFIRMED, old_values=old_values
     )
-    for confirmation in confirmations:
-        notify_claimant(confirmation.payments, actor=actor, kind=NotificationKind.CLAIM_CONFIRMED)
+    notify_claimants(
+        [confirmation.payments for confirmation in confirmations],
+        actor=actor,
+        kind=NotificationKind.CLAIM_CONFIRMED,
+    )
 
 
 def apply_corrections(confirmation: Confirmation) -> None:
@@ -159,7 +162,7 @@ def reject_claim(*, membership: Membership, claim_id: UUID, reason: str) -> None
         payment.reason = reason
     close_claims(payments, state=PaymentState.REJECTED)
     audit_payments(payments, actor=membership, action=AuditAction.PAYMENT_REJECTED)
-    notify_claimant(payments, actor=membership, kind=NotificationKind.CLAIM_REJECTED)
+    notify_claimants([payments], actor=membership, kind=NotificationKind.CLAIM_REJECTED)
 
 
 @transaction.atomic
@@ -196,19 +199,19 @@ def close_claims(payments: Sequence[Payment], *, state: PaymentState) -> None:
     publish_class_event(payments[0].school_class_id, ClassEvent.PAYMENT_CHANGED)
 
 
-def notify_claimant(
-    payments: Sequence[Payment], *, actor: Membership, kind: NotificationKind
+def notify_claimants(
+    claimed_payments: Sequence[Sequence[Payment]], *, actor: Membership, kind: NotificationKind
 ) -> None:
-    claim = payments[0].claim
-    assert claim is not None
-    notify_members(
-        actor=actor,
-        recipients=filter_members(claim.school_class_id).filter(user_id=claim.created_by_id),
-        kind=kind,
-        record_id=claim.id,
-        parameters={
+    """`claimed_payments` holds the payments of each claim."""
+    contents = []
+    for payments in claimed_payments:
+        claim = payments[0].claim
+        assert claim is not None
+        parameters = {
             "amount": sum(payment.amount for payment in payments),
             "reason": payments[0].reason,
             "child_id": payments[0].child_id,
-        },
-    )
+        }
+        content = NotificationContent(record_id=claim.id, parameters=parameters)
+        contents.append((claim.created_by_id, content))
+    notify_individually(actor=actor, kind=kind, contents=contents)

@@ -2,6 +2,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -58,18 +59,12 @@ def update_due(
     amount_per_child: int,
     deadline: date,
     installments: Sequence[InstallmentInput],
-    is_preview: bool = False,
-) -> DueEditEffect:
-    """Replace the due's terms. An installment whose id is in `installments` is kept.
-
-    With `is_preview`, the same code runs and is rolled back, so a preview cannot differ from
-    the save that follows it.
-    """
+) -> None:
+    """Replace the due's terms. An installment whose id is in `installments` is kept."""
     check_installments(installments, amount_per_child=amount_per_child, deadline=deadline)
     due = lock_due(membership, due_id)
     check_version(stored_version=due.version, edited_version=version)
     old_values = get_audit_values(due)
-    old_totals = get_totals_by_child(due)
 
     due.title = title
     due.amount_per_child = amount_per_child
@@ -81,8 +76,15 @@ def update_due(
     audit_due(due, actor=membership, action=AuditAction.DUE_UPDATED, old_values=old_values)
     publish_class_event(due.school_class_id, ClassEvent.DUE_CHANGED)
 
+
+@transaction.atomic
+def preview_due_update(*, membership: Membership, due_id: UUID, **terms: Any) -> DueEditEffect:
+    """Run `update_due` and roll it back, so that a preview cannot differ from the save."""
+    due = lock_due(membership, due_id)
+    old_totals = get_totals_by_child(due)
+    update_due(membership=membership, due_id=due_id, **terms)
     effect = describe_effect(due, old_totals)
-    transaction.set_rollback(is_preview)
+    transaction.set_rollback(True)
     return effect
 
 

@@ -1,5 +1,5 @@
 from collections import defaultdict
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from uuid import UUID
 
 from django.db import transaction
@@ -14,9 +14,9 @@ from skarbik.billing.services.payments import get_unclaimed_charges
 from skarbik.classes.audit import AuditAction, build_audit_entry, save_audit_entry
 from skarbik.classes.models import AuditEntry, Membership
 from skarbik.classes.selectors import get_active_children
-from skarbik.common.errors import ConflictError, InvalidInputError
+from skarbik.common.errors import ConflictError, InvalidInputError, NotFoundError
 from skarbik.common.money import format_amount
-from skarbik.common.records import get_or_not_found
+from skarbik.common.records import get_or_not_found, update_rows
 from skarbik.realtime.publisher import ClassEvent, publish_class_event
 
 
@@ -111,20 +111,33 @@ def remove_participant(
 def set_private_amount(
     *, membership: Membership, due_id: UUID, child_id: UUID, amount: int | None
 ) -> None:
-    """Lower what one child owes, and flag what that releases for refund. None restores it."""
     due = lock_due(membership, due_id)
-    participant = get_participant(due, child_id)
-    if amount is not None and amount > due.amount_per_child:
-        message = _("The amount cannot be more than %(amount)s.") % {
-            "amount": format_amount(due.amount_per_child)
-        }
-        raise InvalidInputError("private_amount_too_large", message, field="amount")
-    private_amount = None if amount == due.amount_per_child else amount
-    if private_amount == participant.private_amount:
-        return
+    set_private_amounts(due, {child_id: amount}, actor=membership)
 
-    save_private_amount(due, participant, private_amount, actor=membership)
-    flag_for_refund(sync_charges(due, [participant], list(due.installments.all())))
+
+def set_private_amounts(due: Due, amounts: Mapping[UUID, int | None], *, actor: Membership) -> None:
+    """Lower what each child in `amounts` owes, and flag what that releases for refund.
+
+    None restores the full amount. The caller holds the class lock.
+    """
+    participants = due.participants.filter(child_id__in=amounts, removed=False)
+    if len(participants) < len(amounts):
+        raise NotFoundError
+    changes = {}
+    for participant in participants:
+        amount = amounts[participant.child_id]
+        if amount is not None and amount > due.amount_per_child:
+            message = _("The amount cannot be more than %(amount)s.") % {
+                "amount": format_amount(due.amount_per_child)
+            }
+            raise InvalidInputError("private_amount_too_large", message, field="amount")
+        private_amount = None if amount == due.amount_per_child else amount
+        if private_amount != participant.private_amount:
+            changes[participant] = private_amount
+
+    if changes:
+        save_private_amounts(due, changes, actor=actor)
+        flag_for_refund(sync_charges(due, list(changes), list(due.installments.all())))
 
 
 def waive_installments(
@@ -142,8 +155,8 @@ def waive_installments(
         # Stored as a private amount, so that a later edit of the due does not bill it again.
         participant = get_participant(due, child_id)
         private_amount = get_owed_amount(due, participant) - waived_amount
-        save_private_amount(due, participant, private_amount, actor=membership)
-    Charge.objects.bulk_update(charges, ["amount"])
+        save_private_amounts(due, {participant: private_amount}, actor=membership)
+    update_rows(Charge, charges, ["amount"])
 
 
 def filter_pending_payments(due: Due) -> QuerySet[Payment]:
@@ -168,19 +181,24 @@ def get_audit_values(due: Due, participant: DueParticipant) -> dict[str, object]
     }
 
 
-def save_private_amount(
-    due: Due, participant: DueParticipant, private_amount: int | None, *, actor: Membership
+def save_private_amounts(
+    due: Due, amounts: Mapping[DueParticipant, int | None], *, actor: Membership
 ) -> None:
-    old_values = get_audit_values(due, participant)
-    participant.private_amount = private_amount
-    participant.save(update_fields=["private_amount"])
-    save_audit_entry(
-        actor=actor,
-        action=AuditAction.PARTICIPANT_AMOUNT_CHANGED,
-        record_id=due.id,
-        old_values=old_values,
-        new_values=get_audit_values(due, participant),
-    )
+    audit_entries = []
+    for participant, private_amount in amounts.items():
+        old_values = get_audit_values(due, participant)
+        participant.private_amount = private_amount
+        audit_entries.append(
+            build_audit_entry(
+                actor=actor,
+                action=AuditAction.PARTICIPANT_AMOUNT_CHANGED,
+                record_id=due.id,
+                old_values=old_values,
+                new_values=get_audit_values(due, participant),
+            )
+        )
+    update_rows(DueParticipant, amounts, ["private_amount"])
+    AuditEntry.objects.bulk_create(audit_entries)
     publish_class_event(due.school_class_id, ClassEvent.DUE_CHANGED)
 
 

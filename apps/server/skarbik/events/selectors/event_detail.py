@@ -14,6 +14,7 @@ from skarbik.events.selectors.registrations import (
     RegistrationLine,
     list_eligible_children,
     list_registration_lines,
+    list_registrations,
 )
 from skarbik.files.models import OwnerType, StoredFile
 from skarbik.files.selectors import list_attachments
@@ -64,9 +65,14 @@ def get_event_detail(*, membership: Membership, event_id: UUID) -> EventDetail:
 
 
 def get_trip_detail(membership: Membership, event: Event) -> TripDetail:
+    registrations = list_registrations(event)
     return TripDetail(
-        registrations=list_registration_lines(membership=membership, event=event),
-        eligible_children=list_eligible_children(membership=membership, event=event),
+        registrations=list_registration_lines(
+            membership=membership, event=event, registrations=registrations
+        ),
+        eligible_children=list_eligible_children(
+            membership=membership, event=event, registrations=registrations
+        ),
     )
 
 

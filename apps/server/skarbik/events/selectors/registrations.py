@@ -46,11 +46,16 @@ def get_waiting_positions(event: Event, registrations: list[Registration]) -> di
     return {registration_id: position for position, registration_id in enumerate(waiting_ids, 1)}
 
 
-def list_registration_lines(*, membership: Membership, event: Event) -> list[RegistrationLine]:
-    """In request order. A treasurer gets every child; anyone else gets their own children."""
-    registrations = list(
-        event.registrations.select_related("child", "requested_by").order_by("requested_at")
-    )
+def list_registrations(event: Event) -> list[Registration]:
+    """In request order."""
+    registrations = event.registrations.select_related("child", "requested_by")
+    return list(registrations.order_by("requested_at"))
+
+
+def list_registration_lines(
+    *, membership: Membership, event: Event, registrations: list[Registration]
+) -> list[RegistrationLine]:
+    """A treasurer gets every one of the event's `registrations`; anyone else their children's."""
     waiting_positions = get_waiting_positions(event, registrations)
     paid_amounts = get_paid_amount_by_child(event.linked_due_id)
     return [
@@ -65,13 +70,17 @@ def list_registration_lines(*, membership: Membership, event: Event) -> list[Reg
     ]
 
 
-def list_eligible_children(*, membership: Membership, event: Event) -> list[Child]:
-    """Return the children whom the member can sign up now."""
+def list_eligible_children(
+    *, membership: Membership, event: Event, registrations: list[Registration]
+) -> list[Child]:
+    """Return the children whom the member can sign up now, given the event's `registrations`."""
     if not event.is_sign_up_open:
         return []
-    signed_up_ids = event.registrations.filter(state__in=ACTIVE_STATES).values("child_id")
-    children = filter_active_children(event.school_class_id).exclude(id__in=signed_up_ids)
-    return [child for child in children if can_act_for_child(membership, child.id)]
+    signed_up_ids = {row.child_id for row in registrations if row.state in ACTIVE_STATES}
+    children = filter_active_children(event.school_class_id)
+    if not membership.is_treasurer:
+        children = children.filter(id__in=membership.child_ids)
+    return [child for child in children if child.id not in signed_up_ids]
 
 
 @build_once
@@ -83,6 +92,7 @@ def build_billed_withdrawal_query() -> QuerySet[Registration]:
         Registration.objects.filter(Exists(participants), event__linked_due__status=DueStatus.OPEN)
         .exclude(state__in=ACTIVE_STATES)
         .select_related("event", "child")
+        .only("event__title", "event__linked_due_id", "child__name")
         .order_by("event__start", "child__name")
     )
 

@@ -10,18 +10,19 @@ from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
 from skarbik.classes.selectors import (
     UnknownChildError,
-    filter_guardians,
-    filter_treasurers,
     get_active_children,
 )
 from skarbik.common.errors import ConflictError, InvalidInputError, NotFoundError
-from skarbik.common.records import check_ids_unused, get_or_not_found
+from skarbik.common.records import check_ids_unused, get_or_not_found, update_rows
 from skarbik.events.models import ACTIVE_STATES, Event, EventType, Registration, RegistrationState
 from skarbik.events.selectors.events import get_event
 from skarbik.events.selectors.registrations import can_act_for_child, count_confirmed_registrations
 from skarbik.events.services.due_links import bill_children, unbill_child
 from skarbik.events.services.events import check_not_cancelled
-from skarbik.events.services.notifications import notify_of_sign_up
+from skarbik.events.services.notifications import (
+    notify_guardians_of_decision,
+    notify_treasurers_of_sign_ups,
+)
 from skarbik.notifications.models import NotificationKind
 from skarbik.realtime.publisher import ClassEvent, publish_class_event
 
@@ -59,6 +60,7 @@ def sign_up_children(
     new_ids = [ids_by_child[child.id] for child in children if child.id not in stored]
     check_ids_unused(Registration, new_ids, field="registrations")
 
+    requests = []
     for child in children:
         registration = stored.get(child.id) or Registration(
             id=ids_by_child[child.id], event=event, child=child
@@ -68,14 +70,10 @@ def sign_up_children(
         registration.state = RegistrationState.REQUESTED
         registration.requested_at = timezone.now()
         registration.requested_by_id = membership.user_id
-        registration.save()
-        notify_of_sign_up(
-            actor=membership,
-            recipients=filter_treasurers(event.school_class_id),
-            event=event,
-            child_id=child.id,
-            kind=NotificationKind.SIGN_UP_RECEIVED,
-        )
+        requests.append(registration)
+    update_rows(Registration, requests, ["state", "requested_at", "requested_by"])
+    child_ids = [registration.child_id for registration in requests]
+    notify_treasurers_of_sign_ups(actor=membership, event=event, child_ids=child_ids)
     publish_class_event(event.school_class_id, ClassEvent.EVENT_CHANGED)
 
 
@@ -109,14 +107,9 @@ def confirm_registrations(
 
     event.registrations.filter(child_id__in=child_ids).update(state=RegistrationState.CONFIRMED)
     bill_children(membership=membership, event=event, child_ids=child_ids)
-    for child_id in child_ids:
-        notify_of_sign_up(
-            actor=membership,
-            recipients=filter_guardians([child_id]),
-            event=event,
-            child_id=child_id,
-            kind=NotificationKind.SIGN_UP_CONFIRMED,
-        )
+    notify_guardians_of_decision(
+        actor=membership, event=event, child_ids=child_ids, kind=NotificationKind.SIGN_UP_CONFIRMED
+    )
     publish_class_event(event.school_class_id, ClassEvent.EVENT_CHANGED)
 
 
@@ -138,11 +131,10 @@ def decline_registration(*, membership: Membership, event_id: UUID, registration
         return
 
     end_registration(membership, event, registration, RegistrationState.DECLINED)
-    notify_of_sign_up(
+    notify_guardians_of_decision(
         actor=membership,
-        recipients=filter_guardians([registration.child_id]),
         event=event,
-        child_id=registration.child_id,
+        child_ids=[registration.child_id],
         kind=NotificationKind.SIGN_UP_DECLINED,
     )
 
