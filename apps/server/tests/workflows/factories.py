@@ -1,12 +1,14 @@
 """A class with a row in every table."""
 
 import json
+from datetime import timedelta
 from uuid import uuid4
 
 from django.apps import apps
 from django.db import connection
 from django.utils import timezone
 
+from skarbik.api.throttling import increment_counter
 from skarbik.billing.models import PaymentMethod
 from skarbik.billing.services.claims import create_claim, reject_claim
 from skarbik.billing.services.corrections import void_payment
@@ -50,6 +52,7 @@ def populate_account(school):
     user = school.treasurer.user
     client = register_device(school.treasurer, token=f"push-token-{user.id}")
     set_preference(school.treasurer, "payments", mail=True)
+    increment_counter(f"throttle_upload_{user.id}", window=timedelta(hours=1))
     for version, holder in [(1, f"Jan i {user.display_name}"), (2, user.display_name.upper())]:
         response = client.patch(
             school.url,

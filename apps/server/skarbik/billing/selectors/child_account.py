@@ -1,6 +1,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from django.db.models import Count, Prefetch, Q, QuerySet
@@ -95,11 +96,9 @@ def filter_child_payments(child: Child) -> QuerySet[Payment]:
     allocations = Allocation.objects.select_related("installment__due").order_by(
         "installment__due_date", "installment__index"
     )
-    return (
-        child.payments.exclude(state=PaymentState.WITHDRAWN)
-        .prefetch_related(Prefetch("allocations", allocations, to_attr="sorted_allocations"))
-        .order_by(*PAYMENT_ORDERING)
-    )
+    prefetch: Prefetch[Any] = Prefetch("allocations", allocations, to_attr="sorted_allocations")
+    payments = child.payments.exclude(state=PaymentState.WITHDRAWN).prefetch_related(prefetch)
+    return payments.order_by(*PAYMENT_ORDERING)
 
 
 def list_account_dues(child: Child, due_ids: Sequence[UUID]) -> list[AccountDue]:
