@@ -1,4 +1,4 @@
-"""Valid requests to the operations whose preconditions generated input does not meet."""
+"""Valid requests to the operations whose preconditions generated input seldom meets."""
 
 from collections.abc import Callable
 from datetime import timedelta
@@ -34,10 +34,11 @@ class Scenarios:
 
     def run_all(self) -> None:
         self.preview_statement()
-        self.create_and_withdraw_claim()
+        self.create_and_end_claims()
+        self.withdraw_registration()
         self.apply_credit()
         self.confirm_handover()
-        self.book_settlement()
+        self.settle_and_delete_class()
 
     def post_checked(self, client: Client, path: str, body: Any = None, **ids: str) -> None:
         label = f"POST /classes/{{classId}}/{path}"
@@ -55,13 +56,36 @@ class Scenarios:
         lines = ["Data;Nadawca;Tytuł;Kwota", *(f"{self.today};{row}" for row in STATEMENT_ROWS)]
         self.post_checked(self.treasurer, "statements/preview", {"file": "\n".join(lines).encode()})
 
-    def create_and_withdraw_claim(self) -> None:
-        parent, claim_id = sign_in(self.url, "parent"), str(uuid4())
-        payments = [self.build_parent_payment(parent)]
+    def create_and_end_claims(self) -> None:
+        parent = sign_in(self.url, "parent")
+        for client, decision, body in [
+            (parent, "withdraw", None),
+            (self.treasurer, "reject", {"reason": "Brak wpłaty"}),
+        ]:
+            claim_id = str(uuid4())
+            claim = {
+                "id": claim_id,
+                "payments": [self.build_parent_payment(parent)],
+                "date": self.today,
+            }
+            self.post_checked(parent, "claims", claim)
+            self.post_checked(client, f"claims/{{claimId}}/{decision}", body, claimId=claim_id)
+
+    def withdraw_registration(self) -> None:
+        trip_id, registration_id = str(uuid4()), str(uuid4())
+        start = (timezone.now() + timedelta(days=7)).isoformat()
+        trip = {"id": trip_id, "type": "trip", "title": "Zoo", "start": start, "end": start}
+        child_id = self.treasurer.fetch_json("GET", f"{self.class_path}/children")[0]["id"]
+        sign_up = {"registrations": [{"id": registration_id, "childId": child_id}]}
+        path = "events/{eventId}/registrations"
+        self.post_checked(self.treasurer, "events", trip)
+        self.post_checked(self.treasurer, path, sign_up, eventId=trip_id)
         self.post_checked(
-            parent, "claims", {"id": claim_id, "payments": payments, "date": self.today}
+            self.treasurer,
+            f"{path}/{{registrationId}}/withdraw",
+            eventId=trip_id,
+            registrationId=registration_id,
         )
-        self.post_checked(parent, "claims/{claimId}/withdraw", claimId=claim_id)
 
     def apply_credit(self) -> None:
         payment = self.build_parent_payment(sign_in(self.url, "parent"))
@@ -93,8 +117,8 @@ class Scenarios:
         )
         self.treasurer.send("POST", "/dev/clock", json={"now": None})
 
-    def book_settlement(self) -> None:
-        """Uses a class of its own, because a settlement leaves no money or credit to fuzz."""
+    def settle_and_delete_class(self) -> None:
+        """Uses a class of its own, so that the seeded one keeps its records."""
         treasurer = sign_in(self.url, "settling-treasurer")
         school_class = {
             "school": "SP 1",
@@ -109,3 +133,5 @@ class Scenarios:
         fingerprint = treasurer.fetch_json("GET", f"/classes/{class_id}/settlement")["fingerprint"]
         body = {"fingerprint": fingerprint, "method": "cash"}
         self.post_checked(treasurer, "settlement", body, classId=class_id)
+        self.send_request(treasurer, "DELETE /classes/{classId}", None, {"classId": class_id})
+        self.send_request(treasurer, "DELETE /me", None, {})
