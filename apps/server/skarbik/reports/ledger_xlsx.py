@@ -3,7 +3,6 @@ from datetime import date
 from decimal import Decimal
 from io import BytesIO
 
-from django.db.models import Prefetch
 from django.utils.translation import gettext as _
 from openpyxl import Workbook
 from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE, Cell
@@ -11,7 +10,8 @@ from openpyxl.styles import Font, PatternFill
 from openpyxl.utils import get_column_letter
 from openpyxl.worksheet.worksheet import Worksheet
 
-from skarbik.billing.models import Allocation, PaymentState
+from skarbik.billing.models import PaymentState
+from skarbik.billing.selectors.child_account import build_allocations_prefetch
 from skarbik.classes.models import SchoolClass
 from skarbik.reports.pdf.layout import BRAND_HEX
 from skarbik.reports.text import describe_allocations, get_choice_name
@@ -97,18 +97,17 @@ def append_row(sheet: Worksheet, values: list[CellValue]) -> None:
 
 def list_ledger_entries(school_class: SchoolClass) -> list[LedgerEntry]:
     """Return the entries by date. Within a day, money comes in before it goes out."""
-    allocations = Allocation.objects.select_related("installment__due")
     payments = (
         school_class.payments.filter(state__in=[PaymentState.CONFIRMED, PaymentState.VOIDED])
         .select_related("child")
-        .prefetch_related(Prefetch("allocations", allocations.order_by("installment__due_date")))
+        .prefetch_related(build_allocations_prefetch())
     )
     entries = [
         LedgerEntry(
             date=payment.date,
             kind=_("Payment"),
             child_name=payment.child.name,
-            description=describe_allocations(payment.allocations.all()),
+            description=describe_allocations(payment.sorted_allocations),
             detail=get_choice_name(payment.method),
             note=payment.note,
             amount=payment.amount,

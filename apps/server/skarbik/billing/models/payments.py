@@ -55,7 +55,7 @@ class Payment(BaseModel):
     claim = models.ForeignKey(Claim, on_delete=models.CASCADE, null=True, related_name="payments")
     created_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
 
-    # Prefetched by `filter_child_payments`.
+    # Prefetched by `build_allocations_prefetch`.
     sorted_allocations: list["Allocation"]
 
     class Meta:

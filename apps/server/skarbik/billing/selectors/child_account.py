@@ -91,14 +91,17 @@ def filter_child_dues(child: Child) -> QuerySet[Due]:
     return Due.objects.filter(id__in=child.charges.values("due_id"))
 
 
-def filter_child_payments(child: Child) -> QuerySet[Payment]:
-    """Return the child's payments, newest first, each with its `sorted_allocations`."""
+def build_allocations_prefetch() -> "Prefetch[Any]":
+    """Gives each payment its `sorted_allocations`, with their installments and dues."""
     allocations = Allocation.objects.select_related("installment__due").order_by(
         "installment__due_date", "installment__index"
     )
-    prefetch: Prefetch[Any] = Prefetch("allocations", allocations, to_attr="sorted_allocations")
-    payments = child.payments.exclude(state=PaymentState.WITHDRAWN).prefetch_related(prefetch)
-    return payments.order_by(*PAYMENT_ORDERING)
+    return Prefetch("allocations", allocations, to_attr="sorted_allocations")
+
+
+def filter_child_payments(child: Child) -> QuerySet[Payment]:
+    payments = child.payments.exclude(state=PaymentState.WITHDRAWN)
+    return payments.prefetch_related(build_allocations_prefetch()).order_by(*PAYMENT_ORDERING)
 
 
 def list_account_dues(child: Child, due_ids: Sequence[UUID]) -> list[AccountDue]:

@@ -34,11 +34,13 @@ def list_open_claims(*, membership: Membership) -> list[OpenClaim]:
     claims: dict[UUID, OpenClaim] = {}
     payments = payments.select_related("child", "claim__created_by")
     installments = Installment.objects.select_related("due").order_by("due_date", "index")
-    payments = payments.prefetch_related(Prefetch("installments", installments))
+    payments = payments.prefetch_related(
+        Prefetch("installments", installments, to_attr="sorted_installments")
+    )
     for payment in payments.order_by("claim__created_at", "child__name"):
         assert payment.claim is not None
         claim = claims.setdefault(payment.claim.id, OpenClaim(claim=payment.claim, payments=[]))
         claim.payments.append(
-            ClaimedPayment(payment=payment, installments=list(payment.installments.all()))
+            ClaimedPayment(payment=payment, installments=payment.sorted_installments)
         )
     return list(claims.values())
