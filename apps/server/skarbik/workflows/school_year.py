@@ -1,14 +1,14 @@
 from collections.abc import Sequence
 from datetime import timedelta
 from typing import TypedDict
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
 
-from skarbik.billing.models import RefundKind
+from skarbik.billing.models import Refund, RefundKind
 from skarbik.billing.services.dues import close_due
-from skarbik.billing.services.refunds import record_refund
+from skarbik.billing.services.refunds import save_refunds
 from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class_as_treasurer
 from skarbik.classes.models import Membership
@@ -76,16 +76,21 @@ def book_settlement(*, membership: Membership, fingerprint: str, method: str) ->
     if settlement.refusal_message:
         raise ConflictError("cannot_settle", settlement.refusal_message)
 
-    for line in settlement.lines:
-        amounts = {RefundKind.REFUND: line.refund_amount, RefundKind.PAYOUT: line.payout_amount}
-        for kind, amount in amounts.items():
-            if amount:
-                record_refund(
-                    membership=membership,
-                    id=uuid4(),
-                    child_id=line.child.id,
-                    kind=kind,
-                    amount=amount,
-                    date=timezone.localdate(),
-                    method=method,
-                )
+    refunds = [
+        Refund(
+            school_class_id=membership.school_class_id,
+            child=line.child,
+            kind=kind,
+            amount=amount,
+            date=timezone.localdate(),
+            method=method,
+            created_by_id=membership.user_id,
+        )
+        for line in settlement.lines
+        for kind, amount in [
+            (RefundKind.REFUND, line.refund_amount),
+            (RefundKind.PAYOUT, line.payout_amount),
+        ]
+        if amount
+    ]
+    save_refunds(refunds, actor=membership)

@@ -54,3 +54,17 @@ def test_confirming_claims_has_constant_query_count(school, django_assert_num_qu
 
     assert response.json()["bookedAmount"] == claim_count * 120_00
     assert list_paid_amounts(children[-1], due) == [60_00, 60_00]
+
+
+@pytest.mark.parametrize("transfer_count", [1, 28])
+def test_undo_has_constant_query_count(school, django_assert_num_queries, transfer_count):
+    children = make_children(school.treasurer, ["Ola Lis"] * transfer_count)
+    due = make_due(school)
+    rows = [build_row(f"D1 {child.transfer_label}", "120") for child in children]
+    url = f"{school.url}/statements/{import_rows(school, *rows)['id']}/undo"
+    client = create_client(school.treasurer)
+
+    with django_assert_num_queries(22):
+        client.post(url, {"reason": "Wrong account"}, "json")
+
+    assert list_paid_amounts(children[-1], due) == [0, 0]

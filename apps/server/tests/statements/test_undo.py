@@ -1,11 +1,8 @@
-from uuid import uuid4
-
 from skarbik.billing.models import Income, Payment
 from skarbik.billing.services.corrections import void_payment
-from skarbik.billing.services.refunds import record_refund
+from tests.billing.factories import make_refund
 from tests.client import create_client
 from tests.factories import (
-    get_day,
     make_claim,
     make_payment,
 )
@@ -31,6 +28,13 @@ def test_undo_voids_payments_and_claims_and_offers_transfers_again(school, due):
 
     assert list(Payment.objects.values_list("state", "reason")) == [("voided", "Wrong account")] * 2
     assert len(preview_bookings(school, *rows)) == 2
+
+
+def test_undo_counts_all_transfers_of_a_child_against_their_refund(school, due):
+    result = import_rows(school, build_row("D1 Zofia", "120"), build_row("D1 Zofia", "130"))
+    make_refund(school, school.children[2], 30_00)
+
+    assert post_undo(school, result["id"]).json()["code"] == "payment_refunded"
 
 
 def test_undo_voids_income(school):
@@ -63,15 +67,7 @@ def test_second_undo_is_refused(school, due):
 
 def test_undo_is_refused_whole_when_money_was_refunded(school, due):
     result = import_rows(school, build_row("D1 Antoni", "120"), build_row("D1 Zofia", "150"))
-    record_refund(
-        membership=school.treasurer,
-        id=uuid4(),
-        child_id=school.children[2].id,
-        kind="refund",
-        amount=30_00,
-        date=get_day(),
-        method="transfer",
-    )
+    make_refund(school, school.children[2], 30_00)
 
     response = post_undo(school, result["id"])
 

@@ -1,12 +1,15 @@
 """A confirmed payment is voided, never deleted, and only its note can be edited."""
 
+from collections import Counter
+from collections.abc import Sequence
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Q
 from django.utils.translation import gettext as _
 
 from skarbik.billing.models import Allocation, Payment, PaymentState
-from skarbik.billing.selectors.credit import get_child_totals
+from skarbik.billing.selectors.credit import get_child_totals, list_child_totals
 from skarbik.billing.services.allocations import (
     list_newest_first,
     reduce_allocations,
@@ -18,7 +21,7 @@ from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class
 from skarbik.classes.models import Membership
 from skarbik.common.errors import ConflictError
-from skarbik.common.records import check_version, get_or_not_found
+from skarbik.common.records import check_version, get_or_not_found, update_rows
 from skarbik.realtime.publisher import ClassEvent, publish_class_event
 
 
@@ -34,19 +37,32 @@ def void_payment(*, membership: Membership, payment_id: UUID, reason: str) -> No
         raise AlreadyVoidedError
     if payment.state != PaymentState.CONFIRMED:
         raise ConflictError("not_confirmed", _("Only a confirmed payment can be voided."))
-    totals = get_child_totals(payment.child_id)
-    if totals.refunded_amount > totals.paid_amount - payment.amount:
-        message = _("This money has already been refunded. Void the refund first.")
-        raise ConflictError("payment_refunded", message)
+    void_payments([payment], actor=membership, reason=reason)
 
-    reduce_allocations([(item, item.amount) for item in payment.allocations.all()])
-    payment.state = PaymentState.VOIDED
-    payment.reason = reason
-    payment.save(update_fields=["state", "reason"])
-    cover_refunds(payment.child_id)
-    clear_settled_refund_flags(payment.child_id)
-    audit_payments([payment], actor=membership, action=AuditAction.PAYMENT_VOIDED)
-    publish_class_event(payment.school_class_id, ClassEvent.PAYMENT_CHANGED)
+
+def void_payments(payments: Sequence[Payment], *, actor: Membership, reason: str) -> None:
+    """Void all of the confirmed `payments`, or none. The caller holds the class lock."""
+    voided_amounts: Counter[UUID] = Counter()
+    for payment in payments:
+        voided_amounts[payment.child_id] += payment.amount
+        payment.state = PaymentState.VOIDED
+        payment.reason = reason
+    all_totals = list_child_totals(Q(id__in=list(voided_amounts)))
+    for totals in all_totals:
+        if totals.refunded_amount > totals.paid_amount - voided_amounts[totals.child.id]:
+            message = _("This money has already been refunded. Void the refund first.")
+            raise ConflictError("payment_refunded", message)
+
+    allocations = Allocation.objects.filter(payment__in=payments).select_related("payment")
+    reduce_allocations([(allocation, allocation.amount) for allocation in allocations])
+    update_rows(Payment, payments, ["state", "reason"])
+    for totals in all_totals:
+        if totals.refunded_amount:
+            cover_refunds(totals.child.id)
+        if totals.has_flagged_payment:
+            clear_settled_refund_flags(totals.child.id)
+    audit_payments(payments, actor=actor, action=AuditAction.PAYMENT_VOIDED)
+    publish_class_event(actor.school_class_id, ClassEvent.PAYMENT_CHANGED)
 
 
 def cover_refunds(child_id: UUID) -> None:

@@ -6,7 +6,7 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 
 from skarbik.billing.models import Income, Payment, PaymentState
-from skarbik.billing.services.corrections import void_payment
+from skarbik.billing.services.corrections import void_payments
 from skarbik.billing.services.incomes import void_income
 from skarbik.classes.audit import AuditAction, save_audit_entry
 from skarbik.classes.locks import lock_class
@@ -117,8 +117,7 @@ def undo_import(*, membership: Membership, statement_id: UUID, reason: str) -> N
     payments = Payment.objects.filter(
         imported_transfers__in=transfers, state=PaymentState.CONFIRMED
     )
-    for payment_id in payments.values_list("id", flat=True):
-        void_payment(membership=membership, payment_id=payment_id, reason=reason)
+    void_payments(list(payments), actor=membership, reason=reason)
     incomes = Income.objects.filter(id__in=transfers.values("income_id"), voided=False)
     for income_id in incomes.values_list("id", flat=True):
         void_income(membership=membership, income_id=income_id, reason=reason)
@@ -128,7 +127,6 @@ def undo_import(*, membership: Membership, statement_id: UUID, reason: str) -> N
     statement_import.undo_reason = reason
     statement_import.save(update_fields=["undone", "undo_reason"])
     audit_import(statement_import, actor=membership, action=AuditAction.STATEMENT_IMPORT_UNDONE)
-    publish_class_event(school_class.id, ClassEvent.PAYMENT_CHANGED)
 
 
 def audit_import(
