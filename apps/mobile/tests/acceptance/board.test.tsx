@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { enterText, expectText, openApp, press, setOnline } from './support/app';
 import { postAnnouncement } from './support/events';
@@ -104,6 +105,19 @@ test('a comment over the limit cannot be sent and keeps its text', async () => {
   expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('a'.repeat(1001));
 });
 
+test('a web address in a comment opens in the browser', async () => {
+  const { parent, announcement } = await createCommentedAnnouncement();
+  await callApi(parent, 'POST', `${announcement.path}/comments`, {
+    body: 'Masks: https://example.com/masks.',
+  });
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openApp(parent, announcement);
+
+  await press('https://example.com/masks', 'link');
+
+  expect(openUrl).toHaveBeenCalledWith('https://example.com/masks');
+});
+
 test('the author edits a comment', async () => {
   const { parent, announcement } = await createCommentedAnnouncement();
   await openApp(parent, announcement);
@@ -146,5 +160,5 @@ test('an announcement and its comment written offline are sent after reconnectin
   await setOnline(true);
 
   await expectText('1 comment');
-  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Pending').length).toBe(0));
 });

@@ -87,7 +87,7 @@ test('a deleted event leaves the Dashboard', async () => {
   await press('Delete event');
 
   await expectText('Class balance');
-  expect(screen.queryByText('Winter meeting')).toBeNull();
+  await waitFor(() => expect(screen.queryAllByText('Winter meeting').length).toBe(0));
 });
 
 test('an event opens in the device calendar’s form', async () => {
@@ -128,6 +128,18 @@ test('a teacher’s Dashboard has the events and no money', async () => {
   expect(screen.queryByText(/PLN/)).toBeNull();
 });
 
+test('a teacher’s Dashboard leads from the next meeting to its attendance', async () => {
+  const school = await createClass();
+  const teacher = await addMember(school, { role: 'teacher' });
+  await createEvent(school);
+  await openApp(teacher);
+  await expectText('In 10 days');
+
+  await press('See who is coming');
+
+  await expectText('Piotr Dąbrowski');
+});
+
 test('an answer given offline is pending until the phone reconnects', async () => {
   const school = await createClass();
   const meeting = await createEvent(school);
@@ -140,5 +152,5 @@ test('an answer given offline is pending until the phone reconnects', async () =
   await setOnline(true);
 
   await expectText('Not going: 1');
-  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Pending').length).toBe(0));
 });

@@ -63,7 +63,7 @@ test('search finds an expense without its diacritics', async () => {
   await press('Search');
   await enterText('Title or note', 'zolw');
 
-  await waitFor(() => expect(screen.queryByText('Paints')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Paints').length).toBe(0));
   await expectText('Karma dla żółwia');
 });
 

@@ -10,7 +10,11 @@ import {
   createClass,
   createDue,
   createInvitationCode,
+  getDay,
+  setServerClock,
 } from './support/server';
+
+afterEach(() => setServerClock(null));
 
 /** A parent in 3B, whose second class has a new due. */
 async function arrangeDueInSecondClass() {
@@ -55,6 +59,21 @@ test("AC05 a confirmed claim reaches the parent's notifications, and leads to th
   await expectResponse(parent, '/notifications/unread-count', { unreadCount: 1 });
 });
 
+test('notifications are grouped by day', async () => {
+  await setServerClock(`${getDay(-1)}T12:00:00Z`);
+  const { school, parent } = await arrangeFamily();
+  await createDue(school);
+  await setServerClock(null);
+  await createDue(school);
+  await createDue(school);
+
+  await openApp(parent, { location: '/notifications' });
+
+  await expectText('3 new');
+  const headings = screen.getAllByRole('heading', { name: /^(today|yesterday)$/ });
+  expect(headings.map(({ props }) => props.children)).toEqual(['today', 'yesterday']);
+});
+
 test('marking all as read clears every unread mark', async () => {
   const { school, parent } = await arrangeFamily();
   await createDue(school);
@@ -92,6 +111,19 @@ test('a push of another class does not discard a form with unsaved input', async
 
   await expectText('This notification is about another class. Save or close the form first.');
   expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('We have a dragon');
+});
+
+test('a push of another class does not discard a sheet with unsaved input', async () => {
+  const { parent } = await arrangeDueInSecondClass();
+  const notification = await getLatestNotification(parent);
+  const { adapters } = await openApp(parent, { location: '/more' });
+  await press('Piotr Dąbrowski');
+  await enterText('Full name', 'Piotr Lis');
+
+  await act(async () => adapters.push.tap(notification));
+
+  await expectText('This notification is about another class. Save or close the form first.');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Piotr Lis');
 });
 
 test('a push tapped while signed out opens its due after signing in', async () => {

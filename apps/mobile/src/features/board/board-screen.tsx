@@ -21,7 +21,14 @@ function UnsentCommentSheet({ record, onClose }: { record: QueuedRecord; onClose
   const { title } = record.summary;
   const createComment = useCreateComment({ id: record.id, title });
   const id = useNewId();
-  return <CommentSheet title={title} save={(body) => createComment(id, body)} onClose={onClose} />;
+  return (
+    <CommentSheet
+      worksOffline
+      title={title}
+      save={(body) => createComment(id, body)}
+      onClose={onClose}
+    />
+  );
 }
 
 export function BoardScreen() {

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/button';
 import { FieldError, useFieldStyles } from '@/components/form/field-frame';
 import { useDiscardGuard } from '@/components/form/form';
 import { Footer } from '@/components/screen';
+import { MAX_FONT_SCALE } from '@/components/text';
 import { generateId } from '@/lib/ids';
 import { useAction } from '@/lib/use-action';
 import { useRecordDraft, useShowSaveStatus } from '@/offline/use-create-record';
@@ -55,7 +56,7 @@ export function CommentComposer({ announcement, onSend }: CommentComposerProps) 
           onChangeText={setText}
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.primary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[fieldStyles.input, styles.input]}
         />
         <IconButton

@@ -15,6 +15,7 @@ import { spacing } from '@/theme/tokens';
 
 import { CommentSheet } from './comment-sheet';
 import { describePostTime, getAuthorName } from './labels';
+import { LinkedText } from './linked-text';
 
 type Comment = Schemas['Comment'];
 
@@ -90,16 +91,18 @@ export function CommentRow({ comment }: { comment: Comment }) {
     <Inline align="flex-start" style={styles.row}>
       <Avatar name={authorName} />
       <Column grow gap="xs">
-        <Inline gap="none">
+        <Inline gap="none" align="flex-start">
           <Column grow gap="none">
-            <Text variant="strong">{authorName}</Text>
+            <Text variant="strong" numberOfLines={2}>
+              {authorName}
+            </Text>
             <Caption>{describePostTime(comment, t, format)}</Caption>
           </Column>
-          {(comment.canEdit || comment.canDelete) && <CommentMenu comment={comment} />}
+          {(comment.canEdit || comment.canDelete) && (
+            <CommentMenu key={comment.id} comment={comment} />
+          )}
         </Inline>
-        <Text selectable dataDetectorType="link">
-          {comment.body}
-        </Text>
+        <LinkedText>{comment.body}</LinkedText>
       </Column>
     </Inline>
   );

@@ -8,6 +8,7 @@ interface CommentSheetProps {
   title: string;
   initialText?: string;
   save: (body: string) => Promise<unknown>;
+  worksOffline?: boolean;
   onClose: () => void;
 }
 

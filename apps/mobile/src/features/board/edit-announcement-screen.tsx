@@ -6,13 +6,11 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { useWrite } from '@/api/use-write';
 import { Form } from '@/components/form/form';
-import { useAppForm } from '@/components/form/use-app-form';
+import { useEditForm } from '@/components/form/use-edit-form';
 import { QueryGate } from '@/components/query-states';
 import { Screen } from '@/components/screen';
-import { useToast } from '@/components/toast';
 import { useClassScope } from '@/features/classes/current-class';
 import { useUploadAttachments } from '@/features/files/use-upload-attachments';
-import { goBack } from '@/lib/navigation';
 
 import { AnnouncementFields } from './announcement-fields';
 import { getAnnouncementQuery } from './queries';
@@ -22,10 +20,9 @@ function EditAnnouncementForm({ announcement }: { announcement: Schemas['Announc
   const { t } = useTranslation();
   const write = useWrite();
   const uploadAttachments = useUploadAttachments();
-  const showToast = useToast();
   // The edit keeps the version that it started from, so that it cannot undo a newer change.
   const [{ id, version, title, body, pinned, attachments }] = useState(announcement);
-  const form = useAppForm({
+  const form = useEditForm({
     schema: createAnnouncementSchema(t),
     defaultValues: { title, body, pinned, attachments },
     save: async (values) =>
@@ -38,10 +35,6 @@ function EditAnnouncementForm({ announcement }: { announcement: Schemas['Announc
           fileKeys: await uploadAttachments(values.attachments),
         },
       }),
-    onSaved() {
-      showToast(t('common.saved'));
-      goBack();
-    },
   });
   return (
     <Form form={form} submitLabel={t('common.save')}>

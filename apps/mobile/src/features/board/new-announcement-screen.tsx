@@ -22,6 +22,7 @@ export function NewAnnouncementScreen() {
     schema: createAnnouncementSchema(t),
     defaultValues: { title: '', body: '', pinned: false, attachments: [] },
     draft,
+    worksOffline: true,
     save(values) {
       const { title, body, pinned, attachments } = values;
       return createAnnouncement({

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
-import { Inline } from '@/components/stack';
+import { EqualColumns } from '@/components/stack';
 import { useAction } from '@/lib/use-action';
 
 import type { EventSummary } from './events';
@@ -15,9 +15,8 @@ export function AnswerButtons({ event }: { event: EventSummary }) {
   const noAction = useAction();
   const unselectedYesVariant = answer ? 'outline' : 'tonal';
   return (
-    <Inline gap="sm" align="stretch">
+    <EqualColumns>
       <Button
-        grow
         label={t('calendar.meeting.answers.yes')}
         icon={answer === 'no' ? undefined : 'checkmark'}
         variant={answer === 'yes' ? 'primary' : unselectedYesVariant}
@@ -26,7 +25,6 @@ export function AnswerButtons({ event }: { event: EventSummary }) {
         onPress={() => yesAction.runAction(() => saveAnswer('yes'))}
       />
       <Button
-        grow
         label={t('calendar.meeting.answers.no')}
         icon={answer === 'no' ? 'close' : undefined}
         variant={answer === 'no' ? 'danger' : 'outline'}
@@ -34,6 +32,6 @@ export function AnswerButtons({ event }: { event: EventSummary }) {
         isDisabled={yesAction.isBusy}
         onPress={() => noAction.runAction(() => saveAnswer('no'))}
       />
-    </Inline>
+    </EqualColumns>
   );
 }

@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '@/api/types';
 import { Badge } from '@/components/badge';
 
-import type { Registration } from './events';
-
-export type Answer = Schemas['AttendanceRequest']['answer'];
+import type { Answer, Registration } from './events';
 
 const ANSWER_STYLES = {
   yes: { icon: 'checkmark', tone: 'success' },

@@ -2,50 +2,32 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { TextButton } from '@/components/button';
-import { RowGroup } from '@/components/card';
 import { Chips } from '@/components/chips';
+import { GroupedRow } from '@/components/grouped-row';
 import { QueryList } from '@/components/query-states';
 import { TabScreen } from '@/components/screen';
-import { GroupLabel } from '@/components/section';
-import { Column } from '@/components/stack';
 import { useClassScope, useIsTreasurer } from '@/features/classes/current-class';
 import { UnsentRows } from '@/features/offline/unsent-rows';
 import { useFormat } from '@/i18n/use-format';
 import { groupBy } from '@/lib/collections';
 import { getToday, getWarsawDay } from '@/lib/dates';
+import { flattenGroups } from '@/lib/grouped-items';
 import { useUnsentRecords } from '@/offline/use-unsent-records';
-import { spacing } from '@/theme/tokens';
 
 import { EventRow } from './event-row';
-import { type EventSummary, filterEventsByDays } from './events';
+import { filterEventsByDays } from './events';
 import { MonthGrid } from './month-grid';
 import { formatMonth, getMonth, getMonthRange } from './months';
 import { getEventsQuery, getUpcomingEventsQuery } from './queries';
 
 const VIEWS = ['month', 'agenda'] as const;
 
-type EventGroup = [label: string, events: EventSummary[]];
-
 interface Period {
   month: string;
   /** Narrows the list under the grid to one day of `month`. */
   day?: string;
-}
-
-function EventGroupCard({ group: [label, events] }: { group: EventGroup }) {
-  return (
-    <Column gap="sm" style={styles.group}>
-      <GroupLabel>{label}</GroupLabel>
-      <RowGroup>
-        {events.map((event) => (
-          <EventRow key={event.id} event={event} />
-        ))}
-      </RowGroup>
-    </Column>
-  );
 }
 
 function usePeriodEvents({ month, day }: Period) {
@@ -55,8 +37,11 @@ function usePeriodEvents({ month, day }: Period) {
   const query = useQuery(getEventsQuery(useClassScope(), firstDay));
   const events = filterEventsByDays(query.data ?? [], day ?? firstDay, day ?? lastDay);
   const label = day ? formatDay(day) : t('calendar.eventCount', { count: events.length });
-  const groups: EventGroup[] = events.length > 0 ? [[label, events]] : [];
-  return { query, groups, emptyKey: day ? 'day' : 'month' } as const;
+  return {
+    query,
+    rows: flattenGroups([[label, events]]),
+    emptyKey: day ? 'day' : 'month',
+  } as const;
 }
 
 function useAgendaEvents() {
@@ -65,7 +50,7 @@ function useAgendaEvents() {
   const groups = groupBy(query.data ?? [], ({ start }) =>
     formatMonth(getMonth(getWarsawDay(start)), language),
   );
-  return { query, groups, emptyKey: 'agenda' } as const;
+  return { query, rows: flattenGroups(groups), emptyKey: 'agenda' } as const;
 }
 
 export function CalendarScreen() {
@@ -77,7 +62,7 @@ export function CalendarScreen() {
   const periodEvents = usePeriodEvents(period);
   const agendaEvents = useAgendaEvents();
   const isMonthView = view === 'month';
-  const { query, groups, emptyKey } = isMonthView ? periodEvents : agendaEvents;
+  const { query, rows, emptyKey } = isMonthView ? periodEvents : agendaEvents;
 
   const newEventButton = {
     label: t('calendar.new'),
@@ -97,9 +82,13 @@ export function CalendarScreen() {
       <QueryList
         query={query}
         layout="plain"
-        items={groups}
-        getKey={([label]) => label}
-        renderItem={(group) => <EventGroupCard group={group} />}
+        items={rows}
+        getKey={({ item }) => item.id}
+        renderItem={(row) => (
+          <GroupedRow position={row}>
+            <EventRow event={row.item} />
+          </GroupedRow>
+        )}
         header={
           <>
             <Chips
@@ -128,5 +117,3 @@ export function CalendarScreen() {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({ group: { paddingBottom: spacing.md } });

@@ -5,13 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '@/api/use-write';
 import { Form } from '@/components/form/form';
-import { useAppForm } from '@/components/form/use-app-form';
+import { useEditForm } from '@/components/form/use-edit-form';
 import { QueryGate } from '@/components/query-states';
 import { Screen } from '@/components/screen';
-import { useToast } from '@/components/toast';
 import { useClassScope } from '@/features/classes/current-class';
 import { useUploadAttachments } from '@/features/files/use-upload-attachments';
-import { goBack } from '@/lib/navigation';
 
 import { EventFields } from './event-fields';
 import { buildEventTerms, createEventSchema, getStoredEventValues } from './event-form-values';
@@ -22,11 +20,10 @@ function EditEventForm(props: { event: EventDetail }) {
   const { t } = useTranslation();
   const write = useWrite();
   const uploadAttachments = useUploadAttachments();
-  const showToast = useToast();
   // The edit keeps the version that it started from, so that it cannot undo a newer change.
   const [event] = useState(props.event);
   const [defaultValues] = useState(() => getStoredEventValues(event));
-  const form = useAppForm({
+  const form = useEditForm({
     schema: createEventSchema(t),
     defaultValues,
     save: async (values) =>
@@ -38,10 +35,6 @@ function EditEventForm(props: { event: EventDetail }) {
           fileKeys: await uploadAttachments(values.attachments),
         },
       }),
-    onSaved() {
-      showToast(t('common.saved'));
-      goBack();
-    },
   });
   return (
     <Form form={form} submitLabel={t('common.save')}>

@@ -7,8 +7,8 @@ import { useIsTreasurer } from '@/features/classes/current-class';
 
 import { AnswerButtons } from './answer-buttons';
 import { canAnswer, type EventDetail } from './events';
-import { useEligibleChildren } from './sign-up-sheet';
 import { useOwnAnswer } from './use-attendance';
+import { useEligibleChildren } from './use-eligible-children';
 import { useRegistrationActions } from './use-registration-actions';
 
 function AnswerFooter({ event }: { event: EventDetail }) {

@@ -1,4 +1,9 @@
-import { buildEventTerms, createEventSchema, getNewEventValues } from './event-form-values';
+import {
+  buildEventTerms,
+  createEventSchema,
+  getNewEventValues,
+  upgradeEventDraft,
+} from './event-form-values';
 
 const TRIP = { ...getNewEventValues('2027-01-14'), title: 'Zoo' };
 
@@ -34,4 +39,10 @@ test('a meeting sends no trip fields and keeps its stored due', () => {
     description: '',
     linkedDueId: 'stored-due',
   });
+});
+
+test('a draft without an installment count gets one installment', () => {
+  const { installmentCount, ...newDue } = TRIP.newDue;
+
+  expect(upgradeEventDraft({ ...TRIP, newDue }).newDue.installmentCount).toBe('1');
 });

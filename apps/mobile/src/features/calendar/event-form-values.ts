@@ -2,9 +2,10 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
+import { spreadDueDates } from '@/features/dues/due-form-values';
 import { attachmentsSchema } from '@/features/files/attachments';
-import { generateId } from '@/lib/ids';
-import { parseAmountOrZero } from '@/lib/money';
+import { deriveId, generateId } from '@/lib/ids';
+import { parseAmountOrZero, splitEqually } from '@/lib/money';
 import { createAmountSchema, createOptionalTextSchema, createTextSchema } from '@/lib/schemas';
 import { parseWallTime, splitWallTime, toWallTime } from '@/lib/wall-time';
 
@@ -33,6 +34,7 @@ function createEventShape(t: TFunction) {
     newDue: z.object({
       id: z.string(),
       installmentId: z.string(),
+      installmentCount: z.string(),
       amountPerChild: z.string(),
       deadline: z.string(),
     }),
@@ -84,8 +86,22 @@ export function getNewEventValues(day: string): EventFormValues {
     signupDeadline: '',
     dueChoice: 'none',
     linkedDueId: '',
-    newDue: { id: generateId(), installmentId: generateId(), amountPerChild: '', deadline: day },
+    newDue: {
+      id: generateId(),
+      installmentId: generateId(),
+      installmentCount: '1',
+      amountPerChild: '',
+      deadline: day,
+    },
     attachments: [],
+  };
+}
+
+/** A draft that an earlier release queued has no `installmentCount`. */
+export function upgradeEventDraft(draft: EventFormValues): EventFormValues {
+  return {
+    ...draft,
+    newDue: { ...draft.newDue, installmentCount: draft.newDue.installmentCount ?? '1' },
   };
 }
 
@@ -111,11 +127,22 @@ function formatInstant(wallTime: string): string {
   return parseWallTime(wallTime).toISOString();
 }
 
+/** Equal installments, evenly spaced up to the deadline. */
+export function buildInstallments(newDue: EventFormValues['newDue']) {
+  const { installmentId, amountPerChild, deadline } = newDue;
+  const installmentCount = Number(newDue.installmentCount);
+  const dueDates = spreadDueDates(deadline, installmentCount);
+  return splitEqually(parseAmountOrZero(amountPerChild), installmentCount).map((amount, index) => ({
+    id: index === 0 ? installmentId : deriveId(installmentId, String(index)),
+    amount,
+    dueDate: dueDates[index] ?? deadline,
+  }));
+}
+
 function buildNewDue({ title, newDue }: EventFormValues): Schemas['EventDueInputRequest'] {
-  const { id, installmentId, deadline } = newDue;
-  const amount = parseAmountOrZero(newDue.amountPerChild);
-  const installments = [{ id: installmentId, amount, dueDate: deadline }];
-  return { id, title, amountPerChild: amount, deadline, installments };
+  const { id, deadline } = newDue;
+  const amountPerChild = parseAmountOrZero(newDue.amountPerChild);
+  return { id, title, amountPerChild, deadline, installments: buildInstallments(newDue) };
 }
 
 /** Only a trip's form shows the due, so any other event keeps `storedDueId`. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/badge';
 import { Row } from '@/components/row';
-import { useIsTreasurer } from '@/features/classes/current-class';
+import { useCurrentClass, useIsTreasurer } from '@/features/classes/current-class';
 import { useFormat } from '@/i18n/use-format';
 import { getFirstName } from '@/lib/text';
 
@@ -18,6 +18,7 @@ import { useOwnAnswer } from './use-attendance';
 function useEventBadge(event: EventSummary): ReactNode {
   const { t } = useTranslation();
   const isTreasurer = useIsTreasurer();
+  const hasSiblings = useCurrentClass().ownChildren.length > 1;
   const { answer, isPending } = useOwnAnswer(event);
   const registrations = event.familyRegistrations.filter(isActiveRegistration);
   const confirmedNames = registrations
@@ -36,7 +37,8 @@ function useEventBadge(event: EventSummary): ReactNode {
     const label = t('calendar.trip.requestCount', { count: event.requestedCount });
     return <Badge icon="hourglass-outline" tone="info" label={label} />;
   }
-  if (confirmedNames.length > 0 && confirmedNames.length < registrations.length) {
+  // With siblings, a bare "Going" would not say which of them.
+  if (hasSiblings && confirmedNames.length > 0) {
     const label = t('calendar.trip.confirmedNames', {
       count: confirmedNames.length,
       names: confirmedNames.join(', '),

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { Notice } from '@/components/notice';
 import { QueryView } from '@/components/query-states';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
+import { LinkedText } from '@/features/board/linked-text';
 import { useClassScope, useIsTreasurer } from '@/features/classes/current-class';
 import { AttachmentList } from '@/features/files/attachment-list';
 import { UnsentRows } from '@/features/offline/unsent-rows';
@@ -17,14 +16,16 @@ import { useUnsentRecords } from '@/offline/use-unsent-records';
 import { EventFacts } from './event-facts';
 import { EventFooter } from './event-footer';
 import { EventMenu } from './event-menu';
+import { BilledWithdrawalNotices, CancellationNotices } from './event-notices';
 import { EventSummaryCard } from './event-summary-card';
 import type { EventDetail } from './events';
 import { FamilyRegistrations } from './family-registrations';
 import { FinancesCard } from './finances-card';
 import { MeetingAnswers } from './meeting-answers';
 import { getEventQuery } from './queries';
-import { BilledWithdrawalNotices, RegistrationList } from './registration-list';
-import { SignUpSheet, useEligibleChildren } from './sign-up-sheet';
+import { RegistrationList } from './registration-list';
+import { SignUpSheet } from './sign-up-sheet';
+import { useEligibleChildren } from './use-eligible-children';
 
 function EventFinances({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
@@ -39,24 +40,6 @@ function EventFinances({ event }: { event: EventDetail }) {
         onPress={() => router.push({ pathname: '/expense/new', params: { eventId } })}
       />
     </FinancesCard>
-  );
-}
-
-function CancellationNotices({ event }: { event: EventDetail }) {
-  const { t } = useTranslation();
-  const hasRefunds = useIsTreasurer() && event.hasLinkedDue;
-  return (
-    <>
-      <Notice tone="danger" icon="close-circle" message={t('calendar.cancellation.notice')} />
-      {hasRefunds && (
-        <Notice
-          tone="info"
-          icon="arrow-undo-outline"
-          message={t('calendar.cancellation.seeRefunds')}
-          onPress={() => router.push('/credits')}
-        />
-      )}
-    </>
   );
 }
 
@@ -94,9 +77,7 @@ export function EventScreen() {
             <EventFacts event={event} />
             {!!event.description && (
               <Card>
-                <Text selectable dataDetectorType="link">
-                  {event.description}
-                </Text>
+                <LinkedText>{event.description}</LinkedText>
               </Card>
             )}
             <AttachmentList attachments={event.attachments} />

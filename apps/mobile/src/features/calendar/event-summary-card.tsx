@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SummaryCard } from '@/components/card';
@@ -6,25 +7,38 @@ import { Column, Inline } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 
-import type { EventDetail } from './events';
+import type { EventSummary } from './events';
 import { describeSchedule } from './labels';
 
 /** A longer title would fill a narrow screen in the large type. */
 const LARGE_TITLE_MAX_LENGTH = 30;
 
-export function EventSummaryCard({ event }: { event: EventDetail }) {
+interface EventSummaryCardProps {
+  event: EventSummary;
+  /** Shown above the title. */
+  caption?: string;
+  children?: ReactNode;
+}
+
+export function EventSummaryCard({ event, caption, children }: EventSummaryCardProps) {
   const { t } = useTranslation();
   const schedule = describeSchedule(event, t, useFormat());
   return (
     <SummaryCard>
-      <Text
-        variant={event.title.length > LARGE_TITLE_MAX_LENGTH ? 'heading' : 'title'}
-        color="onSummary"
-        role="heading"
-        maxFontSizeMultiplier={1.3}
-      >
-        {event.title}
-      </Text>
+      <Column gap="none">
+        {!!caption && (
+          <Text variant="caption" color="onSummarySecondary">
+            {caption}
+          </Text>
+        )}
+        <Text
+          variant={event.title.length > LARGE_TITLE_MAX_LENGTH ? 'heading' : 'title'}
+          color="onSummary"
+          role="heading"
+        >
+          {event.title}
+        </Text>
+      </Column>
       <Inline>
         <Icon name="time-outline" color="onSummarySecondary" />
         <Column grow gap="none">
@@ -46,6 +60,7 @@ export function EventSummaryCard({ event }: { event: EventDetail }) {
           </Column>
         </Inline>
       )}
+      {children}
     </SummaryCard>
   );
 }

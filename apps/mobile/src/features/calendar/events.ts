@@ -5,6 +5,7 @@ import type { IconName } from '@/components/icon';
 import { getWarsawDay } from '@/lib/dates';
 import type { Tone } from '@/theme/tokens';
 
+export type Answer = Schemas['AttendanceRequest']['answer'];
 export type EventSummary = Schemas['EventSummary'];
 export type EventDetail = Schemas['EventDetail'];
 export type EventType = EventSummary['type'];

@@ -20,6 +20,7 @@ import {
   createEventSchema,
   type EventFormValues,
   getNewEventValues,
+  upgradeEventDraft,
 } from './event-form-values';
 import { EVENT_TYPE_STYLES, EVENT_TYPES } from './events';
 import { formatDayAndTime } from './labels';
@@ -42,7 +43,8 @@ export function NewEventScreen() {
   const form = useAppForm({
     schema: createEventSchema(t),
     defaultValues,
-    draft,
+    draft: draft && upgradeEventDraft(draft),
+    worksOffline: true,
     save(values): Promise<SaveStatus> {
       const { type, title, attachments } = values;
       const terms = buildEventTerms(values);

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -48,24 +47,6 @@ function RegistrationRow(props: { registration: Registration; onPress?: () => vo
       onPress={props.onPress}
     />
   );
-}
-
-/** Warns of each child who is not going but is still a participant of the trip's open due. */
-export function BilledWithdrawalNotices({ event }: { event: EventDetail }) {
-  const { t } = useTranslation();
-  const due = event.linkedDue;
-  if (due?.status !== 'open') return null;
-  return event.trip?.registrations
-    .filter((registration) => registration.isBilled && !isActiveRegistration(registration))
-    .map(({ id, childName }) => (
-      <Notice
-        key={id}
-        tone="warning"
-        icon="warning-outline"
-        message={t('calendar.trip.billedWithdrawal', { name: childName })}
-        onPress={() => router.push(`/due/${due.id}`)}
-      />
-    ));
 }
 
 /** The treasurer's list of all sign-ups. */

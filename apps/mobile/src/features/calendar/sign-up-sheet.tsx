@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { Schemas } from '@/api/types';
 import { ChecklistField } from '@/components/form/choice-field';
 import { SheetForm } from '@/components/form/form';
 import { useAppForm } from '@/components/form/use-app-form';
@@ -9,17 +8,9 @@ import { Notice } from '@/components/notice';
 import { useFormat } from '@/i18n/use-format';
 import { deriveId, useNewId } from '@/lib/ids';
 import { useCreateRecord, useShowSaveStatus } from '@/offline/use-create-record';
-import { useUnsentRecords } from '@/offline/use-unsent-records';
 
 import { type EventDetail, hasFreeSeat } from './events';
-
-/** The children whom the user can sign up, without those in an unsent sign-up. */
-export function useEligibleChildren(event: EventDetail): Schemas['EligibleChild'][] {
-  const unsentChildIds = useUnsentRecords('signUp')
-    .filter(({ ids }) => ids.eventId === event.id)
-    .flatMap(({ body }) => body.registrations.map(({ childId }) => childId));
-  return (event.trip?.eligibleChildren ?? []).filter(({ id }) => !unsentChildIds.includes(id));
-}
+import { useEligibleChildren } from './use-eligible-children';
 
 export function SignUpSheet({ event, onClose }: { event: EventDetail; onClose: () => void }) {
   const { t } = useTranslation();
@@ -31,6 +22,7 @@ export function SignUpSheet({ event, onClose }: { event: EventDetail; onClose: (
   const form = useAppForm({
     schema: z.object({ childIds: z.array(z.string()).min(1, t('calendar.signUp.noChild')) }),
     defaultValues: { childIds: children.length === 1 ? children.map((child) => child.id) : [] },
+    worksOffline: true,
     save({ childIds }) {
       const names = children.filter((child) => childIds.includes(child.id)).map(({ name }) => name);
       return createSignUp({

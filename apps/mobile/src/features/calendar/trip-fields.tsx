@@ -11,12 +11,14 @@ import { AmountField, TextField } from '@/components/form/text-field';
 import { SwitchRow } from '@/components/row';
 import { Section } from '@/components/section';
 import { useClassScope } from '@/features/classes/current-class';
+import { MAX_INSTALLMENT_COUNT } from '@/features/dues/due-form-values';
 import { getDuesQuery } from '@/features/dues/queries';
 import { useFormat } from '@/i18n/use-format';
 import { addDaysToDay, getToday } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
 import { splitWallTime } from '@/lib/wall-time';
 
-import { DUE_CHOICES, type EventFormValues } from './event-form-values';
+import { buildInstallments, DUE_CHOICES, type EventFormValues } from './event-form-values';
 
 interface TripFieldsProps {
   control: Control<EventFormValues, unknown, unknown>;
@@ -60,6 +62,35 @@ function SignUpFields({ control }: TripFieldsProps) {
   );
 }
 
+function InstallmentCountField({ control }: TripFieldsProps) {
+  const { t } = useTranslation();
+  const { formatAmount, formatDay } = useFormat();
+  const installments = buildInstallments(useWatch({ control, name: 'newDue' }));
+  const schedule = installments.map(({ amount, dueDate }) =>
+    joinDetails(formatAmount(amount), t('calendar.until', { day: formatDay(dueDate) })),
+  );
+  const options = Array.from({ length: MAX_INSTALLMENT_COUNT }, (_, index) => ({
+    value: String(index + 1),
+    label:
+      index === 0
+        ? t('calendar.editor.singlePayment')
+        : t('dues.installmentCount', { count: index + 1 }),
+  }));
+  return (
+    <SelectField
+      control={control}
+      name="newDue.installmentCount"
+      label={t('calendar.editor.installments')}
+      hint={
+        schedule.length > 1
+          ? [...schedule, t('calendar.editor.installmentsHint')].join('\n')
+          : undefined
+      }
+      options={options}
+    />
+  );
+}
+
 function DueFields({ control, linkedDue }: TripFieldsProps) {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
@@ -85,6 +116,7 @@ function DueFields({ control, linkedDue }: TripFieldsProps) {
             label={t('dues.editor.amountPerChild')}
           />
           <DateField control={control} name="newDue.deadline" label={t('calendar.editor.payBy')} />
+          <InstallmentCountField control={control} />
         </>
       )}
       {dueChoice === 'existing' && (

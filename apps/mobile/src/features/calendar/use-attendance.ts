@@ -5,8 +5,7 @@ import { isFailed } from '@/offline/records';
 import { useCreateRecord, useShowSaveStatus } from '@/offline/use-create-record';
 import { useUnsentRecords } from '@/offline/use-unsent-records';
 
-import type { Answer } from './badges';
-import type { EventSummary } from './events';
+import type { Answer, EventSummary } from './events';
 
 /** The user's latest answer, which may still be waiting for a connection. */
 export function useOwnAnswer(event: EventSummary): { answer: Answer | null; isPending: boolean } {

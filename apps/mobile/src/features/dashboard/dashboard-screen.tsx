@@ -14,12 +14,14 @@ import { useBasketItems } from '@/features/basket/use-basket-items';
 import { useClassScope, useCurrentClass } from '@/features/classes/current-class';
 
 import { ChildAccounts, FamilyCredits } from './child-accounts';
+import { ChildLinkNotice } from './child-link-notice';
 import { ClassSwitcher } from './class-switcher';
-import { ChildLinkNotice, FamilySection, FamilySummary } from './family-summary';
+import { FamilySection, FamilySummary } from './family-summary';
 import { LatestAnnouncement } from './latest-announcement';
 import { NextEvents } from './next-events';
 import { NotificationBell } from './notification-bell';
 import { getDashboardQuery } from './queries';
+import { TeacherSummary } from './teacher-summary';
 import { TreasurerSummary } from './treasurer-summary';
 
 function BalanceRow({ total }: { total: number }) {
@@ -37,51 +39,54 @@ function BalanceRow({ total }: { total: number }) {
   );
 }
 
-function NoNews() {
-  const { t } = useTranslation();
-  const { canPost } = useCurrentClass().permissions;
-  const postAction = { label: t('board.new'), onPress: () => router.push('/announcement/new') };
-  return (
-    <EmptyState
-      icon="calendar-outline"
-      title={t('dashboard.noNews.title')}
-      message={t('dashboard.noNews.message')}
-      action={canPost ? postAction : undefined}
-    />
-  );
-}
-
 function DashboardContent({ dashboard }: { dashboard: Schemas['Dashboard'] }) {
-  const { ownChildren } = useCurrentClass();
+  const { t } = useTranslation();
+  const { role, ownChildren } = useCurrentClass();
   const { balance, treasurer, familyCredits, nextEvents, latestAnnouncement } = dashboard;
   const items = useBasketItems(dashboard.familyInstallments);
-  const news = (
-    <>
-      <NextEvents events={nextEvents} />
-      {latestAnnouncement && <LatestAnnouncement announcement={latestAnnouncement} />}
-    </>
+  const hasChildren = ownChildren.length > 0;
+  const events = <NextEvents title={t('dashboard.nextEvents')} events={nextEvents} />;
+  const announcement = latestAnnouncement && (
+    <LatestAnnouncement announcement={latestAnnouncement} />
   );
 
   if (balance && treasurer) {
     return (
       <>
         <TreasurerSummary balance={balance} overview={treasurer} />
-        {news}
+        {events}
+        {announcement}
         <FamilySection items={items} />
         <ChildAccounts />
         <FamilyCredits credits={familyCredits} />
       </>
     );
   }
-  const hasChildren = ownChildren.length > 0;
+  if (role === 'teacher' && !hasChildren) {
+    return (
+      <>
+        <TeacherSummary nextEvent={nextEvents[0]} />
+        <ChildLinkNotice />
+        <NextEvents title={t('dashboard.laterEvents')} events={nextEvents.slice(1)} />
+        {announcement}
+      </>
+    );
+  }
   return (
     <>
       {hasChildren && <FamilySummary items={items} />}
       <ChildLinkNotice />
       <FamilyCredits credits={familyCredits} />
       {balance && <BalanceRow total={balance.total} />}
-      {news}
-      {!hasChildren && nextEvents.length === 0 && !latestAnnouncement && <NoNews />}
+      {events}
+      {announcement}
+      {!hasChildren && nextEvents.length === 0 && !announcement && (
+        <EmptyState
+          icon="calendar-outline"
+          title={t('dashboard.noNews.title')}
+          message={t('dashboard.noNews.message')}
+        />
+      )}
       <ChildAccounts />
     </>
   );

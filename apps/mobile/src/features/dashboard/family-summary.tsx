@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { RowGroup, SummaryCard } from '@/components/card';
-import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { SummaryFigure } from '@/components/summary-figure';
@@ -107,18 +106,5 @@ export function FamilySection({ items }: { items: BasketItem[] }) {
     <Section title={t('dashboard.ownDues')} action={total > 0 ? payAction : undefined}>
       <OwedRows items={items} />
     </Section>
-  );
-}
-
-/** Tells a parent why no child's dues are shown, or why one child's are missing. */
-export function ChildLinkNotice() {
-  const { t } = useTranslation();
-  const { role, ownChildren, pendingChildCount } = useCurrentClass();
-  if (pendingChildCount > 0) {
-    return <Notice tone="info" icon="hourglass-outline" message={t('dashboard.linkPending')} />;
-  }
-  if (role !== 'parent' || ownChildren.length > 0) return null;
-  return (
-    <Notice tone="info" message={t('dashboard.noChild')} onPress={() => router.push('/join')} />
   );
 }

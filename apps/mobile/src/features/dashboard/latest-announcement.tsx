@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/card';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { Avatar } from '@/components/tile';
-import { formatPostDay, getAuthorName } from '@/features/board/labels';
+import { formatRecentDay, getAuthorName } from '@/features/board/labels';
 import { useFormat } from '@/i18n/use-format';
 import { joinDetails } from '@/lib/text';
 
@@ -26,7 +26,7 @@ export function LatestAnnouncement(props: { announcement: Schemas['LatestAnnounc
           title={title}
           subtitle={joinDetails(
             authorName,
-            formatPostDay(createdAt, t, format),
+            formatRecentDay(createdAt, 'short', t, format),
             commentCount > 0 && t('board.commentCount', { count: commentCount }),
           )}
           onPress={() => router.push(`/announcement/${id}`)}

@@ -23,12 +23,12 @@ function NextEvent({ event }: { event: EventSummary }) {
   );
 }
 
-export function NextEvents({ events }: { events: EventSummary[] }) {
+export function NextEvents({ title, events }: { title: string; events: EventSummary[] }) {
   const { t } = useTranslation();
   if (events.length === 0) return null;
   return (
     <Section
-      title={t('dashboard.nextEvents')}
+      title={title}
       action={{ label: t('common.tabs.calendar'), onPress: () => router.navigate('/calendar') }}
     >
       <RowGroup>

@@ -11,12 +11,18 @@ import { IconTile } from '@/components/tile';
 /** Leads the treasurer of a new class through its first steps, until all are done. */
 export function SetupGuide({ overview }: { overview: Schemas['TreasurerOverview'] }) {
   const { t } = useTranslation();
+  const hasChildren = overview.childCount > 0;
   const steps = [
-    { key: 'children', icon: 'people-outline', href: '/children', isDone: overview.childCount > 0 },
+    {
+      key: 'children',
+      icon: 'people-outline',
+      href: hasChildren ? '/children' : '/children/add',
+      isDone: hasChildren,
+    },
     {
       key: 'parents',
       icon: 'mail-open-outline',
-      href: '/invitations',
+      href: '/invitations?role=parent',
       isDone: overview.memberCount > 1,
     },
     { key: 'due', icon: 'wallet-outline', href: '/due/new', isDone: overview.hasDues },

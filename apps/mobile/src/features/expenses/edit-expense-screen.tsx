@@ -7,14 +7,12 @@ import type { Schemas } from '@/api/types';
 import { useWrite } from '@/api/use-write';
 import { Form } from '@/components/form/form';
 import { TextField } from '@/components/form/text-field';
-import { useAppForm } from '@/components/form/use-app-form';
+import { useEditForm } from '@/components/form/use-edit-form';
 import { Notice } from '@/components/notice';
 import { QueryGate } from '@/components/query-states';
 import { Screen } from '@/components/screen';
-import { useToast } from '@/components/toast';
 import { useClassScope } from '@/features/classes/current-class';
 import { useUploadAttachments } from '@/features/files/use-upload-attachments';
-import { goBack } from '@/lib/navigation';
 
 import { createDescriptionSchema, ExpenseDetailsFields } from './expense-fields';
 import { getExpenseQuery } from './queries';
@@ -23,12 +21,11 @@ function EditExpenseForm({ expense }: { expense: Schemas['ExpenseDetail'] }) {
   const { t } = useTranslation();
   const write = useWrite();
   const uploadAttachments = useUploadAttachments();
-  const showToast = useToast();
   // The version that the fields started from, so that a refetch cannot hide another's edit.
   const [version] = useState(expense.version);
   const { title, category, note, event, attachments } = expense;
 
-  const form = useAppForm({
+  const form = useEditForm({
     schema: createDescriptionSchema(t),
     defaultValues: { title, category, note, eventId: event?.id ?? '', files: attachments },
     save: async ({ files, ...values }) =>
@@ -36,10 +33,6 @@ function EditExpenseForm({ expense }: { expense: Schemas['ExpenseDetail'] }) {
         ids: { expenseId: expense.id },
         body: { ...values, version, fileKeys: await uploadAttachments(files) },
       }),
-    onSaved() {
-      showToast(t('common.saved'));
-      goBack();
-    },
   });
 
   return (

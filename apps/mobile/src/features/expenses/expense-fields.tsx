@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
@@ -43,7 +44,12 @@ export function ExpenseDetailsFields<Values extends FieldValues>(props: {
       />
       <AttachmentsField {...getField('files')} />
       <EventField {...getField('eventId')} linkedEvent={props.linkedEvent} />
-      <TextField {...getField('note')} label={t('expenses.note')} hint={t('expenses.noteHint')} />
+      <TextField
+        {...getField('note')}
+        label={t('expenses.note')}
+        hint={t('expenses.noteHint')}
+        onSubmitEditing={Keyboard.dismiss}
+      />
     </>
   );
 }

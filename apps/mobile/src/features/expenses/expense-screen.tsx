@@ -13,7 +13,7 @@ import { QueryView } from '@/components/query-states';
 import { Row, RowContent } from '@/components/row';
 import { Footer, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
-import { Inline } from '@/components/stack';
+import { EqualColumns, Inline } from '@/components/stack';
 import { Caption } from '@/components/text';
 import { IconTile } from '@/components/tile';
 import { useToast } from '@/components/toast';
@@ -40,7 +40,7 @@ function ExpenseDetails({ expense }: { expense: Expense }) {
           subtitle={t(`expenses.categories.${expense.category}`)}
         />
         <Inline wrap justify="space-between">
-          <ExpenseAmount expense={expense} variant="title" maxFontSizeMultiplier={1.3} />
+          <ExpenseAmount expense={expense} variant="title" />
           {expense.voided && <VoidedBadge />}
         </Inline>
       </Card>
@@ -112,22 +112,20 @@ export function ExpenseScreen() {
       <QueryView query={query}>{(data) => <ExpenseDetails expense={data} />}</QueryView>
       {isTreasurer && expense && !expense.voided && (
         <Footer>
-          <Inline align="stretch" gap="sm">
+          <EqualColumns>
             <Button
-              grow
               label={t('expenses.void.action')}
               variant="danger"
               onPress={() => setIsVoiding(true)}
             />
             <Button
-              grow
               label={t('common.edit')}
               icon="create-outline"
               onPress={() =>
                 router.push({ pathname: '/expense/[expenseId]/edit', params: { expenseId } })
               }
             />
-          </Inline>
+          </EqualColumns>
         </Footer>
       )}
       {isVoiding && expense && (

@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 import { Chips } from '@/components/chips';
 import { useFieldStyles } from '@/components/form/field-frame';
 import { Icon } from '@/components/icon';
+import { MAX_FONT_SCALE } from '@/components/text';
 import { useTheme } from '@/theme/use-theme';
 
 import { CATEGORIES, type Category } from './categories';
@@ -40,7 +41,7 @@ export function ExpenseSearch({ category, onChange }: ExpenseSearchProps) {
           placeholder={t('expenses.searchField')}
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.primary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           maxLength={TITLE_MAX_LENGTH}
           returnKeyType="search"
           value={text}

@@ -1,53 +1,37 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { format } from 'date-fns';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/button';
-import { RowSegment } from '@/components/card';
 import { Chips } from '@/components/chips';
 import type { EmptyStateProps } from '@/components/empty-state';
+import { GroupedRow } from '@/components/grouped-row';
 import { QueryList } from '@/components/query-states';
 import { TabScreen } from '@/components/screen';
-import { GroupLabel } from '@/components/section';
 import { useClassScope, useCurrentClass, useIsTreasurer } from '@/features/classes/current-class';
 import { UploadProgress } from '@/features/files/upload-progress';
 import { UnsentRow } from '@/features/offline/unsent-rows';
 import { useFormat } from '@/i18n/use-format';
-import { DATE_LOCALES, parseDay } from '@/lib/dates';
 import { useUnsentRecords } from '@/offline/use-unsent-records';
 import { spacing } from '@/theme/tokens';
 
 import { ExpenseRow } from './expense-row';
 import { ExpenseSearch } from './expense-search';
-import { buildListItems, type ExpenseListItem } from './list-items';
+import { buildListItems, type ExpenseEntry } from './list-items';
 import { type ExpenseFilter, getExpensesQuery } from './queries';
 import { SpendingCard } from './spending-card';
 
-function ListItem({ item }: { item: ExpenseListItem }) {
-  const locale = DATE_LOCALES[useFormat().language];
+function EntryRow({ entry }: { entry: ExpenseEntry }) {
+  if ('expense' in entry) return <ExpenseRow expense={entry.expense} />;
   return (
-    <View style={item.isLast && styles.monthEnd}>
-      {item.isFirst && (
-        <View style={styles.monthLabel}>
-          <GroupLabel>{format(parseDay(item.month), 'LLLL yyyy', { locale })}</GroupLabel>
-        </View>
-      )}
-      <RowSegment isFirst={item.isFirst} isLast={item.isLast}>
-        {'expense' in item ? (
-          <ExpenseRow expense={item.expense} />
-        ) : (
-          <>
-            <UnsentRow key={item.id} record={item.record} />
-            {item.record.files.map((file) => (
-              <UploadProgress key={file.id} file={file} style={styles.progress} />
-            ))}
-          </>
-        )}
-      </RowSegment>
-    </View>
+    <>
+      <UnsentRow key={entry.id} record={entry.record} />
+      {entry.record.files.map((file) => (
+        <UploadProgress key={file.id} file={file} style={styles.progress} />
+      ))}
+    </>
   );
 }
 
@@ -62,8 +46,9 @@ function useEmptyState(isFiltered: boolean): EmptyStateProps {
   };
 }
 
-function ExpenseList() {
+export function ExpensesScreen() {
   const { t } = useTranslation();
+  const { language } = useFormat();
   const scope = useClassScope();
   const isTreasurer = useIsTreasurer();
   const currentYear = useCurrentClass().schoolYear;
@@ -78,7 +63,8 @@ function ExpenseList() {
   const isFiltered = !!(filter.search || filter.category);
   const summary = query.data?.pages[0]?.summary;
   const expenses = query.data?.pages.flatMap((page) => page.results) ?? [];
-  const updateFilter = (change: ExpenseFilter) => setFilter((old) => ({ ...old, ...change }));
+  const updateFilter = (change: ExpenseFilter) =>
+    setFilter((previous) => ({ ...previous, ...change }));
 
   function toggleSearch() {
     setIsSearchOpen(!isSearchOpen);
@@ -123,9 +109,17 @@ function ExpenseList() {
       <QueryList
         query={query}
         layout="plain"
-        items={buildListItems(expenses, isFiltered || filter.schoolYear ? [] : unsentRecords)}
-        getKey={(item) => item.id}
-        renderItem={(item) => <ListItem item={item} />}
+        items={buildListItems(
+          expenses,
+          isFiltered || filter.schoolYear ? [] : unsentRecords,
+          language,
+        )}
+        getKey={({ item }) => item.id}
+        renderItem={(row) => (
+          <GroupedRow position={row}>
+            <EntryRow entry={row.item} />
+          </GroupedRow>
+        )}
         header={header}
         empty={useEmptyState(isFiltered)}
       />
@@ -133,13 +127,6 @@ function ExpenseList() {
   );
 }
 
-/** The tab can be switched off while it is open, or be reached by a link. */
-export function ExpensesScreen() {
-  return useCurrentClass().permissions.canSeeExpenses ? <ExpenseList /> : <Redirect href="/" />;
-}
-
 const styles = StyleSheet.create({
-  monthLabel: { paddingBottom: spacing.sm },
   progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  monthEnd: { paddingBottom: spacing.md },
 });

@@ -8,7 +8,7 @@ import { Form } from '@/components/form/form';
 import { AmountField, TextField } from '@/components/form/text-field';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Screen } from '@/components/screen';
-import { Column, Inline } from '@/components/stack';
+import { EqualColumns } from '@/components/stack';
 import { isLocalFile } from '@/features/files/attachments';
 import { getToday } from '@/lib/dates';
 import { goBack } from '@/lib/navigation';
@@ -44,6 +44,7 @@ export function NewExpenseScreen() {
       files: [],
     },
     draft,
+    worksOffline: true,
     save: ({ files, ...values }): Promise<SaveStatus> =>
       createExpense({
         id,
@@ -72,20 +73,17 @@ export function NewExpenseScreen() {
           label={t('expenses.title')}
           placeholder={t('expenses.titlePlaceholder')}
         />
-        <Inline align="flex-start">
-          <Column grow>
-            <AmountField control={control} name="amount" label={t('common.amount')} />
-          </Column>
-          <Column grow>
-            <DateField
-              control={control}
-              name="date"
-              label={t('expenses.date')}
-              maximumDay={getToday()}
-              isCompact
-            />
-          </Column>
-        </Inline>
+        <EqualColumns gap="md">
+          <AmountField control={control} name="amount" label={t('common.amount')} />
+
+          <DateField
+            control={control}
+            name="date"
+            label={t('expenses.date')}
+            maximumDay={getToday()}
+            isCompact
+          />
+        </EqualColumns>
         <ExpenseDetailsFields control={control} />
       </Form>
     </Screen>

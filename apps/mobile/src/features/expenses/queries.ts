@@ -9,7 +9,6 @@ export interface ExpenseFilter {
   search?: string;
   category?: Category;
   schoolYear?: string;
-  eventId?: string;
 }
 
 export function getExpensesQuery({ api, classId }: ClassScope, filter: ExpenseFilter = {}) {

@@ -20,17 +20,16 @@ export function SpendingCard({ summary }: { summary: Schemas['ExpenseSummary'] }
 
   return (
     <Card>
-      <Inline wrap align="flex-end" gap="sm">
+      <Inline wrap align="flex-end" justify="space-between" gap="sm">
         <Column accessible gap="none">
           <Caption>{t('expenses.balance')}</Caption>
           <Amount
             value={summary.balance}
             variant="title"
             color={summary.balance < 0 ? 'danger' : 'text'}
-            maxFontSizeMultiplier={1.3}
           />
         </Column>
-        <Column accessible gap="none" align="flex-end" style={styles.spent}>
+        <Column accessible gap="none">
           <Caption>{t('expenses.spent')}</Caption>
           <Amount value={summary.spentAmount} />
         </Column>
@@ -60,7 +59,7 @@ export function SpendingCard({ summary }: { summary: Schemas['ExpenseSummary'] }
 
 const styles = StyleSheet.create({
   bar: { height: 12, flexDirection: 'row', gap: 2, borderRadius: radius.pill, overflow: 'hidden' },
-  spent: { marginLeft: 'auto' },
+
   segment: { minWidth: spacing.xs },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radius.pill },

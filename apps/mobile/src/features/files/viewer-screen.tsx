@@ -8,7 +8,7 @@ import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { QueryGate } from '@/components/query-states';
 import { Footer, Screen } from '@/components/screen';
-import { Column, Inline } from '@/components/stack';
+import { Column, EqualColumns } from '@/components/stack';
 import { useToast } from '@/components/toast';
 import { useAction } from '@/lib/use-action';
 import { useAdapters, useServices } from '@/services/provider';
@@ -47,21 +47,19 @@ function FileActions({ file }: { file: LocalFile }) {
   }
 
   return (
-    <Inline align="stretch" gap="sm">
+    <EqualColumns>
       <Button
-        grow
         label={t('files.download')}
         icon="download-outline"
         variant="tonal"
         onPress={() => runAction(saveFile)}
       />
       <Button
-        grow
         label={t('common.share')}
         icon="share-outline"
         onPress={() => runAction(() => media.shareFile(file))}
       />
-    </Inline>
+    </EqualColumns>
   );
 }
 

@@ -42,7 +42,7 @@ const KINDS: Record<NotificationKind, KindDetails> = {
   sign_up_declined: { icon: 'bus-outline', tone: 'danger', getRoute: getEventRoute },
 };
 
-const NEWER_KIND: KindDetails = {
+const UNKNOWN_KIND: KindDetails = {
   icon: 'notifications-outline',
   tone: 'neutral',
   getRoute: () => '/',
@@ -50,5 +50,5 @@ const NEWER_KIND: KindDetails = {
 
 /** The server may send a kind that was added after this version of the app was installed. */
 export function getKindDetails(kind: string): KindDetails {
-  return KINDS[kind as NotificationKind] ?? NEWER_KIND;
+  return KINDS[kind as NotificationKind] ?? UNKNOWN_KIND;
 }

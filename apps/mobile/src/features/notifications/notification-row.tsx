@@ -6,9 +6,6 @@ import { Row } from '@/components/row';
 import { Column } from '@/components/stack';
 import { Caption, Text } from '@/components/text';
 import { IconTile } from '@/components/tile';
-import { useFormat } from '@/i18n/use-format';
-import { getToday, getWarsawDay } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
 import { formatWarsawTime } from '@/lib/wall-time';
 import { radius } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
@@ -23,17 +20,11 @@ interface NotificationRowProps {
 
 export function NotificationRow({ notification, showsClass, onPress }: NotificationRowProps) {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
+
   const styles = useStyles();
   const { kind, title, body, classLabel, createdAt } = notification;
   const { icon, tone } = getKindDetails(kind);
   const isUnread = !notification.readAt;
-  const day = getWarsawDay(createdAt);
-  const dayText = day === getToday() ? t('common.today') : formatDay(day);
-  const details = joinDetails(
-    showsClass && t('classes.name', { label: classLabel }),
-    `${dayText}, ${formatWarsawTime(createdAt)}`,
-  );
 
   return (
     <Row
@@ -44,13 +35,16 @@ export function NotificationRow({ notification, showsClass, onPress }: Notificat
           <Text variant="caption" color={isUnread ? 'text' : 'secondaryText'}>
             {body}
           </Text>
-          <Caption>{details}</Caption>
+          {showsClass && <Caption>{t('classes.name', { label: classLabel })}</Caption>}
         </Column>
       }
-      trailing={
-        isUnread && (
-          <View role="img" aria-label={t('notifications.unread')} style={styles.unreadMark} />
-        )
+      accessory={
+        <Column gap="xs" align="flex-end">
+          <Caption maxFontSizeMultiplier={1.2}>{formatWarsawTime(createdAt)}</Caption>
+          {isUnread && (
+            <View role="img" aria-label={t('notifications.unread')} style={styles.unreadMark} />
+          )}
+        </Column>
       }
       onPress={onPress}
     />

@@ -4,11 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '@/api/use-write';
 import { IconButton } from '@/components/button';
+import { GroupedRow } from '@/components/grouped-row';
 import { QueryList } from '@/components/query-states';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
+import { formatRecentDay } from '@/features/board/labels';
 import { getClassesQuery } from '@/features/classes/queries';
 import { useFormat } from '@/i18n/use-format';
+import { groupBy } from '@/lib/collections';
+import { flattenGroups } from '@/lib/grouped-items';
 import { useAction } from '@/lib/use-action';
 import { useServices } from '@/services/provider';
 
@@ -20,12 +24,17 @@ import { useOpenNotification } from './use-open-notification';
 export function NotificationsScreen() {
   const { t } = useTranslation();
   const { api, queryClient } = useServices();
-  const query = useInfiniteQuery(getNotificationsQuery(api, useFormat().language));
+  const format = useFormat();
+  const query = useInfiniteQuery(getNotificationsQuery(api, format.language));
   const classCount = useQuery(getClassesQuery(api)).data?.length ?? 0;
   const { runAction } = useAction();
   const openNotification = useOpenNotification();
   const write = useWrite();
   const pages = query.data?.pages ?? [];
+  const dayGroups = groupBy(
+    pages.flatMap((page) => page.results),
+    ({ createdAt }) => formatRecentDay(createdAt, 'long', t, format),
+  );
   const unreadCount = pages[0]?.unreadCount ?? 0;
 
   async function markAllRead() {
@@ -46,15 +55,17 @@ export function NotificationsScreen() {
     >
       <QueryList
         query={query}
-        layout="rows"
-        items={pages.flatMap((page) => page.results)}
-        getKey={(notification) => notification.id}
-        renderItem={(notification) => (
-          <NotificationRow
-            notification={notification}
-            showsClass={classCount > 1}
-            onPress={() => openNotification({ ...notification, notificationId: notification.id })}
-          />
+        layout="plain"
+        items={flattenGroups(dayGroups)}
+        getKey={({ item }) => item.id}
+        renderItem={(row) => (
+          <GroupedRow position={row}>
+            <NotificationRow
+              notification={row.item}
+              showsClass={classCount > 1}
+              onPress={() => openNotification({ ...row.item, notificationId: row.item.id })}
+            />
+          </GroupedRow>
         )}
         header={
           <>

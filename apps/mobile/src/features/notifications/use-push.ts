@@ -29,7 +29,7 @@ export function usePushPrompt(): void {
   const confirm = useConfirm();
   const permissionQuery = useQuery(getPushPermissionQuery(push));
   const hasClass = !!useQuery(getClassesQuery(useServices().api)).data?.length;
-  const isUseful = hasClass && permissionQuery.data === 'requestable';
+  const shouldPrompt = hasClass && permissionQuery.data === 'requestable';
 
   const showPromptOnce = useEffectEvent(async () => {
     if (await AsyncStorage.getItem(PROMPT_SHOWN_KEY)) return;
@@ -46,8 +46,8 @@ export function usePushPrompt(): void {
   });
 
   useEffect(() => {
-    if (isUseful) void showPromptOnce();
-  }, [isUseful]);
+    if (shouldPrompt) void showPromptOnce();
+  }, [shouldPrompt]);
 }
 
 /** Runs whenever the permission is read again, which retries a failure and finds a new token. */
