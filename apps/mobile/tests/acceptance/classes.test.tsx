@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { enterText, expectText, launchApp, openApp, press, signIn } from './support/app';
 import {
@@ -90,6 +91,38 @@ test("an invitation link opened while signed out leads to the child's dues", asy
   await expectText('35.00 PLN');
 });
 
+test('an invitation link launches a signed-in app at the invited class', async () => {
+  const location = `/join?code=${await createInvitationCode(await createClass())}`;
+  const { adapters } = await openApp(await createUser('Ewa Kowalska'));
+  await expectText('Welcome to Skarbik');
+  screen.unmount();
+
+  launchApp({ adapters, location });
+
+  await expectText('Your role: Parent');
+});
+
+test('a user without a name gives one, and then reaches the invitation', async () => {
+  const location = `/join?code=${await createInvitationCode(await createClass())}`;
+  await openApp(await createUser(''), { location });
+
+  await enterText('Full name', 'Ewa Kowalska');
+  await press('Continue');
+
+  await expectText('Your role: Parent');
+});
+
+test('a second invitation link replaces the one on screen', async () => {
+  const location = `/join?code=${await createInvitationCode(await createClass())}`;
+  const code = await createInvitationCode(await createClass(), 'teacher');
+  await openApp(await createUser('Ewa Kowalska'), { location });
+  await expectText('Your role: Parent');
+
+  await act(async () => router.navigate(`/join?code=${code}`));
+
+  await expectText('Your role: Teacher');
+});
+
 test('a treasurer approves the second guardian of a child', async () => {
   const school = await createClass();
   await addMember(school, { children: [school.children[0]] });
@@ -108,13 +141,31 @@ test('a shared invitation has its code and link', async () => {
   const { adapters } = await openApp((await createClass()).treasurer);
 
   await press('Invite the parents');
-  await press('New invitation');
   await press('Create code');
   await press('Share');
 
   expect(adapters.sharing.shareText).toHaveBeenCalledWith(
     expect.stringMatching(/code: (\w{4})-(\w{4})\nskarbik:\/\/join\?code=\1\2$/),
   );
+});
+
+test('the first steps lead to a code that already exists, without the form', async () => {
+  const school = await createClass();
+  await createInvitationCode(school);
+  await openApp(school.treasurer);
+
+  await press('Invite the parents');
+
+  await expectText('Share');
+  expect(screen.queryByText('Create code')).toBeNull();
+});
+
+test('the first steps of an empty class open the form for names', async () => {
+  await openApp((await createClass({ names: [] })).treasurer);
+
+  await press('Add the children');
+
+  expect(await screen.findByLabelText('Names')).toBeOnTheScreen();
 });
 
 test('a teacher has no money tabs', async () => {

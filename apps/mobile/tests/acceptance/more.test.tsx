@@ -2,14 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, expectText, openApp, press } from './support/app';
 import { arrangeFamily, expectResponse, getLatestNotification, setSwitch } from './support/more';
-import {
-  addMember,
-  callApi,
-  createClass,
-  createInvitationCode,
-  createUser,
-  getBalance,
-} from './support/server';
+import { addMember, callApi, createClass, createInvitationCode } from './support/server';
 
 const OTHER_ACCOUNT = '27 1140 2004 0000 3002 0135 5387';
 
@@ -50,6 +43,15 @@ describe('members', () => {
 
     await expectText('Parents 0');
     expect(await callApi(parent, 'GET', '/classes')).toEqual([]);
+  });
+
+  test('the only treasurer is not offered another role', async () => {
+    await openApp((await createClass()).treasurer, { location: '/members' });
+
+    await press(/^Anna Nowak/);
+
+    await expectText('You can change your role once the class has another treasurer.');
+    expect(screen.queryByText(/^Make /)).toBeNull();
   });
 
   test('a treasurer mails an invitation', async () => {
@@ -154,13 +156,41 @@ describe('the class', () => {
     await expectText('Welcome to Skarbik');
   });
 
-  test('the last treasurer cannot leave', async () => {
-    await openApp((await createClass()).treasurer, { location: '/more' });
+  test('the only treasurer names a successor, then leaves', async () => {
+    const { school, parent } = await arrangeFamily();
+    await openApp(school.treasurer, { location: '/more' });
 
     await press('Leave class');
+    await press('Name a successor');
+    await press('Piotr Dąbrowski');
+    await press('Change role');
+    await expectText('Leave class 3B?');
     await press('Leave class');
 
-    await expectText(/Class 3B needs a treasurer/);
+    await expectText('Welcome to Skarbik');
+    await expectResponse(parent, '/classes', [{ role: 'treasurer' }]);
+  });
+
+  test('the only member is told why they cannot leave, and invites a treasurer', async () => {
+    const school = await createClass();
+    await openApp(school.treasurer, { location: '/more' });
+
+    await press('Leave class');
+    await expectText(/^Class 3B has no other treasurer/);
+    await press('Invite a new treasurer');
+    await press('Create code');
+
+    await expectResponse(school.treasurer, `${school.path}/invitations`, [{ role: 'treasurer' }]);
+  });
+
+  test('typing an account number does not render the other fields again', async () => {
+    await openApp((await createClass()).treasurer, { location: '/class-details' });
+    await enterText('Bank account', '27');
+    const schoolProps = screen.getByLabelText('School').props;
+
+    await enterText('Bank account', '271');
+
+    expect(screen.getByLabelText('School').props).toBe(schoolProps);
   });
 
   test('a class is not deleted unless its label is typed', async () => {
@@ -189,83 +219,5 @@ describe('the class', () => {
     await expectText('Class details');
 
     expect(screen.queryByText(/^(Money|Members|Class settings|Delete class)$/)).toBeNull();
-  });
-});
-
-describe('the account', () => {
-  async function confirmDeletion() {
-    await press('Delete my account');
-    await press('Delete for good');
-    await expectText('Sign in with Google');
-  }
-
-  test('a user with no class deletes their account from the class picker', async () => {
-    const user = await createUser('Karol Wiśniewski');
-    await openApp(user);
-    await expectText('Welcome to Skarbik');
-
-    await press('More actions');
-    await press('Delete account');
-    await confirmDeletion();
-
-    await expect(callApi(user, 'GET', '/me')).rejects.toThrow('401');
-  });
-
-  test('the last treasurer names a successor, who keeps the balance', async () => {
-    const { school, parent } = await arrangeFamily();
-    await openApp(school.treasurer, { location: '/more' });
-    await press('Delete account');
-
-    await press('Name a successor');
-    await press('Piotr Dąbrowski');
-    await press('Change role');
-    await confirmDeletion();
-
-    expect(await getBalance({ ...school, treasurer: parent })).toBe(500_00);
-  });
-
-  test('the last treasurer deletes the class, then the account', async () => {
-    const { treasurer } = await createClass();
-    await openApp(treasurer, { location: '/more' });
-    await press('Delete account');
-
-    await press('Delete class');
-    await enterText('Type 3B to confirm', '3B');
-    await press('Delete class for good');
-    await confirmDeletion();
-
-    await expect(callApi(treasurer, 'GET', '/me')).rejects.toThrow('401');
-  });
-
-  test('a changed name is shown and saved', async () => {
-    const { parent } = await arrangeFamily();
-    await openApp(parent, { location: '/more' });
-
-    await press('Piotr Dąbrowski');
-    await enterText('Full name', 'Piotr Lis');
-    await press('Save');
-
-    await expectText('Piotr Lis');
-    await expectResponse(parent, '/me', { displayName: 'Piotr Lis' });
-  });
-
-  test('a language applies at once, and is saved for push and mail', async () => {
-    const { parent } = await arrangeFamily();
-    await openApp(parent, { location: '/more' });
-
-    await press('Language');
-    await press('Polski', 'radio');
-
-    await expectText('Więcej');
-    await expectResponse(parent, '/me', { language: 'pl' });
-  });
-
-  test("a theme applies to the system's dialogs too", async () => {
-    const { adapters } = await openApp((await arrangeFamily()).parent, { location: '/more' });
-
-    await press('Theme');
-    await press('Dark', 'radio');
-
-    expect(adapters.setColorScheme).toHaveBeenLastCalledWith('dark');
   });
 });

@@ -85,7 +85,7 @@ export function SignInScreen() {
         <Column gap="xs">
           <Inline gap="sm">
             <Logo size={48} color={colors.onSummary} />
-            <Text variant="amount" color="onSummary" role="heading" maxFontSizeMultiplier={1.3}>
+            <Text variant="amount" color="onSummary" role="heading">
               Skarbik
             </Text>
           </Inline>

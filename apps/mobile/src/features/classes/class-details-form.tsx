@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { Form } from '@/components/form/form';
-import { useAppForm } from '@/components/form/use-app-form';
+import { useEditForm } from '@/components/form/use-edit-form';
 import { Notice } from '@/components/notice';
-import { useToast } from '@/components/toast';
 import { useFormat } from '@/i18n/use-format';
 import { extractAccountDigits, formatBankAccount } from '@/lib/bank-account';
-import { goBack } from '@/lib/navigation';
 
 import { ClassMoneyFields, ClassNameFields } from './class-fields';
 import { createClassSchema } from './class-schema';
@@ -29,10 +27,9 @@ function pickChangedValues(values: Details, initialValues: Details): Partial<Det
 export function ClassDetailsForm({ details }: { details: Details }) {
   const { t } = useTranslation();
   const { formatAmountInput } = useFormat();
-  const showToast = useToast();
   const updateClass = useUpdateClass();
   const [initialValues] = useState(details);
-  const form = useAppForm({
+  const form = useEditForm({
     schema: createClassSchema(t).omit({ schoolYear: true, children: true }),
     defaultValues: {
       ...initialValues,
@@ -40,13 +37,12 @@ export function ClassDetailsForm({ details }: { details: Details }) {
       bankAccount: formatBankAccount(initialValues.bankAccount),
     },
     save: (values) => updateClass(pickChangedValues(values, initialValues)),
-    onSaved() {
-      showToast(t('common.saved'));
-      goBack();
-    },
   });
-  const accountText = useWatch({ control: form.control, name: 'bankAccount' });
-  const isAccountChanged = extractAccountDigits(accountText) !== initialValues.bankAccount;
+  const isAccountChanged = useWatch({
+    control: form.control,
+    name: 'bankAccount',
+    compute: (text) => extractAccountDigits(text) !== initialValues.bankAccount,
+  });
 
   return (
     <Form

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountField, BankAccountField, TextField } from '@/components/form/text-field';
 import { Section } from '@/components/section';
-import { Column, Inline } from '@/components/stack';
+import { EqualColumns } from '@/components/stack';
 
 import type { ClassFormValues } from './class-schema';
 
@@ -21,22 +21,19 @@ export function ClassNameFields({ hasSchoolYear }: { hasSchoolYear?: boolean }) 
         label={t('classes.fields.school')}
         placeholder={t('classes.fields.schoolPlaceholder')}
       />
-      <Inline align="flex-start">
-        <Column grow>
-          <TextField
-            control={control}
-            name="label"
-            label={t('classes.fields.label')}
-            placeholder={t('classes.fields.labelPlaceholder')}
-            autoCapitalize="characters"
-          />
-        </Column>
+      <EqualColumns gap="md">
+        <TextField
+          control={control}
+          name="label"
+          label={t('classes.fields.label')}
+          placeholder={t('classes.fields.labelPlaceholder')}
+          autoCapitalize="characters"
+        />
+
         {hasSchoolYear && (
-          <Column grow>
-            <TextField control={control} name="schoolYear" label={t('classes.fields.schoolYear')} />
-          </Column>
+          <TextField control={control} name="schoolYear" label={t('classes.fields.schoolYear')} />
         )}
-      </Inline>
+      </EqualColumns>
     </>
   );
 }

@@ -71,11 +71,9 @@ export function ClassPickerScreen() {
                   leading={<ClassAvatar label={label} />}
                   title={t('classes.name', { label })}
                   subtitle={joinDetails(t(`classes.roles.${role}`), school, schoolYear)}
-                  trailing={
-                    id === currentClassId ? (
-                      <Icon name="checkmark-circle" color="primary" size={22} />
-                    ) : undefined
-                  }
+                  {...(id === currentClassId && {
+                    accessory: <Icon name="checkmark-circle" color="primary" size={22} />,
+                  })}
                   onPress={() => openClass(id)}
                 />
               ))}

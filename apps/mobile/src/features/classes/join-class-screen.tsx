@@ -27,10 +27,14 @@ import { useOpenClass } from './current-class';
 
 type Invitation = Schemas['InvitationPreview'] & { code: string };
 
-function CodeForm({ onFound }: { onFound: (invitation: Invitation) => void }) {
+interface CodeFormProps {
+  linkedCode: string;
+  onFound: (invitation: Invitation) => void;
+}
+
+function CodeForm({ linkedCode, onFound }: CodeFormProps) {
   const { t } = useTranslation();
   const { api } = useServices();
-  const linkedCode = useLocalSearchParams<{ code?: string }>().code ?? '';
   const form = useAppForm({
     schema: z.object({
       code: z
@@ -111,12 +115,19 @@ function JoinForm({ invitation }: { invitation: Invitation }) {
   );
 }
 
+function JoinSteps({ linkedCode }: { linkedCode: string }) {
+  const [invitation, setInvitation] = useState<Invitation>();
+  if (invitation) return <JoinForm invitation={invitation} />;
+  return <CodeForm linkedCode={linkedCode} onFound={setInvitation} />;
+}
+
 export function JoinClassScreen() {
   const { t } = useTranslation();
-  const [invitation, setInvitation] = useState<Invitation>();
+  const { code = '' } = useLocalSearchParams<{ code?: string }>();
   return (
     <Screen title={t('classes.join.title')}>
-      {invitation ? <JoinForm invitation={invitation} /> : <CodeForm onFound={setInvitation} />}
+      {/* Another link opened on this screen starts again with its own code. */}
+      <JoinSteps key={code} linkedCode={code} />
     </Screen>
   );
 }

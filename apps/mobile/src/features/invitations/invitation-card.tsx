@@ -8,7 +8,7 @@ import { ActionMenu } from '@/components/action-sheet';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { RowContent } from '@/components/row';
-import { Column } from '@/components/stack';
+import { Column, EqualColumns } from '@/components/stack';
 import { Caption, Text } from '@/components/text';
 import { IconTile } from '@/components/tile';
 import { useCurrentClass } from '@/features/classes/current-class';
@@ -17,12 +17,15 @@ import { useFormat } from '@/i18n/use-format';
 import { getWarsawDay } from '@/lib/dates';
 import { useAction, useConfirm } from '@/lib/use-action';
 import { useAdapters } from '@/services/provider';
+import { radius, spacing } from '@/theme/tokens';
+import { createStyles } from '@/theme/use-theme';
 
 import { formatCode, getInvitationLink } from './code';
 import { MailInvitationSheet } from './mail-invitation-sheet';
 
 export function InvitationCard({ invitation }: { invitation: Schemas['Invitation'] }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatDay } = useFormat();
   const { sharing } = useAdapters();
   const { label, school } = useCurrentClass();
@@ -59,7 +62,7 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
           childName ? t('invitations.forChild', { childName }) : t(`invitations.forRole.${role}`)
         }
         subtitle={t('invitations.validUntil', { day: formatDay(getWarsawDay(expiresAt)) })}
-        trailing={
+        accessory={
           <ActionMenu
             title={code}
             actions={[
@@ -78,13 +81,13 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
           />
         }
       />
-      <Column gap="none">
+      <Column gap="none" style={styles.code}>
         <Text variant="title" align="center" selectable>
           {code}
         </Text>
         <Caption align="center">{t('invitations.usesLeft', { count: usesLeft })}</Caption>
       </Column>
-      <Column gap="sm">
+      <EqualColumns>
         <Button
           variant="outline"
           icon="copy-outline"
@@ -92,13 +95,16 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
           onPress={() => runAction(() => Clipboard.setStringAsync(code), t('common.copied'))}
         />
         <Button
-          variant="tonal"
           icon="share-outline"
           label={t('common.share')}
           onPress={() => runAction(shareInvitation)}
         />
-      </Column>
+      </EqualColumns>
       {isMailing && <MailInvitationSheet invitationId={id} onClose={() => setIsMailing(false)} />}
     </Card>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  code: { padding: spacing.md, borderRadius: radius.control, backgroundColor: colors.fill },
+}));

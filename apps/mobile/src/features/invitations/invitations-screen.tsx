@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { Button } from '@/components/button';
 import { QueryList } from '@/components/query-states';
 import { Footer, Screen } from '@/components/screen';
 import { useClassScope } from '@/features/classes/current-class';
+import { ROLES } from '@/features/classes/roles';
 
 import { InvitationCard } from './invitation-card';
 import { NewInvitationSheet } from './new-invitation-sheet';
@@ -14,7 +16,14 @@ import { getInvitationsQuery } from './queries';
 export function InvitationsScreen() {
   const { t } = useTranslation();
   const query = useQuery(getInvitationsQuery(useClassScope()));
-  const [isCreating, setIsCreating] = useState(false);
+  const linkedRole = useLocalSearchParams<{ role?: string }>().role;
+  // A link with `role` opens the form, unless that role already has a code to share.
+  const missingRole =
+    query.data &&
+    ROLES.find(
+      (role) => role === linkedRole && !query.data.some((invitation) => invitation.role === role),
+    );
+  const [isCreating, setIsCreating] = useState<boolean>();
   return (
     <Screen title={t('invitations.title')}>
       <QueryList
@@ -29,9 +38,19 @@ export function InvitationsScreen() {
         }}
       />
       <Footer>
-        <Button icon="add" label={t('invitations.new')} onPress={() => setIsCreating(true)} />
+        <Button
+          variant={query.data?.length ? 'tonal' : 'primary'}
+          icon="add"
+          label={t('invitations.new')}
+          onPress={() => setIsCreating(true)}
+        />
       </Footer>
-      {isCreating && <NewInvitationSheet onClose={() => setIsCreating(false)} />}
+      {(isCreating ?? !!missingRole) && (
+        <NewInvitationSheet
+          initialRole={missingRole ?? 'parent'}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
     </Screen>
   );
 }

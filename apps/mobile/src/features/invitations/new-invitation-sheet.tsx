@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import type { Role } from '@/api/types';
 import { useWrite } from '@/api/use-write';
 import { SegmentsField, SelectField } from '@/components/form/choice-field';
 import { SheetForm } from '@/components/form/form';
@@ -12,14 +13,20 @@ import { useClassScope } from '@/features/classes/current-class';
 import { ROLES } from '@/features/classes/roles';
 import { useNewId } from '@/lib/ids';
 
-export function NewInvitationSheet({ onClose }: { onClose: () => void }) {
+export function NewInvitationSheet({
+  initialRole,
+  onClose,
+}: {
+  initialRole: Role;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const write = useWrite();
   const id = useNewId();
   const children = useQuery(getChildrenQuery(useClassScope())).data ?? [];
   const form = useAppForm({
     schema: z.object({ role: z.enum(ROLES), childId: z.string() }),
-    defaultValues: { role: 'parent', childId: '' },
+    defaultValues: { role: initialRole, childId: '' },
     save: ({ role, childId }) =>
       write('post', '/classes/{classId}/invitations', {
         body: { id, role, childId: (role === 'parent' && childId) || null },

@@ -2,38 +2,21 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '@/api/use-write';
 import { RowGroup } from '@/components/card';
 import { Row } from '@/components/row';
 import { GroupLabel } from '@/components/section';
 import { IconTile } from '@/components/tile';
-import { useToast } from '@/components/toast';
 import { useSignOut } from '@/features/auth/use-session';
-import { useCurrentClass } from '@/features/classes/current-class';
+import { useIsTreasurer } from '@/features/classes/current-class';
 import { DeleteClassSheet } from '@/features/classes/delete-class-sheet';
-import { useAction, useConfirm } from '@/lib/use-action';
+
+import { LeaveClassRow } from './leave-class-row';
 
 export function AccountGroup() {
   const { t } = useTranslation();
-  const { label, role } = useCurrentClass();
-  const { runAction } = useAction();
-  const confirm = useConfirm();
-  const showToast = useToast();
+  const isTreasurer = useIsTreasurer();
   const signOut = useSignOut();
-  const write = useWrite();
   const [isDeletingClass, setIsDeletingClass] = useState(false);
-
-  async function leaveClass() {
-    const isConfirmed = await confirm({
-      title: t('classes.leave.title', { label }),
-      message: t('classes.leave.message'),
-      confirmLabel: t('classes.leave.action'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await write('post', '/classes/{classId}/leave');
-    showToast(t('classes.leave.done', { label }));
-  }
 
   return (
     <>
@@ -46,12 +29,8 @@ export function AccountGroup() {
         />
       </RowGroup>
       <RowGroup>
-        <Row
-          leading={<IconTile icon="exit-outline" tone="danger" />}
-          title={t('classes.leave.action')}
-          onPress={() => runAction(leaveClass)}
-        />
-        {role === 'treasurer' && (
+        <LeaveClassRow onDeleteClass={() => setIsDeletingClass(true)} />
+        {isTreasurer && (
           <Row
             leading={<IconTile icon="trash-outline" tone="danger" />}
             title={t('classes.delete.action')}

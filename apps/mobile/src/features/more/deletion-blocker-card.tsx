@@ -2,23 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
-import { ActionSheet } from '@/components/action-sheet';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { RowContent } from '@/components/row';
 import { Column } from '@/components/stack';
 import { ClassAvatar } from '@/features/classes/class-avatar';
 import { DeleteClassSheet } from '@/features/classes/delete-class-sheet';
-import { ROLE_ICONS } from '@/features/classes/roles';
-import { useAction } from '@/lib/use-action';
 
-import { useChangeRole } from './use-change-role';
+import { SuccessorSheet } from './successor-sheet';
 
 /** A class whose only treasurer is the user. It needs that class as the current one. */
 export function DeletionBlockerCard({ blocker }: { blocker: Schemas['DeletionBlocker'] }) {
   const { t } = useTranslation();
-  const { isBusy, runAction } = useAction();
-  const changeRole = useChangeRole();
   const [openSheet, setOpenSheet] = useState<'successor' | 'deletion' | null>(null);
   const { label, school, candidates } = blocker;
   return (
@@ -34,7 +29,7 @@ export function DeletionBlockerCard({ blocker }: { blocker: Schemas['DeletionBlo
             <Button
               variant="tonal"
               label={t('more.deleteAccount.pickSuccessor')}
-              isBusy={isBusy}
+
               onPress={() => setOpenSheet('successor')}
             />
           )}
@@ -45,17 +40,10 @@ export function DeletionBlockerCard({ blocker }: { blocker: Schemas['DeletionBlo
           />
         </Column>
       </Card>
-      <ActionSheet
-        title={t('more.deleteAccount.pickSuccessor')}
+      <SuccessorSheet
+        candidates={candidates}
         isOpen={openSheet === 'successor'}
         onClose={() => setOpenSheet(null)}
-        actions={candidates.map(({ membershipId, displayName, role }) => ({
-          label: displayName,
-          description: t(`classes.roles.${role}`),
-          icon: ROLE_ICONS[role],
-          onPress: () =>
-            runAction(() => changeRole({ id: membershipId, displayName }, 'treasurer')),
-        }))}
       />
       {openSheet === 'deletion' && <DeleteClassSheet onClose={() => setOpenSheet(null)} />}
     </>

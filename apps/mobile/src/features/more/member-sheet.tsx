@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Role, Schemas } from '@/api/types';
 import { useWrite } from '@/api/use-write';
 import { ActionSheet, type SheetAction } from '@/components/action-sheet';
+import { Notice } from '@/components/notice';
 import { useToast } from '@/components/toast';
 import { useCurrentClass } from '@/features/classes/current-class';
 import { ROLE_ICONS, ROLES } from '@/features/classes/roles';
@@ -18,11 +19,12 @@ type ChildLink = Schemas['MemberChildLink'];
 
 interface MemberSheetProps {
   member: Member;
+  isOnlyTreasurer: boolean;
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function MemberSheet({ member, isOpen, onClose }: MemberSheetProps) {
+export function MemberSheet({ member, isOnlyTreasurer, isOpen, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
   const { runAction } = useAction();
   const changeRole = useChangeRole();
@@ -101,7 +103,7 @@ export function MemberSheet({ member, isOpen, onClose }: MemberSheetProps) {
             icon: 'link-outline',
             onPress: () => setIsLinking(true),
           },
-          ...roleActions,
+          ...(isOnlyTreasurer ? [] : roleActions),
           ...unlinkActions,
           !isSelf && {
             label: t('more.members.remove'),
@@ -110,7 +112,9 @@ export function MemberSheet({ member, isOpen, onClose }: MemberSheetProps) {
             onPress: () => runAction(removeMember),
           },
         ]}
-      />
+      >
+        {isOnlyTreasurer && <Notice message={t('more.members.onlyTreasurer')} />}
+      </ActionSheet>
       {isLinking && (
         <LinkChildSheet
           membershipId={member.id}

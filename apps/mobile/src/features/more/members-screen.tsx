@@ -39,7 +39,7 @@ function MemberRow({ member, onPress }: { member: Member; onPress: () => void })
       title={isSelf ? t('more.members.self', { displayName }) : displayName}
       subtitle={childNames.join(', ') || (role === 'parent' && t('more.members.noChild'))}
       trailing={
-        role === 'parent' ? null : (
+        role === 'parent' ? undefined : (
           <Badge label={t(`classes.roles.${role}`)} icon={ROLE_ICONS[role]} tone={tone} />
         )
       }
@@ -90,6 +90,9 @@ export function MembersScreen() {
       {selectedMember && (
         <MemberSheet
           member={selectedMember}
+          isOnlyTreasurer={
+            selectedMember.role === 'treasurer' && filterMembers(members, 'treasurer').length === 1
+          }
           isOpen={isSheetOpen}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -43,7 +43,9 @@ export function ProfileCard() {
         <Row
           leading={<IconTile icon="notifications-outline" tone="warning" />}
           title={t('notifications.title')}
-          trailing={count > 0 ? <Badge label={unreadLabel} icon="mail-unread" tone="info" /> : null}
+          trailing={
+            count > 0 ? <Badge label={unreadLabel} icon="mail-unread" tone="info" /> : undefined
+          }
           onPress={() => router.push('/notifications')}
         />
       </RowGroup>

@@ -14,11 +14,16 @@ export function getMembersQuery({ api, classId }: ClassScope) {
   });
 }
 
+/** The classes whose only treasurer is the user. */
+export function fetchDeletionBlockers(api: ApiClient) {
+  return unwrapResponse(api.GET('/me/deletion-blockers'));
+}
+
 export function getDeletionBlockersQuery(api: ApiClient) {
   return queryOptions({
     // Every write refreshes the user's classes, and with them this list.
     queryKey: [...CLASSES_KEY, 'deletion-blockers'],
-    queryFn: () => unwrapResponse(api.GET('/me/deletion-blockers')),
+    queryFn: () => fetchDeletionBlockers(api),
     staleTime: 0,
   });
 }
