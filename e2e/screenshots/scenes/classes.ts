@@ -1,5 +1,18 @@
+import type { Page } from 'playwright-core';
+
 import { enterText, press } from '../../preview';
+import { pressButtons } from '../press-buttons';
 import type { Scene } from '../scene';
+
+async function removeDisplayName(page: Page): Promise<void> {
+  await page.getByText('Witaj w Skarbiku').waitFor();
+  await page.evaluate(() => {
+    const stored = JSON.parse(localStorage.getItem('skarbik.session') ?? '');
+    stored.state.session.user.displayName = '';
+    localStorage.setItem('skarbik.session', JSON.stringify(stored));
+  });
+  await page.reload();
+}
 
 export const scenes: Scene[] = [
   { name: 'sign-in' },
@@ -18,4 +31,7 @@ export const scenes: Scene[] = [
   },
   { name: 'class-join-code', login: 'newcomer', path: '/join' },
   { name: 'class-join-children', login: 'newcomer', path: '/join?code=KWTA3HEJ' },
+  { name: 'class-join-invalid', login: 'newcomer', path: '/join?code=AAAA2222' },
+  { name: 'classes-account-menu', login: 'newcomer', arrange: pressButtons('Więcej działań') },
+  { name: 'name', login: 'newcomer', arrange: removeDisplayName },
 ];

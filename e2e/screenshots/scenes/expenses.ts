@@ -1,16 +1,10 @@
-import type { Page } from 'playwright-core';
-
 import { enterText, press } from '../../preview';
+import { pressRow } from '../press-buttons';
 import type { Scene } from '../scene';
 
 const treasurerList = { login: 'treasurer', path: '/expenses' } as const;
 
-const openExpense = (page: Page) => press(page, 'Papier ksero i markery');
-
-async function pressInExpense(page: Page, name: string | RegExp) {
-  await openExpense(page);
-  await press(page, name);
-}
+const openExpense = (...names: (string | RegExp)[]) => pressRow('Papier ksero i markery', ...names);
 
 export const scenes: Scene[] = [
   { name: 'expenses', ...treasurerList },
@@ -22,14 +16,14 @@ export const scenes: Scene[] = [
       await press(page, 'Prezenty', 'radio');
     },
   },
-  { name: 'expense', ...treasurerList, arrange: openExpense },
-  { name: 'expense-edit', ...treasurerList, arrange: (page) => pressInExpense(page, 'Edytuj') },
+  { name: 'expense', ...treasurerList, arrange: openExpense() },
+  { name: 'expense-edit', ...treasurerList, arrange: openExpense('Edytuj') },
   {
     name: 'expense-void',
     ...treasurerList,
-    arrange: (page) => pressInExpense(page, 'Anuluj wydatek'),
+    arrange: openExpense('Anuluj wydatek'),
   },
-  { name: 'expense-photo', ...treasurerList, arrange: (page) => pressInExpense(page, /^Otwórz/) },
+  { name: 'expense-photo', ...treasurerList, arrange: openExpense(/^Otwórz/) },
   {
     name: 'expense-new',
     login: 'treasurer',
@@ -56,5 +50,14 @@ export const scenes: Scene[] = [
     login: 'treasurer',
     path: '/expense/new',
     arrange: (page) => press(page, 'Dodaj załącznik'),
+  },
+  {
+    name: 'expenses-no-match',
+    ...treasurerList,
+    async arrange(page) {
+      await press(page, 'Szukaj');
+      await enterText(page, 'Nazwa lub notatka', 'żyrafa');
+      await page.getByText('Nic nie znaleziono').waitFor();
+    },
   },
 ];

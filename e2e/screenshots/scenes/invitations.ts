@@ -1,4 +1,4 @@
-import { press } from '../../preview';
+import { pressButtons } from '../press-buttons';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
@@ -7,15 +7,18 @@ export const scenes: Scene[] = [
     name: 'invitation-new',
     login: 'treasurer',
     path: '/invitations',
-    arrange: (page) => press(page, 'Nowe zaproszenie'),
+    arrange: pressButtons('Nowe zaproszenie'),
   },
   {
     name: 'invitation-mail',
     login: 'treasurer',
     path: '/invitations',
-    async arrange(page) {
-      await press(page, 'Więcej działań');
-      await press(page, 'Wyślij e-mailem');
-    },
+    arrange: pressButtons('Więcej działań', 'Wyślij e-mailem'),
+  },
+  {
+    name: 'invitation-menu',
+    login: 'treasurer',
+    path: '/invitations',
+    arrange: pressButtons('Więcej działań'),
   },
 ];

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { enterText, press } from '../../preview';
+import { pressButtons, pressRow } from '../press-buttons';
 import type { Scene } from '../scene';
 
 async function denyPush(page: Page) {
@@ -31,16 +32,13 @@ export const scenes: Scene[] = [
     name: 'member-actions',
     login: 'treasurer',
     path: '/members',
-    arrange: (page) => press(page, 'Ewa Kowalska'),
+    arrange: pressRow('Ewa Kowalska'),
   },
   {
     name: 'member-link-child',
     login: 'treasurer',
     path: '/members',
-    async arrange(page) {
-      await press(page, 'Ewa Kowalska');
-      await press(page, 'Przypisz dziecko');
-    },
+    arrange: pressRow('Ewa Kowalska', 'Przypisz dziecko'),
   },
   { name: 'class-settings', login: 'treasurer', path: '/class-settings' },
   { name: 'class-details-parent', login: 'parent', path: '/class-details' },
@@ -58,4 +56,19 @@ export const scenes: Scene[] = [
   },
   { name: 'delete-account-parent', login: 'parent', path: '/delete-account' },
   { name: 'delete-account-treasurer', login: 'treasurer', path: '/delete-account' },
+  { name: 'more-language', login: 'parent', path: '/more', arrange: pressButtons('Język') },
+  {
+    name: 'class-leave-blocked',
+    login: 'treasurer',
+    path: '/more',
+    arrange: pressButtons('Opuść klasę'),
+  },
+  {
+    name: 'class-leave-successor',
+    login: 'treasurer',
+    path: '/more',
+    arrange: pressButtons('Opuść klasę', 'Wskaż nowego skarbnika'),
+  },
+  { name: 'member-self', login: 'treasurer', path: '/members', arrange: pressRow('(Ty)') },
+  { name: 'class-details-teacher', login: 'teacher', path: '/class-details' },
 ];
