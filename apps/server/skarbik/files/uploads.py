@@ -3,9 +3,9 @@
 import re
 import struct
 import unicodedata
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
-from threading import Lock
 
 from django.core.files.base import File
 from django.utils.translation import gettext as _
@@ -35,7 +35,8 @@ EXTENSIONS = {MimeType.JPEG: ".jpg", MimeType.PNG: ".png", MimeType.PDF: ".pdf"}
 RETAINED_IMAGE_INFO = ("icc_profile", "transparency")
 
 # An image at MAX_MEGAPIXELS takes 200 MB for each copy, so a process decodes one at a time.
-decoding_lock = Lock()
+# It uses one thread, because the allocator keeps freed memory in each thread's own arena.
+image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -76,14 +77,12 @@ def sanitize_upload(file: "File[bytes]") -> FileContent:
             raise CorruptFileError
         return FileContent(mime=mime, data=data)
 
-    with decoding_lock:
-        return sanitize_image(data, mime)
-
-
-def sanitize_image(data: bytes, mime: MimeType) -> FileContent:
-    image = decode_image(data, mime)
-    encoded_image = encode_image(image, mime, quality=JPEG_QUALITY)
-    return FileContent(mime=mime, data=encoded_image, thumbnail=build_thumbnail(image))
+    try:
+        return image_executor.submit(sanitize_image, open_image(data, mime), mime).result()
+    except Image.DecompressionBombError:
+        raise TooManyPixelsError from None
+    except (OSError, SyntaxError, TypeError, ValueError, struct.error):
+        raise CorruptFileError from None
 
 
 def detect_mime(data: bytes) -> MimeType:
@@ -96,23 +95,23 @@ def detect_mime(data: bytes) -> MimeType:
     raise InvalidFileError("unsupported_file_type", _("Only JPG, PNG and PDF files can be added."))
 
 
-def decode_image(data: bytes, mime: MimeType) -> Image.Image:
-    """Return the upright pixels of `data`, without EXIF, XMP or comments."""
-    try:
-        image = Image.open(BytesIO(data), formats=[mime.name])
-        # Only the header has been read so far, so an oversize image is refused without decoding.
-        if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
-            raise TooManyPixelsError
-        if max(image.size) > MAX_SIDE_LENGTH:
-            message = _("A photo can be at most %(limit)d pixels wide or tall.")
-            raise InvalidFileError("too_many_pixels", message % {"limit": MAX_SIDE_LENGTH})
-        ImageOps.exif_transpose(image, in_place=True)
-    except Image.DecompressionBombError:
-        raise TooManyPixelsError from None
-    except (OSError, SyntaxError, TypeError, ValueError, struct.error):
-        raise CorruptFileError from None
-    image.info = {key: image.info[key] for key in RETAINED_IMAGE_INFO if key in image.info}
+def open_image(data: bytes, mime: MimeType) -> Image.Image:
+    """Read only the header of `data`, so that an oversize image is refused without decoding."""
+    image = Image.open(BytesIO(data), formats=[mime.name])
+    if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+        raise TooManyPixelsError
+    if max(image.size) > MAX_SIDE_LENGTH:
+        message = _("A photo can be at most %(limit)d pixels wide or tall.")
+        raise InvalidFileError("too_many_pixels", message % {"limit": MAX_SIDE_LENGTH})
     return image
+
+
+def sanitize_image(image: Image.Image, mime: MimeType) -> FileContent:
+    """Encode `image` again: upright, and without EXIF, XMP or comments."""
+    ImageOps.exif_transpose(image, in_place=True)
+    image.info = {key: image.info[key] for key in RETAINED_IMAGE_INFO if key in image.info}
+    encoded_image = encode_image(image, mime, quality=JPEG_QUALITY)
+    return FileContent(mime=mime, data=encoded_image, thumbnail=build_thumbnail(image))
 
 
 def encode_image(image: Image.Image, mime: MimeType, *, quality: int) -> bytes:
