@@ -16,11 +16,11 @@ from reliability.receipts import is_receipt_readable, wait_for_receipts
 
 BACKUP_COMMANDS = """
 pg_dump --format=custom --file=database.dump "$DATABASE_URL"
-tar -czf media.tar.gz -C "$MEDIA_ROOT" .
+tar -czf media.tar.gz -C "${MEDIA_ROOT:-var/media}" .
 """
 RESTORE_COMMANDS = """
 pg_restore --no-owner --single-transaction --dbname="$DATABASE_URL" database.dump
-mkdir -p "$MEDIA_ROOT" && tar -xzf media.tar.gz -C "$MEDIA_ROOT"
+mkdir -p "${MEDIA_ROOT:-var/media}" && tar -xzf media.tar.gz -C "${MEDIA_ROOT:-var/media}"
 """
 
 

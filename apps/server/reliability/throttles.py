@@ -27,7 +27,7 @@ def count_statuses(clients: list[Client], path: str, *, request_count: int) -> C
         return Counter(executor.map(send_request, islice(cycle(clients), request_count)))
 
 
-def check_limits(checks: Checks, urls: list[str]) -> None:
+def check_rates(checks: Checks, urls: list[str]) -> None:
     treasurer = sign_in(urls[0], "treasurer")
     clients = [Client(url, treasurer.headers) for url in urls]
     invitations_path = f"/classes/{treasurer.fetch_class_id()}/invitations"
@@ -57,7 +57,7 @@ def check_throttles(checks: Checks) -> None:
     ):
         redis.stop()
         try:
-            check_limits(checks, [first_url, second_url])
+            check_rates(checks, [first_url, second_url])
         finally:
             # The environment's clean-up connects to Redis.
             redis.start()
