@@ -1,8 +1,7 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n/use-format';
-import { getToday, getWarsawDay, TIME_ZONE } from '@/lib/dates';
+import { formatInWarsaw, getToday, getWarsawDay } from '@/lib/dates';
 import { useIsOnline } from '@/offline/device-state';
 
 import { Notice } from './notice';
@@ -19,7 +18,7 @@ export function StaleDataNotice({ query }: { query: QueryState<unknown> }) {
   const day = getWarsawDay(updatedAt);
   const message = t('common.staleData', {
     day: day === getToday() ? t('common.today') : formatDay(day),
-    time: formatInTimeZone(updatedAt, TIME_ZONE, 'HH:mm'),
+    time: formatInWarsaw(updatedAt, 'HH:mm'),
   });
   return <Notice icon="cloud-offline-outline" message={message} />;
 }

@@ -1,4 +1,4 @@
-import { formatDay, getCurrentSchoolYear, getToday } from './dates';
+import { formatDay, getCurrentSchoolYear, getToday, getWarsawDay } from './dates';
 
 afterEach(() => jest.useRealTimers());
 
@@ -33,4 +33,10 @@ test.each([
   jest.useFakeTimers({ now: new Date(`${day}T12:00:00Z`) });
 
   expect(getCurrentSchoolYear()).toBe(expectedYear);
+});
+
+test('the last second of a summer day and the next one fall on different days', () => {
+  const instants = ['2026-07-01T21:59:59Z', '2026-07-01T22:00:00Z'];
+
+  expect(instants.map(getWarsawDay)).toEqual(['2026-07-01', '2026-07-02']);
 });

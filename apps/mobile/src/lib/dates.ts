@@ -1,8 +1,13 @@
 /** A day is a `YYYY-MM-DD` string: a calendar day in Warsaw, whatever the phone's time zone. */
-import { addDays, differenceInCalendarDays, format, type Locale, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { millisecondsInHour } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format, type FormatOptions } from 'date-fns/format';
+import type { Locale } from 'date-fns/locale';
 import { enGB } from 'date-fns/locale/en-GB';
 import { pl } from 'date-fns/locale/pl';
-import { formatInTimeZone } from 'date-fns-tz';
+import { parseISO } from 'date-fns/parseISO';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 import type { Language } from '@/i18n';
 
@@ -15,8 +20,24 @@ const FIRST_MONTH_OF_ENROLMENT = 7;
 const DISPLAY_PATTERNS = { short: 'd MMM', long: 'd MMMM', full: 'd MMMM yyyy' };
 export type DayStyle = keyof typeof DISPLAY_PATTERNS;
 
+/** Format `instant` as Warsaw's clock and calendar show it. */
+export function formatInWarsaw(
+  instant: Date | string,
+  pattern: string,
+  options?: FormatOptions,
+): string {
+  return format(toZonedTime(instant, TIME_ZONE), pattern, options);
+}
+
+/** A conversion goes through Intl, which is slow, and lists repeat it for every row they draw. */
+const warsawDaysByHour = new Map<number, string>();
+
 export function getWarsawDay(instant: Date | string): string {
-  return formatInTimeZone(instant, TIME_ZONE, DAY_PATTERN);
+  // Warsaw's offset is a whole number of hours, so its day never changes within a UTC hour.
+  const hour = Math.floor(new Date(instant).getTime() / millisecondsInHour);
+  const day = warsawDaysByHour.get(hour) ?? formatInWarsaw(instant, DAY_PATTERN);
+  warsawDaysByHour.set(hour, day);
+  return day;
 }
 
 export function getToday(): string {

@@ -1,10 +1,10 @@
 /** A wall time is a `YYYY-MM-DDTHH:mm` string: Warsaw's clock, whatever the phone's time zone. */
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
-import { TIME_ZONE } from './dates';
+import { formatInWarsaw, TIME_ZONE } from './dates';
 
 export function toWallTime(instant: Date | string): string {
-  return formatInTimeZone(instant, TIME_ZONE, "yyyy-MM-dd'T'HH:mm");
+  return formatInWarsaw(instant, "yyyy-MM-dd'T'HH:mm");
 }
 
 export function parseWallTime(wallTime: string): Date {
@@ -16,7 +16,7 @@ export function splitWallTime(wallTime: string): { day: string; time: string } {
 }
 
 export function formatWarsawTime(instant: Date | string): string {
-  return formatInTimeZone(instant, TIME_ZONE, 'H:mm');
+  return formatInWarsaw(instant, 'H:mm');
 }
 
 /** Move `wallTime` by as much as the clock shows between the wall times `from` and `to`. */

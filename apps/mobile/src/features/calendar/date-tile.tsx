@@ -1,9 +1,8 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import { View } from 'react-native';
 
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
-import { DATE_LOCALES, TIME_ZONE } from '@/lib/dates';
+import { DATE_LOCALES, formatInWarsaw } from '@/lib/dates';
 import { size } from '@/theme/tokens';
 import { createStyles } from '@/theme/use-theme';
 
@@ -13,10 +12,10 @@ export function DateTile({ instant }: { instant: string }) {
   return (
     <View style={styles.tile}>
       <Text variant="button" maxFontSizeMultiplier={1.2} style={styles.day}>
-        {formatInTimeZone(instant, TIME_ZONE, 'd')}
+        {formatInWarsaw(instant, 'd')}
       </Text>
       <Text variant="tab" color="secondaryText" maxFontSizeMultiplier={1.2} style={styles.month}>
-        {formatInTimeZone(instant, TIME_ZONE, 'MMM', { locale })}
+        {formatInWarsaw(instant, 'MMM', { locale })}
       </Text>
     </View>
   );

@@ -1,4 +1,4 @@
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 

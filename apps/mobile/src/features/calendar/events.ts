@@ -1,4 +1,4 @@
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 
 import type { Schemas } from '@/api/types';
 import type { IconName } from '@/components/icon';

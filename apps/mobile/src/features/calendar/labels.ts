@@ -1,15 +1,14 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import type { TFunction } from 'i18next';
 
 import type { Format } from '@/i18n/use-format';
-import { DATE_LOCALES, getWarsawDay, TIME_ZONE } from '@/lib/dates';
+import { DATE_LOCALES, formatInWarsaw, getWarsawDay } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { formatWarsawTime } from '@/lib/wall-time';
 
 import type { EventSummary } from './events';
 
 function formatWeekday(instant: string, pattern: 'EEE' | 'EEEE', { language }: Format): string {
-  return formatInTimeZone(instant, TIME_ZONE, pattern, { locale: DATE_LOCALES[language] });
+  return formatInWarsaw(instant, pattern, { locale: DATE_LOCALES[language] });
 }
 
 export function formatDayAndTime(instant: string, { formatDay }: Format): string {

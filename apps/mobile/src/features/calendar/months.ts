@@ -1,12 +1,10 @@
 /** A month is a `YYYY-MM` string. */
-import {
-  addMonths,
-  eachDayOfInterval,
-  eachWeekOfInterval,
-  endOfMonth,
-  endOfWeek,
-  format,
-} from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfWeek } from 'date-fns/endOfWeek';
+import { format } from 'date-fns/format';
 
 import type { Language } from '@/i18n';
 import { DATE_LOCALES, parseDay, toDay } from '@/lib/dates';

@@ -1,5 +1,4 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { formatInTimeZone } from 'date-fns-tz';
 import { type Href, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,7 +16,7 @@ import { IconTile } from '@/components/tile';
 import { useClassScope } from '@/features/classes/current-class';
 import { useFormat } from '@/i18n/use-format';
 import { groupBy } from '@/lib/collections';
-import { getToday, getWarsawDay, TIME_ZONE } from '@/lib/dates';
+import { formatInWarsaw, getToday, getWarsawDay } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { spacing, type Tone } from '@/theme/tokens';
 
@@ -65,7 +64,7 @@ function getRecordHref({ action, recordId }: Entry): Href | undefined {
 function HistoryRow({ item: { entry, day, isFirst, isLast } }: { item: HistoryItem }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const time = formatInTimeZone(entry.createdAt, TIME_ZONE, 'HH:mm');
+  const time = formatInWarsaw(entry.createdAt, 'HH:mm');
   const details = listEntryDetails(entry, t, format);
   const href = getRecordHref(entry);
   return (
