@@ -126,3 +126,13 @@ test("ten times a usual class fits Android's row limit, with lists kept before d
   const details = restored.getQueriesData({ queryKey: getClassKey(CLASS_ID, 'due') });
   expect(details.length).toBeGreaterThanOrEqual(20);
 });
+
+test('data that replaces stored data is the one restored', async () => {
+  const queryClient = await openCache();
+  queryClient.setQueryData(DASHBOARD_KEY, { balance: 500 });
+  await jest.advanceTimersByTimeAsync(3000);
+
+  queryClient.setQueryData(DASHBOARD_KEY, { balance: 420 });
+
+  expect((await restartApp()).getQueryData(DASHBOARD_KEY)).toEqual({ balance: 420 });
+});

@@ -8,6 +8,11 @@ const MAX_PAGE_COUNT = 4;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
+interface Serialized {
+  json: string;
+  byteCount: number;
+}
+
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
@@ -20,11 +25,36 @@ function trimPages(data: unknown): unknown {
   };
 }
 
+function serialize(value: unknown): Serialized {
+  const json = JSON.stringify(value);
+  return { json, byteCount: new TextEncoder().encode(json).length };
+}
+
+/** The whole cache is stored after any change, and data that did not change keeps its identity. */
+const serializedData = new WeakMap<object, Serialized>();
+
+function serializeData(data: unknown): Serialized {
+  if (typeof data !== 'object' || data === null) return serialize(data);
+  const serialized = serializedData.get(data) ?? serialize(trimPages(data));
+  serializedData.set(data, serialized);
+  return serialized;
+}
+
 /** A query whose refetch failed is stored with its last data and without the error. */
-function serializeQuery(query: StoredQuery): string {
-  const data = trimPages(query.state.data);
-  const state = { ...query.state, data, status: 'success', error: null, fetchFailureReason: null };
-  return JSON.stringify({ ...query, state, promise: undefined });
+function serializeQuery({ state, ...query }: StoredQuery): Serialized {
+  const data = serializeData(state.data);
+  const storedState = { ...state, status: 'success', error: null, fetchFailureReason: null };
+  const frame = serialize({
+    ...query,
+    promise: undefined,
+    state: { ...storedState, data: undefined },
+  });
+  // `state` is the frame's last field, so the data goes before the two closing braces.
+  const dataKey = ',"data":';
+  return {
+    json: `${frame.json.slice(0, -2)}${dataKey}${data.json}}}`,
+    byteCount: frame.byteCount + dataKey.length + data.byteCount,
+  };
 }
 
 /** A class's lists have one id in their key, and one record's details have two. */
@@ -41,15 +71,13 @@ function compareImportance(first: StoredQuery, second: StoredQuery): number {
 
 /** Serialize the queries that fit in one row: lists before details, then the newest first. */
 export function serializeCache({ buster, timestamp, clientState }: PersistedClient): string {
-  const encoder = new TextEncoder();
   const keptQueries: string[] = [];
   let freeBytes = MAX_QUERY_BYTES;
   for (const query of [...clientState.queries].sort(compareImportance)) {
-    const json = serializeQuery(query);
-    const byteCount = encoder.encode(json).length + 1;
-    if (byteCount > freeBytes) continue;
+    const { json, byteCount } = serializeQuery(query);
+    if (byteCount >= freeBytes) continue;
     keptQueries.push(json);
-    freeBytes -= byteCount;
+    freeBytes -= byteCount + ','.length;
   }
   const state = `{"mutations":[],"queries":[${keptQueries.join(',')}]}`;
   return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":${state}}`;
