@@ -1,13 +1,11 @@
-import 'react-native-get-random-values';
-
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import * as AppleAuthentication from 'expo-apple-authentication';
 import type { ComponentType } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { v4 as generateId } from 'uuid';
 
 import type { Schemas } from '@/api/types';
 import { env } from '@/config/env';
+import { generateId } from '@/lib/ids';
 import { radius, size } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 

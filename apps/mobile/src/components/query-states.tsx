@@ -1,9 +1,11 @@
 /** The loading, error, missing and offline states of every screen that shows a query. */
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { onlineManager, type UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { getErrorMessage, isNotFound } from '@/api/errors';
 import { goBack } from '@/lib/navigation';
@@ -80,8 +82,10 @@ export function QueryGate<Data>({ query, children }: QueryProps<Data>) {
 
 /** A scrolling page with pull to refresh. A failed refetch keeps the data. */
 export function QueryView<Data>({ query, children }: QueryProps<Data>) {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollRef);
   return (
-    <ScrollBody onRefresh={() => refreshQuery(query)}>
+    <ScrollBody ref={scrollRef} onRefresh={() => refreshQuery(query)}>
       {hasData(query) ? (
         <>
           <StaleDataNotice query={query} />
@@ -112,6 +116,8 @@ interface QueryListProps<Item> {
 
 export function QueryList<Item>({ query, layout = 'cards', ...props }: QueryListProps<Item>) {
   const refreshProps = useRefreshProps(() => refreshQuery(query));
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   const items = isNotFound(query.error) ? [] : props.items;
 
   const renderItem: ListRenderItem<Item> = ({ item, index }) => {
@@ -127,6 +133,7 @@ export function QueryList<Item>({ query, layout = 'cards', ...props }: QueryList
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={props.getKey}
       renderItem={renderItem}

@@ -38,7 +38,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.toast, { top: insets.top + size.header }]}>
+        // It lies over the header, because the row below that is usually the one that changed.
+        <View style={[styles.toast, { top: insets.top + spacing.xs }]}>
           <Icon name={toast.kind === 'error' ? 'alert-circle' : 'checkmark-circle'} color="page" />
           <Text variant="captionStrong" color="page" style={styles.message}>
             {toast.message}
@@ -52,8 +53,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 const useStyles = createStyles((colors) => ({
   toast: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: spacing.md,
+    right: spacing.md,
+    minHeight: size.header - spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -12,7 +12,9 @@ export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): 
   const groups = new Map<Key, Item[]>();
   for (const item of items) {
     const key = getKey(item);
-    groups.set(key, [...(groups.get(key) ?? []), item]);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
   }
   return [...groups];
 }

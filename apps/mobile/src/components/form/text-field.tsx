@@ -7,6 +7,7 @@ import { formatWithMask, type Mask } from 'react-native-mask-input';
 
 import { useFormat } from '@/i18n/use-format';
 import { extractAccountDigits } from '@/lib/bank-account';
+import { useIsLargeText } from '@/theme/use-large-text';
 import { useTheme } from '@/theme/use-theme';
 
 import { MAX_FONT_SCALE, Text } from '../text';
@@ -102,6 +103,7 @@ export function BankAccountField<Values extends FieldValues>(props: FieldProps<V
   return (
     <TextField
       inputMode="numeric"
+      multiline={useIsLargeText()}
       placeholder={formatAccountText('0'.repeat(ACCOUNT_MASK.length))}
       formatText={formatAccountText}
       {...props}

@@ -11,11 +11,19 @@ function RoleTabBar({ state, navigation }: BottomTabBarProps) {
   const selectedRoute = state.routes[state.index]?.name;
   const schoolClass = useCurrentClass();
   const visibleTabs = TABS.filter((tab) => isTabVisible(tab, schoolClass));
+
+  function selectTab(name: string) {
+    // `useScrollToTop` listens for this event.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   const items = visibleTabs.map(({ route, icon, selectedIcon }) => ({
     label: t(`common.tabs.${route}`),
     icon: route === selectedRoute ? selectedIcon : icon,
     isSelected: route === selectedRoute,
-    onPress: () => navigation.navigate(route),
+    onPress: () => selectTab(route),
   }));
   return <TabBar items={items} />;
 }
