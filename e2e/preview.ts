@@ -1,17 +1,11 @@
 /** Serves the dev entry's web export against a sandbox server, and opens it in Chromium. */
-import { execFile, execSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { promisify } from 'node:util';
+import { execSync } from 'node:child_process';
 import { type Browser, chromium, type Page, type Route } from 'playwright-core';
 
+import { type BundleServer, startBundleServer } from './bundle-server';
 import { type Sandbox, startSandbox } from '../scripts/sandbox';
 
-const DEV_DIRECTORY = path.join(__dirname, '../apps/mobile/dev');
 const TIMEOUT_MS = 60_000;
-const APP_URL = 'http://localhost:8081';
 
 const TEST_LOGINS = {
   treasurer: 'treasurer:Anna Nowak',
@@ -19,11 +13,22 @@ const TEST_LOGINS = {
   parent: 'parent:Ewa Kowalska',
   teacher: 'teacher:Barbara Zielińska',
   newcomer: 'newcomer:Karol Wiśniewski',
-  // Not in the seed: the screenshots give this user a class with no records.
+  // These are not in the seed, and so start with no class.
+  newParent: 'new-parent:Iwona Sowa',
+  newTeacher: 'new-teacher:Adam Wrona',
   newTreasurer: 'new-treasurer:Joanna Sowa',
 };
 
-export const SCREENS = {
+const EMPTY_CLASS = {
+  school: 'SP 7 w Toruniu',
+  label: '1A',
+  schoolYear: '2026/27',
+  startingBudget: 0,
+  bankAccount: '27114020040000300201355387',
+  accountHolder: 'Joanna Sowa',
+};
+
+const SCREENS = {
   regular: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 };
@@ -36,57 +41,65 @@ export interface PhoneOptions {
   language?: 'pl' | 'en';
   scheme?: 'light' | 'dark';
   screen?: keyof typeof SCREENS;
+  pixelRatio?: number;
   /** The phone's text size setting: 2 is 200%. */
   fontScale?: number;
   /** Handles the app's API requests in place of the server. */
   interceptApi?: (route: Route) => unknown;
 }
 
-async function exportWebBundle(outputDirectory: string): Promise<void> {
-  const args = ['expo', 'export', '--platform=web', `--output-dir=${outputDirectory}`];
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  await promisify(execFile)('npx', args, { cwd: DEV_DIRECTORY, env });
-}
-
 function launchChromium(): Promise<Browser> {
   // The headless shell opens pages much faster than the full browser.
   const findCommand = 'command -v chromium-headless-shell || command -v chromium';
   const executablePath = process.env.CHROMIUM_PATH ?? execSync(findCommand).toString().trim();
-  // The page is served by request interception, which Chromium does not count as a local address.
   return chromium.launch({
     executablePath,
-    args: [
-      '--disable-gpu',
-      '--font-render-hinting=none',
-      '--disable-features=LocalNetworkAccessChecks',
-    ],
+    args: ['--disable-gpu', '--font-render-hinting=none'],
   });
 }
 
 export class Preview {
+  private clockOffsetMs = 0;
+
   private constructor(
     private readonly browser: Browser,
     private readonly sandbox: Sandbox,
-    private readonly bundleDirectory: string,
+    private readonly bundleServer: BundleServer,
   ) {}
 
   static async start(): Promise<Preview> {
-    const bundleDirectory = await mkdtemp(path.join(tmpdir(), 'skarbik-web-'));
-    const [sandbox] = await Promise.all([startSandbox(), exportWebBundle(bundleDirectory)]);
-    return new Preview(await launchChromium(), sandbox, bundleDirectory);
+    const [browser, sandbox] = await Promise.all([launchChromium(), startSandbox()]);
+    return new Preview(browser, sandbox, await startBundleServer());
   }
 
   get apiUrl(): string {
     return this.sandbox.apiUrl;
   }
 
-  async signIn(login: Login): Promise<{ token: string }> {
-    const response = await fetch(`${this.apiUrl}/auth/google`, {
+  /** Resolves to the response's JSON, and throws on a status other than 2xx. */
+  async post(apiPath: string, body: object, token?: string) {
+    const response = await fetch(this.apiUrl + apiPath, {
       method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ identityToken: `test-login:${TEST_LOGINS[login]}` }),
+      headers: {
+        'Content-Type': 'application/json',
+        ...(token && { Authorization: `Bearer ${token}` }),
+      },
+      body: JSON.stringify(body),
     });
-    return response.json();
+    const text = await response.text();
+    if (!response.ok) throw new Error(`POST ${apiPath} answered ${response.status}: ${text}`);
+    return text && JSON.parse(text);
+  }
+
+  signIn(login: Login): Promise<{ token: string }> {
+    return this.post('/auth/google', { identityToken: `test-login:${TEST_LOGINS[login]}` });
+  }
+
+  /** Create a class with no records, with `login` as its treasurer. */
+  async createClass(login: Login): Promise<{ classId: string; token: string }> {
+    const { token } = await this.signIn(login);
+    const { id } = await this.post('/classes', EMPTY_CLASS, token);
+    return { classId: id, token };
   }
 
   /** Open the app in a new browser profile, signed in as `login` if one is given. */
@@ -97,21 +110,24 @@ export class Preview {
       value: JSON.stringify({ state: { session }, version: 0 }),
     };
     const context = await this.browser.newContext({
-      baseURL: APP_URL,
+      baseURL: this.bundleServer.url,
       viewport: SCREENS[screen].viewport,
-      deviceScaleFactor: 2,
+      deviceScaleFactor: options.pixelRatio ?? 2,
       locale: language,
       colorScheme: options.scheme,
       reducedMotion: 'reduce',
       timezoneId: 'Europe/Warsaw',
-      storageState: { cookies: [], origins: [{ origin: APP_URL, localStorage: [storedSession] }] },
+      storageState: {
+        cookies: [],
+        origins: [{ origin: this.bundleServer.url, localStorage: [storedSession] }],
+      },
     });
     context.setDefaultTimeout(TIMEOUT_MS);
+    if (this.clockOffsetMs) await context.clock.setSystemTime(Date.now() + this.clockOffsetMs);
     await context.addInitScript((globals) => Object.assign(globalThis, globals), {
       skarbikApiUrl: this.apiUrl,
       skarbikFontScale: options.fontScale,
     });
-    await context.route(`${APP_URL}/**`, (route) => this.serveBundle(route));
     if (options.interceptApi) await context.route(`${this.apiUrl}/**`, options.interceptApi);
 
     const page = await context.newPage();
@@ -121,17 +137,17 @@ export class Preview {
     return page;
   }
 
-  private serveBundle(route: Route): Promise<void> {
-    const { pathname } = new URL(route.request().url());
-    const file = path.join(this.bundleDirectory, decodeURI(pathname));
-    const isAsset = path.extname(file) !== '' && existsSync(file);
-    return route.fulfill({ path: isAsset ? file : path.join(this.bundleDirectory, 'index.html') });
+  /** Move the clocks of the server and of every phone to the ISO time `now`. They keep running. */
+  async setClock(now: string): Promise<void> {
+    this.clockOffsetMs = Date.parse(now) - Date.now();
+    await this.post('/dev/clock', { now });
+    for (const context of this.browser.contexts()) await context.clock.setSystemTime(now);
   }
 
   async stop(): Promise<void> {
     await this.browser.close();
     await this.sandbox.stop();
-    await rm(this.bundleDirectory, { recursive: true });
+    this.bundleServer.stop();
   }
 }
 

@@ -135,22 +135,6 @@ async function captureScene(preview: Preview, scene: Scene): Promise<void> {
   }
 }
 
-async function createEmptyClass(preview: Preview): Promise<void> {
-  const { token } = await preview.signIn('newTreasurer');
-  await fetch(`${preview.apiUrl}/classes`, {
-    method: 'POST',
-    headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
-    body: JSON.stringify({
-      school: 'SP 7 w Toruniu',
-      label: '1A',
-      schoolYear: '2026/27',
-      startingBudget: 0,
-      bankAccount: '27114020040000300201355387',
-      accountHolder: 'Joanna Sowa',
-    }),
-  });
-}
-
 async function loadScenes(): Promise<Scene[]> {
   const files = await readdir(SCENE_DIRECTORY);
   const modules = await Promise.all(files.map((file) => import(path.join(SCENE_DIRECTORY, file))));
@@ -167,7 +151,7 @@ async function captureScenes(): Promise<void> {
   }
 
   try {
-    await createEmptyClass(preview);
+    await preview.createClass('newTreasurer');
     await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
   } finally {
     await preview.stop();
