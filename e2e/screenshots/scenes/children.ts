@@ -1,6 +1,17 @@
+import type { Page } from 'playwright-core';
+
 import { enterText } from '../../preview';
 import { pressButtons, pressRow } from '../press-buttons';
 import type { Scene } from '../scene';
+
+/** The seed's accounts are too short to link to their full lists. */
+function openFullList(list: 'dues' | 'payments') {
+  return async (page: Page) => {
+    await pressRow('Aleksander Mazur')(page);
+    await page.waitForURL('**/child/*');
+    await page.goto(`${page.url()}/${list}`);
+  };
+}
 
 export const scenes: Scene[] = [
   { name: 'children', login: 'treasurer', path: '/children' },
@@ -21,6 +32,13 @@ export const scenes: Scene[] = [
     login: 'parent',
     path: '/dues',
     arrange: pressButtons('Zielona szkoła', 'Konto dziecka'),
+  },
+  { name: 'child-all-dues', login: 'treasurer', path: '/children', arrange: openFullList('dues') },
+  {
+    name: 'child-all-payments',
+    login: 'treasurer',
+    path: '/children',
+    arrange: openFullList('payments'),
   },
   {
     name: 'child-menu',

@@ -1,4 +1,5 @@
 import { press } from '../../preview';
+import { goOffline, waitForToastToEnd } from '../offline-steps';
 import { pressButtons } from '../press-buttons';
 import type { Scene } from '../scene';
 
@@ -13,15 +14,21 @@ export const scenes: Scene[] = [
     name: 'handover-new',
     login: 'treasurer',
     path: '/handover/new',
-    async arrange(page) {
-      await press(page, /^Dziecko/);
-      await press(page, 'Łucja Górska');
-    },
+    arrange: pressButtons(/^Dziecko/, 'Łucja Górska'),
   },
   {
     name: 'handover-siblings',
     login: 'treasurer',
     path: '/handover/new',
-    arrange: pressButtons(/^Dziecko/, 'Łucja Górska', 'Dodaj rodzeństwo'),
+    arrange: pressButtons(/^Dziecko/, 'Maja Lis', 'Dodaj rodzeństwo'),
+  },
+  {
+    name: 'handovers-pending',
+    ...treasurerList,
+    async arrange(page) {
+      await goOffline(page);
+      await pressButtons('Przyjmij gotówkę', /^Dziecko/, 'Maja Lis', /^Przyjmij ·/)(page);
+      await waitForToastToEnd(page);
+    },
   },
 ];

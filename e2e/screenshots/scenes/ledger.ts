@@ -23,4 +23,10 @@ export const scenes: Scene[] = [
     arrange: pressButtons('Kiermasz ciast', 'Anuluj wpływ'),
   },
   { name: 'history', login: 'treasurer', path: '/history' },
+  {
+    name: 'history-entry',
+    login: 'treasurer',
+    path: '/history',
+    arrange: pressButtons(/Zgłoszono wpłatę/),
+  },
 ];

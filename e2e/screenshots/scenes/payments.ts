@@ -1,10 +1,34 @@
 import { press } from '../../preview';
+import { goOffline, waitForToastToEnd } from '../offline-steps';
 import { pressButtons } from '../press-buttons';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
   { name: 'basket', login: 'parent', path: '/pay' },
   { name: 'basket-twins', login: 'twinsParent', path: '/pay' },
+  {
+    name: 'basket-selection',
+    login: 'twinsParent',
+    path: '/pay',
+    arrange: pressButtons('Wybrano'),
+  },
+  {
+    name: 'basket-nothing-selected',
+    login: 'twinsParent',
+    path: '/pay',
+    arrange: pressButtons('Wybrano', 'Odznacz wszystko', 'Gotowe'),
+  },
+  { name: 'basket-claim', login: 'parent', path: '/pay', arrange: pressButtons('Zgłoś wpłatę') },
+  {
+    name: 'claim-pending',
+    login: 'parent',
+    path: '/dues',
+    async arrange(page) {
+      await goOffline(page);
+      await pressButtons('Zielona szkoła', /^Zapłać/, 'Zgłoś wpłatę', 'Tak, zgłoś')(page);
+      await waitForToastToEnd(page);
+    },
+  },
   { name: 'claims', login: 'treasurer', path: '/claims' },
   {
     name: 'claim-reject',
@@ -29,10 +53,13 @@ export const scenes: Scene[] = [
     name: 'payment-new',
     login: 'treasurer',
     path: '/payment/new',
-    async arrange(page) {
-      await press(page, /^Dziecko/);
-      await press(page, 'Łucja Górska');
-    },
+    arrange: pressButtons(/^Dziecko/, 'Łucja Górska'),
+  },
+  {
+    name: 'payment-installments',
+    login: 'treasurer',
+    path: '/payment/new',
+    arrange: pressButtons(/^Dziecko/, 'Łucja Górska', /^Za co/),
   },
   {
     name: 'payment-batch',

@@ -23,7 +23,7 @@ async function openLargeOverview(page: Page): Promise<void> {
       id: String(index),
       cells: repeatItems(row.cells, dueCount),
     }));
-    await route.fulfill({ response, json: { dues, children } });
+    await route.fulfill({ response, json: { dues, children, nextCursor: null } });
   });
   await press(page, 'Kto zapłacił');
   await page.getByText('Fundusz klasowy').last().scrollIntoViewIfNeeded();

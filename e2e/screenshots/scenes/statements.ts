@@ -74,6 +74,7 @@ export const scenes: Scene[] = [
   },
   createReviewScene('statement-review', []),
   createReviewScene('statement-menu', ['Łucja Górska']),
+  createReviewScene('statement-payment', ['Łucja Górska', 'Wpłata za dziecko']),
   createReviewScene('statement-split', ['Maja Lis', 'Wpłata za dziecko']),
   createReviewScene('statement-link', ['Antoni Bąk', 'Połącz z istniejącą']),
   createReviewScene('statement-income', ['Łucja Górska', 'Inny wpływ']),

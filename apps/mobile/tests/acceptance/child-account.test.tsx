@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { enterText, expectText, openApp, press } from './support/app';
 import { arrangeDue, callAsTreasurer, getAccount } from './support/ledger';
-import { addMember, createDue, getBalance } from './support/server';
+import { addMember, createDue, getBalance, recordPayment } from './support/server';
 
 const PAYMENT_ROW = /· transfer/;
 
@@ -108,6 +108,39 @@ test('a child opened from the Children list is renamed', async () => {
   await press('Save');
 
   await expectText('Aleksandra Lis');
+});
+
+test("a rename does not overwrite another treasurer's newer one", async () => {
+  const { school, child } = await arrangeDue();
+  await openAccount(school, child);
+  await press('More actions');
+  await press('Rename');
+  await callAsTreasurer(school, 'PATCH', `/children/${child.id}`, { name: 'Janek Dąbrowski' });
+
+  await enterText('Name', 'Jan Dąb');
+  await press('Save');
+
+  await expectText(/^Someone changed this/);
+  expect((await getAccount(school, child)).summary.childName).toBe('Janek Dąbrowski');
+});
+
+test('the oldest of eleven payments is in the full list', async () => {
+  const { school, due, child } = await arrangeDue({ paidAmount: 7_77 });
+  for (let index = 0; index < 10; index += 1) await recordPayment(school, child, due, 1_00);
+  await openAccount(school, child);
+
+  await press('All payments');
+
+  await expectText('7.77 PLN');
+});
+
+test("a child's dues are listed on their own screen", async () => {
+  const { school, child } = await arrangeDue();
+
+  await openApp(school.treasurer, { location: `/child/${child.id}/dues` });
+
+  await expectText('Dues · Jan Dąbrowski');
+  await expectText('120.00 PLN left');
 });
 
 test('deactivating a child waives only the ticked installment', async () => {

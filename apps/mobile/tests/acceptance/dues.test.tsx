@@ -46,6 +46,17 @@ test('AC03 installments of 60 and 50 block saving a due of 120.00', async () => 
   expect(await listDues(school)).toEqual([]);
 });
 
+test('typing one installment does not re-render the others', async () => {
+  await openApp((await createClass()).treasurer);
+  await fillDueForm('120.00', ['60', '60']);
+  const { props } = screen.getByLabelText('Installment 2');
+
+  await enterText('Installment 1', '65');
+
+  await expectText('Total 125.00 PLN');
+  expect(screen.getByLabelText('Installment 2').props).toBe(props);
+});
+
 test('AC11 a clone has the same amounts, a " (copy)" title and no payments', async () => {
   const school = await createClass();
   await recordPayment(

@@ -91,6 +91,47 @@ test('one handover covers siblings, with their guardian as the giver', async () 
   ]);
 });
 
+test('a handover covers only the installments that stay checked', async () => {
+  const school = await createClass();
+  await createDue(school);
+  await createDue(school, { title: 'Theatre', amounts: [35_00] });
+  await openApp(school.treasurer, { location: `/handover/new?childId=${school.children[0].id}` });
+
+  await press(/^For what:/);
+  await press(/Trip/, 'checkbox');
+  await press('Done · 35.00 PLN');
+
+  await expectText('Receive · 35.00 PLN');
+});
+
+test('removing the first child of a handover keeps the sibling', async () => {
+  const school = await createClass();
+  await createDue(school);
+  await addMember(school, { children: school.children.slice(0, 2) });
+  await openApp(school.treasurer, { location: `/handover/new?childId=${school.children[0].id}` });
+  await press('Add a sibling');
+
+  await press('Delete: Child 1');
+
+  expect(await screen.findByRole('button', { name: 'Child: Ola Lis' })).toBeOnTheScreen();
+  await expectText('Receive · 60.00 PLN');
+});
+
+test('typing one child’s amount does not re-render the sibling’s fields', async () => {
+  const school = await createClass();
+  await createDue(school);
+  await addMember(school, { children: school.children.slice(0, 2) });
+  await openApp(school.treasurer, { location: `/handover/new?childId=${school.children[0].id}` });
+  await press('Add a sibling');
+  await enterText('Amount for child 1', '5');
+  const { props } = screen.getByLabelText('Amount for child 2');
+
+  await enterText('Amount for child 1', '50');
+
+  await expectText('Receive · 110.00 PLN');
+  expect(screen.getByLabelText('Amount for child 2').props).toBe(props);
+});
+
 test('children of two families are refused, with the reason', async () => {
   const school = await createClass();
   await createDue(school);
@@ -98,7 +139,7 @@ test('children of two families are refused, with the reason', async () => {
   await openApp(school.treasurer, { location: `/handover/new?childId=${school.children[0].id}` });
 
   await press('Add a sibling');
-  await press('Child: Choose');
+  await press('Child 2: Choose');
   await press('Ola Lis');
   await press('Receive · 120.00 PLN');
 

@@ -75,6 +75,20 @@ test('one tap from the Dashboard shows a QR for everything that twins owe', asyn
   expect(decodeRenderedQr()).toBe(`|PL|${BANK_ACCOUNT}|012000|Anna Nowak|D1 Jan Ola|||`);
 });
 
+test('a basket of four items is collapsed, and changed in a sheet', async () => {
+  const { school, parent } = await arrangeParent({ childCount: 2 });
+  await createDue(school, { title: 'Theatre', amounts: [35_00] });
+  await openApp(parent, { location: '/pay' });
+
+  await press(/4 of 4 selected/);
+  await press('Select none');
+  await press('Theatre', 'checkbox');
+  await press('Done · 35.00 PLN');
+
+  expect(screen.queryByRole('checkbox')).toBeNull();
+  expect(decodeRenderedQr()).toBe(`|PL|${BANK_ACCOUNT}|003500|Anna Nowak|D2 Ola|||`);
+});
+
 test.each([
   ['Copy amount', '60,00'],
   ['Copy account number', BANK_ACCOUNT],

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { expectText, openApp, pickDate, press } from './support/app';
+import { getAccount } from './support/ledger';
 import {
   addMember,
   callApi,
@@ -10,7 +11,6 @@ import {
   getDay,
   recordPayment,
 } from './support/server';
-import { getAccount } from './support/statements';
 
 async function createClassWithPayment(amount = 60_00) {
   const school = await createClass();

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildTransferTitle } from '@/features/basket/transfer';
 
 import { enterText, expectText, openApp, press } from './support/app';
+import { getAccount } from './support/ledger';
 import { createPdf } from './support/media';
 import {
   addMember,
@@ -13,13 +14,7 @@ import {
   getBalance,
   recordPayment,
 } from './support/server';
-import {
-  bookSelection,
-  createStatement,
-  getAccount,
-  openReview,
-  pickFile,
-} from './support/statements';
+import { bookSelection, createStatement, openReview, pickFile } from './support/statements';
 
 const TITLED_ROW = ['PIOTR DĄBROWSKI', 'D1 Jan', '60,00'];
 const UNKNOWN_ROW = ['ADAM OBCY', 'przelew', '60,00'];
@@ -97,7 +92,7 @@ test('a split between siblings must add up to the transfer', async () => {
 
   await enterText('Amount for child 1', '60');
   await press('Done');
-  await expectText('The parts add up to 110.00 PLN, but the transfer is 100.00 PLN.');
+  await expectText('Fix the amounts.');
   await enterText('Amount for child 2', '40');
   await press('Done');
   await bookSelection();
@@ -105,6 +100,32 @@ test('a split between siblings must add up to the transfer', async () => {
   await expectText('1 transfer');
   expect((await getAccount(school, school.children[0])).owedAmount).toBe(0);
   expect((await getAccount(school, school.children[1])).owedAmount).toBe(20_00);
+});
+
+test('a split shows the unassigned amount while it is typed', async () => {
+  await openReview(await createClassWithDue(), [UNKNOWN_ROW]);
+  await press(/Assign transfer/);
+  await press(/Payment for a child/);
+  await press('Split between siblings');
+
+  await enterText('Amount for child 1', '10');
+
+  await expectText('20.00 PLN is left to assign.');
+});
+
+test('removing a child from a split gives the whole transfer to the other', async () => {
+  const school = await createClassWithDue();
+  await openReview(school, [TITLED_ROW]);
+  await press(/Jan Dąbrowski/);
+  await press(/Payment for a child/);
+  await press('Split between siblings');
+
+  await press('Delete: Child 2');
+  await press('Done');
+  await bookSelection();
+
+  await expectText('1 transfer');
+  expect((await getAccount(school, school.children[0])).owedAmount).toBe(0);
 });
 
 test('one transfer is booked as other income while another is ignored', async () => {

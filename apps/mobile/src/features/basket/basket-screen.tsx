@@ -2,29 +2,28 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type Svg from 'react-native-svg';
 
 import { Button, IconButton } from '@/components/button';
-import { RowGroup } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { Notice } from '@/components/notice';
 import { QueryView } from '@/components/query-states';
-import { CheckRow } from '@/components/row';
 import { Footer, Screen } from '@/components/screen';
-import { Amount } from '@/components/text';
 import { useClassScope, useCurrentClass } from '@/features/classes/current-class';
 import { getDashboardQuery } from '@/features/dashboard/queries';
-import { describeInstallment } from '@/features/dues/labels';
 import { useFormat } from '@/i18n/use-format';
-import { toggleItem } from '@/lib/collections';
 import { MAX_AMOUNT } from '@/lib/money';
 import { goBack } from '@/lib/navigation';
-import { getFirstName, joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/text';
 import { useAction } from '@/lib/use-action';
 import { useRecordDraft } from '@/offline/use-create-record';
 import { useAdapters } from '@/services/provider';
 
 import { type BasketItem, isPayable, sumBasket } from './basket-items';
+import { getBasketLayout } from './basket-layout';
+import { SelectionList, SelectionSummary } from './basket-selection';
 import { buildTransferTitle } from './transfer';
 import { TransferDetails } from './transfer-details';
 import { TransferQr } from './transfer-qr';
@@ -40,7 +39,8 @@ function useSelection(items: BasketItem[]) {
   const keys = chosenKeys ?? defaultItems.map((item) => item.key);
   return {
     selectedItems: items.filter((item) => keys.includes(item.key)),
-    toggleSelection: (item: BasketItem) => setChosenKeys(toggleItem(keys, item.key)),
+    setSelectedItems: (selectedItems: BasketItem[]) =>
+      setChosenKeys(selectedItems.map((item) => item.key)),
   };
 }
 
@@ -68,7 +68,11 @@ export function BasketScreen() {
   const [svg, setSvg] = useState<Svg | null>(null);
 
   const items = useBasketItems(query.data?.familyInstallments).filter(isPayable);
-  const { selectedItems, toggleSelection } = useSelection(items);
+  const { selectedItems, setSelectedItems } = useSelection(items);
+  const insets = useSafeAreaInsets();
+  const safeAreaHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const { isListInline, qrSize, isCompact } = getBasketLayout(safeAreaHeight, items.length);
+  const Selection = isListInline ? SelectionList : SelectionSummary;
   const amount = sumBasket(selectedItems);
   const isValidAmount = amount > 0 && amount <= MAX_AMOUNT;
   const transfer = isValidAmount &&
@@ -84,28 +88,19 @@ export function BasketScreen() {
   );
   const content = (
     <>
-      <RowGroup>
-        {items.map((item) => (
-          <CheckRow
-            key={item.key}
-            title={item.installment.dueTitle}
-            subtitle={joinDetails(
-              getFirstName(item.child.name),
-              describeInstallment(item.installment, t),
-            )}
-            trailing={<Amount value={item.amount} />}
-            isChecked={selectedItems.includes(item)}
-            onToggle={() => toggleSelection(item)}
-          />
-        ))}
-      </RowGroup>
+      <Selection items={items} selectedItems={selectedItems} onChange={setSelectedItems} />
       {amount === 0 && <Notice message={t('basket.nothingSelected')} />}
       {amount > MAX_AMOUNT && (
         <Notice tone="danger" message={t('basket.tooLarge', { limit: formatAmount(MAX_AMOUNT) })} />
       )}
       {transfer && (
-        <TransferDetails transfer={transfer}>
-          <TransferQr transfer={transfer} onSvgChange={setSvg} />
+        <TransferDetails transfer={transfer} isCompact={isCompact}>
+          <TransferQr
+            transfer={transfer}
+            size={qrSize}
+            isCompact={isCompact}
+            onSvgChange={setSvg}
+          />
         </TransferDetails>
       )}
     </>

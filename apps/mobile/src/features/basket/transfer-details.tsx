@@ -23,9 +23,10 @@ interface CopyRowProps {
   /** What a bank's form accepts, where that differs from `text`. */
   copiedText?: string;
   copyLabel: string;
+  isCompact?: boolean;
 }
 
-function CopyRow({ label, text, copiedText = text, copyLabel }: CopyRowProps) {
+function CopyRow({ label, text, copiedText = text, copyLabel, isCompact }: CopyRowProps) {
   const { t } = useTranslation();
   const { runAction } = useAction();
   return (
@@ -35,35 +36,49 @@ function CopyRow({ label, text, copiedText = text, copyLabel }: CopyRowProps) {
       style={styles.row}
     >
       <Column grow gap="none">
-        <Caption>{label}</Caption>
-        <Text variant="strong">{text}</Text>
+        <Caption numberOfLines={isCompact ? 1 : undefined}>{label}</Caption>
+        <Text variant={isCompact ? 'captionStrong' : 'strong'}>{text}</Text>
       </Column>
       <Icon name="copy-outline" color="primary" size={22} />
     </Touchable>
   );
 }
 
+interface TransferDetailsProps {
+  transfer: Transfer;
+  /** Fits each row's label and value on one line each, on a narrow screen. */
+  isCompact?: boolean;
+  children?: ReactNode;
+}
+
 /** The amount, account and title, each copied by a tap. `children` go above them in the card. */
-export function TransferDetails(props: { transfer: Transfer; children?: ReactNode }) {
+export function TransferDetails({ transfer, isCompact, children }: TransferDetailsProps) {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
-  const { amount, bankAccount, accountHolder, title } = props.transfer;
+  const { amount, bankAccount, accountHolder, title } = transfer;
   return (
     <RowGroup>
-      {props.children}
+      {children}
       <CopyRow
         label={t('common.amount')}
         text={formatAmount(amount)}
         copiedText={formatAmountInput(amount, 'pl')}
         copyLabel={t('basket.copyAmount')}
+        isCompact={isCompact}
       />
       <CopyRow
         label={joinDetails(t('basket.account'), accountHolder)}
         text={formatBankAccount(bankAccount)}
         copiedText={bankAccount}
         copyLabel={t('basket.copyAccount')}
+        isCompact={isCompact}
       />
-      <CopyRow label={t('basket.transferTitle')} text={title} copyLabel={t('basket.copyTitle')} />
+      <CopyRow
+        label={t('basket.transferTitle')}
+        text={title}
+        copyLabel={t('basket.copyTitle')}
+        isCompact={isCompact}
+      />
     </RowGroup>
   );
 }
@@ -72,8 +87,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    gap: spacing.sm,
+    paddingHorizontal: 14,
     paddingVertical: spacing.sm,
   },
 });

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinDueTitles } from '@/features/dues/labels';
 import { useFormat } from '@/i18n/use-format';
-import { groupBy, listUnique } from '@/lib/collections';
+import { groupBy } from '@/lib/collections';
 import { getToday } from '@/lib/dates';
 import { deriveId } from '@/lib/ids';
 import { goBack } from '@/lib/navigation';
@@ -38,7 +39,7 @@ export function useClaimPayment() {
     const body = { id, payments, date: getToday(), transferTitle: buildTransferTitle(items) };
     const summary = {
       title: t('offline.summaries.claim'),
-      details: listUnique(items.map((item) => item.installment.dueTitle)).join(', '),
+      details: joinDueTitles(items.map((item) => item.installment)),
       amount: sumBasket(items),
     };
     const status = await createClaim({ id, body, summary, draft: items.map((item) => item.key) });

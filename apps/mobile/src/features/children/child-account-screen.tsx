@@ -2,29 +2,25 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { isNotFound } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/button';
 import { RowGroup, SummaryCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { Notice } from '@/components/notice';
 import { QueryView } from '@/components/query-states';
-import { Row } from '@/components/row';
 import { Footer, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { SummaryDetails } from '@/components/summary-details';
 import { SummaryFigure } from '@/components/summary-figure';
-import { IconTile } from '@/components/tile';
 import { useClassScope, useIsTreasurer } from '@/features/classes/current-class';
-import { getDueIcon } from '@/features/dues/due-icon';
-import { StatusBadge } from '@/features/dues/status-badge';
 import { RefundRow } from '@/features/ledger/refund-row';
 import { AccountPaymentRow } from '@/features/payments/account-payment-row';
 import { UnsentChildPayments } from '@/features/payments/unsent-payments';
-import { useFormat } from '@/i18n/use-format';
-import { joinDetails } from '@/lib/text';
 
+import { AccountDueRow } from './account-due-row';
+import { ChildCreditCard } from './child-credit-card';
 import { ChildMenu } from './child-menu';
-import { CreditCard } from './credit-card';
 import { GuardiansSection } from './guardians-section';
 import { getChildAccountQuery } from './queries';
 import { listOpenInstallments } from './unpaid-installments';
@@ -41,39 +37,24 @@ function sortDues(dues: Account['dues']): Account['dues'] {
   );
 }
 
-function AccountDueRow({ due }: { due: Schemas['AccountDue'] }) {
-  const { t } = useTranslation();
-  const { formatAmount } = useFormat();
-  const isClosed = due.dueStatus === 'closed';
-  const claimId = due.installments.find((line) => line.claimId)?.claimId;
-  return (
-    <Row
-      leading={<IconTile icon={getDueIcon(due.title)} tone={isClosed ? 'neutral' : 'success'} />}
-      title={due.title}
-      subtitle={joinDetails(
-        due.remainingAmount > 0
-          ? t('dues.remaining', { amount: formatAmount(due.remainingAmount) })
-          : formatAmount(due.amount),
-        isClosed && t('dues.closed'),
-      )}
-      trailing={<StatusBadge status={due.status} claimId={claimId} dueStatus={due.dueStatus} />}
-      onPress={() => router.push(`/due/${due.id}`)}
-    />
-  );
-}
-
 function AccountContent({ account }: { account: Account }) {
   const { t } = useTranslation();
   const isTreasurer = useIsTreasurer();
   const { summary, dues, payments, refunds } = account;
+  const createListAction = (list: 'dues' | 'payments') => ({
+    label: t(`children.account.showAll.${list}`),
+    onPress: () => router.push(`/child/${summary.childId}/${list}`),
+  });
   const sections = [
     {
       title: t('common.tabs.dues'),
       rows: sortDues(dues).map((due) => <AccountDueRow key={due.id} due={due} />),
+      action: account.hasMoreDues ? createListAction('dues') : undefined,
     },
     {
       title: t('payments.title'),
       rows: payments.map((payment) => <AccountPaymentRow key={payment.id} payment={payment} />),
+      action: account.hasMorePayments ? createListAction('payments') : undefined,
     },
     {
       title: t('ledger.refunds'),
@@ -97,10 +78,10 @@ function AccountContent({ account }: { account: Account }) {
           ]}
         />
       </SummaryCard>
-      <CreditCard account={account} />
+      <ChildCreditCard account={account} />
       <UnsentChildPayments childId={summary.childId} />
-      {sections.map(({ title, rows }) => (
-        <Section key={title} title={title}>
+      {sections.map(({ title, rows, action }) => (
+        <Section key={title} title={title} action={action}>
           <RowGroup>{rows}</RowGroup>
         </Section>
       ))}
@@ -132,11 +113,7 @@ function AccountFooter({ account }: { account: Account }) {
   if (!canPay) return null;
   return (
     <Footer>
-      <Button
-        icon="qr-code"
-        label={t('children.account.pay')}
-        onPress={() => router.push('/pay')}
-      />
+      <Button icon="qr-code" label={t('basket.pay')} onPress={() => router.push('/pay')} />
     </Footer>
   );
 }
@@ -145,7 +122,7 @@ export function ChildAccountScreen() {
   const { t } = useTranslation();
   const { childId } = useLocalSearchParams<{ childId: string }>();
   const query = useQuery(getChildAccountQuery(useClassScope(), childId));
-  const account = query.data;
+  const account = isNotFound(query.error) ? undefined : query.data;
   return (
     <Screen
       title={account?.summary.childName ?? t('children.account.open')}

@@ -21,7 +21,7 @@ export function ChildMenu({ account }: { account: Schemas['ChildAccount'] }) {
   const [openSheet, setOpenSheet] = useState<'rename' | 'payout' | 'deactivate' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const child = account.summary;
-  const [statementAction, slipAction] = useChildDocuments(child.childId);
+  const { statementAction, slipAction } = useChildDocuments(child.childId);
   const hasPayableInstallment = listOpenInstallments(account).length > 0;
 
   const reactivateChild = () =>
@@ -60,8 +60,8 @@ export function ChildMenu({ account }: { account: Schemas['ChildAccount'] }) {
       <ActionMenu
         title={child.childName}
         actions={[
-          statementAction ?? false,
-          hasPayableInstallment && (slipAction ?? false),
+          statementAction,
+          hasPayableInstallment && slipAction,
           ...(isTreasurer ? treasurerActions : []),
         ]}
       />

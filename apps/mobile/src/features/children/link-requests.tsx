@@ -5,7 +5,7 @@ import { useWrite } from '@/api/use-write';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { RowContent } from '@/components/row';
-import { Inline } from '@/components/stack';
+import { EqualColumns } from '@/components/stack';
 import { IconTile } from '@/components/tile';
 import { useAction } from '@/lib/use-action';
 
@@ -26,22 +26,20 @@ function LinkRequestCard({ child, link }: { child: Child; link: Schemas['ChildLi
         title={link.displayName}
         subtitle={t('children.links.request', { childName: child.name })}
       />
-      <Inline gap="sm">
+      <EqualColumns>
         <Button
-          grow
           variant="outline"
           label={t('children.links.decline')}
           isDisabled={isBusy}
           onPress={() => runAction(declineLink)}
         />
         <Button
-          grow
           variant="tonal"
           label={t('children.links.approve')}
           isDisabled={isBusy}
           onPress={() => runAction(approveLink, t('children.links.approved'))}
         />
-      </Inline>
+      </EqualColumns>
     </Card>
   );
 }

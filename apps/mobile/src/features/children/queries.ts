@@ -1,7 +1,7 @@
-import { queryOptions } from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import { unwrapResponse } from '@/api/client';
-import { type ClassScope, getClassKey } from '@/api/query-client';
+import { type ClassScope, CURSOR_PAGING, getClassKey } from '@/api/query-client';
 import type { Schemas } from '@/api/types';
 import type { Option } from '@/components/chips';
 
@@ -22,6 +22,32 @@ export function getChildAccountQuery({ api, classId }: ClassScope, childId: stri
       unwrapResponse(
         api.GET('/classes/{classId}/children/{childId}/account', {
           params: { path: { classId, childId } },
+        }),
+      ),
+  });
+}
+
+export function getChildDuesQuery({ api, classId }: ClassScope, childId: string) {
+  return infiniteQueryOptions({
+    ...CURSOR_PAGING,
+    queryKey: getClassKey(classId, 'child-dues', childId),
+    queryFn: ({ pageParam: cursor }) =>
+      unwrapResponse(
+        api.GET('/classes/{classId}/children/{childId}/dues', {
+          params: { path: { classId, childId }, query: { cursor } },
+        }),
+      ),
+  });
+}
+
+export function getChildPaymentsQuery({ api, classId }: ClassScope, childId: string) {
+  return infiniteQueryOptions({
+    ...CURSOR_PAGING,
+    queryKey: getClassKey(classId, 'child-payments', childId),
+    queryFn: ({ pageParam: cursor }) =>
+      unwrapResponse(
+        api.GET('/classes/{classId}/children/{childId}/payments', {
+          params: { path: { classId, childId }, query: { cursor } },
         }),
       ),
   });

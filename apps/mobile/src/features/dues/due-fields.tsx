@@ -5,13 +5,16 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { ChecklistField, SegmentsField } from '@/components/form/choice-field';
 import { DateField } from '@/components/form/date-field';
+import { FieldRow } from '@/components/form/field-row';
 import { AmountField, TextField } from '@/components/form/text-field';
 import { EventField } from '@/features/calendar/event-field';
 import { getChildrenQuery, listChildOptions } from '@/features/children/queries';
 import { useClassScope } from '@/features/classes/current-class';
 import { getToday } from '@/lib/dates';
 
-import { type DueForm, InstallmentFields, useInstallmentEdits } from './installment-fields';
+import type { DueForm } from './due-form-values';
+import { InstallmentFields } from './installment-fields';
+import { useInstallmentEdits } from './use-installment-edits';
 
 interface TermsFieldsProps {
   form: DueForm;
@@ -32,19 +35,22 @@ export function TermsFields({ form, linkedEvent }: TermsFieldsProps) {
         label={t('dues.editor.title')}
         placeholder={t('dues.editor.titlePlaceholder')}
       />
-      <AmountField
-        control={control}
-        name="amountPerChild"
-        label={t('dues.editor.amountPerChild')}
-        onChangeText={splitAmount}
-      />
-      <DateField
-        control={control}
-        name="deadline"
-        label={t('dues.editor.deadline')}
-        hint={deadline < getToday() ? t('dues.editor.pastDate') : undefined}
-        onChange={moveLastDate}
-      />
+      <FieldRow minWidths={[132, 132]}>
+        <AmountField
+          control={control}
+          name="amountPerChild"
+          label={t('dues.editor.amountPerChild')}
+          onChangeText={splitAmount}
+        />
+        <DateField
+          control={control}
+          name="deadline"
+          label={t('dues.editor.deadline')}
+          hint={deadline < getToday() ? t('dues.editor.pastDate') : undefined}
+          isCompact
+          onChange={moveLastDate}
+        />
+      </FieldRow>
       <InstallmentFields form={form} />
       <EventField control={control} name="eventId" linkedEvent={linkedEvent} isForDue />
     </>

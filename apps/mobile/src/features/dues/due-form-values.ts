@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
@@ -28,6 +29,7 @@ function createDueShape(t: TFunction) {
 
 export type DueFormValues = z.input<ReturnType<typeof createDueShape>>;
 export type DueTerms = z.output<ReturnType<typeof createDueShape>>;
+export type DueForm = UseFormReturn<DueFormValues, unknown, DueTerms>;
 
 export function createDueSchema(t: TFunction, { formatAmount }: Pick<Format, 'formatAmount'>) {
   return createDueShape(t).superRefine(({ amountPerChild, deadline, installments }, context) => {

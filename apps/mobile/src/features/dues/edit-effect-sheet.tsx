@@ -36,7 +36,12 @@ export function EditEffectSheet({ effect, onConfirm, onClose }: EditEffectSheetP
   }
 
   return (
-    <Sheet title={t('dues.effect.title')} isOpen onClose={onClose}>
+    <Sheet
+      title={t('dues.effect.title')}
+      isOpen
+      onClose={onClose}
+      footer={<Button label={t('dues.effect.confirm')} onPress={onConfirm} />}
+    >
       <RowGroup>
         <Row
           title={t('dues.effect.expected')}
@@ -57,8 +62,6 @@ export function EditEffectSheet({ effect, onConfirm, onClose }: EditEffectSheetP
           message={t('dues.effect.pending', { count: effect.pendingPaymentCount })}
         />
       )}
-      {/* Above the children, whose list can be several screens long. */}
-      <Button label={t('dues.effect.confirm')} onPress={onConfirm} />
       {effect.children.length > 0 && (
         <GroupLabel>{t('dues.effect.children', { count: effect.children.length })}</GroupLabel>
       )}

@@ -55,7 +55,7 @@ function FamilyDueContent({ due, payableItems }: { due: Due; payableItems: Baske
           />
         </SummaryCard>
       )}
-      {due.event && <LinkedEventRow event={due.event} />}
+      <LinkedEventRow due={due} />
       <UnsentDuePayments due={due} />
       {due.participants.map((participant) => (
         <Section

@@ -2,7 +2,13 @@ import type { TFunction } from 'i18next';
 
 import type { Schemas } from '@/api/types';
 import type { Format } from '@/i18n/use-format';
+import { groupBy, listUnique } from '@/lib/collections';
 import { joinDetails } from '@/lib/text';
+
+type NamedInstallment = Pick<
+  Schemas['InstallmentLabel'],
+  'dueTitle' | 'index' | 'installmentCount'
+>;
 
 /** Return "Installment 2 of 3", or nothing for a due that is paid at once. */
 export function describeInstallment(
@@ -13,8 +19,26 @@ export function describeInstallment(
 }
 
 /** Return "Trip · Installment 2 of 3". */
-export function nameInstallment(installment: Schemas['InstallmentLabel'], t: TFunction): string {
+export function nameInstallment(installment: NamedInstallment, t: TFunction): string {
   return joinDetails(installment.dueTitle, describeInstallment(installment, t));
+}
+
+export function joinDueTitles(installments: NamedInstallment[]): string {
+  return listUnique(installments.map(({ dueTitle }) => dueTitle)).join(', ');
+}
+
+/** Return "Trip · Installment 2 of 3" for one installment, and "Trip (2 installments), Theatre" for several. */
+export function summarizeInstallments(installments: NamedInstallment[], t: TFunction): string {
+  if (installments.length === 1 && installments[0]) return nameInstallment(installments[0], t);
+  return groupBy(installments, ({ dueTitle }) => dueTitle)
+    .map(([dueTitle, dueInstallments]) => {
+      const count = dueInstallments.length;
+      const isOnlyInstallment = dueInstallments[0]?.installmentCount === 1;
+      return isOnlyInstallment
+        ? dueTitle
+        : `${dueTitle} (${t('dues.installmentCount', { count })})`;
+    })
+    .join(', ');
 }
 
 export function describeTerms(

@@ -6,14 +6,15 @@ import { RowGroup } from '@/components/card';
 import { Row } from '@/components/row';
 import { IconTile } from '@/components/tile';
 
-export function LinkedEventRow({ event }: { event: Schemas['LinkedEvent'] }) {
+export function LinkedEventRow({ due: { event, title } }: { due: Schemas['DueDetail'] }) {
   const { t } = useTranslation();
+  if (!event) return null;
   return (
     <RowGroup>
       <Row
         leading={<IconTile icon="calendar-outline" />}
-        title={event.title}
-        subtitle={t('dues.linkedEvent')}
+        title={t('dues.linkedEvent')}
+        subtitle={event.title !== title && event.title}
         onPress={() => router.push(`/event/${event.id}`)}
       />
     </RowGroup>

@@ -36,6 +36,7 @@ function NewDueForm({ original }: { original?: Schemas['DueDetail'] }) {
     original ? getClonedDueValues(original, t('dues.copySuffix'), format) : getNewDueValues(),
   );
   const form = useAppForm({
+    worksOffline: true,
     schema: createDueSchema(t, format),
     defaultValues,
     draft,

@@ -62,14 +62,15 @@ export function TreasurerDue({ query }: { query: UseQueryResult<Due> }) {
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   // A deleted due stays in the cache, and must not keep its header and actions.
   const due = isNotFound(query.error) ? undefined : query.data;
-  const all = due?.participants ?? [];
+  const allParticipants = due?.participants ?? [];
   const participants = {
-    all,
-    unpaid: all.filter(({ status }) => status !== 'paid'),
-    paid: all.filter(({ status }) => status === 'paid'),
+    all: allParticipants,
+    unpaid: allParticipants.filter(({ status }) => status !== 'paid'),
+    paid: allParticipants.filter(({ status }) => status === 'paid'),
   };
   const canRemind =
-    due?.status === 'open' && all.some((line) => line.remainingAmount > line.claimedAmount);
+    due?.status === 'open' &&
+    allParticipants.some((line) => line.remainingAmount > line.claimedAmount);
   const options = FILTERS.map((value) => ({
     value,
     label: `${t(`dues.participantFilters.${value}`)} ${participants[value].length}`,
@@ -92,7 +93,7 @@ export function TreasurerDue({ query }: { query: UseQueryResult<Due> }) {
                 <Notice icon="lock-closed" message={t('dues.closedTreasurerNotice')} />
               )}
               <CollectionCard due={due} progress={due.progress} />
-              {due.event && <LinkedEventRow event={due.event} />}
+              <LinkedEventRow due={due} />
               <UnsentDuePayments due={due} />
               <Chips options={options} value={filter} onChange={setFilter} />
             </>

@@ -13,7 +13,7 @@ import { useFormat } from '@/i18n/use-format';
 import { useAction, useConfirm } from '@/lib/use-action';
 import { useServices } from '@/services/provider';
 
-import { isConfirmable } from './handover-badge';
+import { isConfirmable } from './handover-status';
 import type { Handover } from './queries';
 
 function ScheduledActions({ handover }: { handover: Handover }) {

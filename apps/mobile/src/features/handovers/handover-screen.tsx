@@ -18,7 +18,7 @@ import { PaymentStateBadge } from '@/features/payments/payment-state-badge';
 import { useFormat } from '@/i18n/use-format';
 
 import { HandoverActions } from './handover-actions';
-import { HandoverBadge } from './handover-badge';
+import { HandoverBadge } from './handover-status';
 import { getHandoverQuery, type Handover } from './queries';
 
 function PaymentRow({ payment }: { payment: Handover['payments'][number] }) {
@@ -49,7 +49,7 @@ function HandoverDetails({ handover }: { handover: Handover }) {
         <Inline wrap justify="space-between" gap="sm">
           <Column gap="none">
             <Caption>{formatDay(handover.date, 'full')}</Caption>
-            <Amount value={handover.amount} variant="title" maxFontSizeMultiplier={1.3} />
+            <Amount value={handover.amount} variant="title" />
           </Column>
           <HandoverBadge handover={handover} />
         </Inline>

@@ -9,7 +9,7 @@ import { QueryList } from '@/components/query-states';
 import { Row } from '@/components/row';
 import { Footer, Screen } from '@/components/screen';
 import { Column } from '@/components/stack';
-import { Amount } from '@/components/text';
+import { Amount, Caption } from '@/components/text';
 import { IconTile } from '@/components/tile';
 import { useClassScope, useIsTreasurer } from '@/features/classes/current-class';
 import { UnsentRows } from '@/features/offline/unsent-rows';
@@ -17,7 +17,7 @@ import { useFormat } from '@/i18n/use-format';
 import { joinDetails } from '@/lib/text';
 import { useUnsentRecords } from '@/offline/use-unsent-records';
 
-import { HandoverBadge } from './handover-badge';
+import { HandoverBadge } from './handover-status';
 import { getHandoversQuery, type Handover } from './queries';
 
 const FILTERS = ['all', 'scheduled', 'confirmed'] as const;
@@ -30,13 +30,15 @@ function HandoverRow({ handover }: { handover: Handover }) {
     <Row
       leading={<IconTile icon="cash-outline" />}
       title={childNames || handover.giverName || t('common.deletedUser')}
-      subtitle={joinDetails(formatDay(handover.date, 'short'), handover.receiptNumber)}
-      trailing={
-        <Column gap="xs" align="flex-end">
-          <Amount value={handover.amount} />
+      subtitle={
+        <Column gap="xs" align="flex-start">
+          <Caption>
+            {joinDetails(formatDay(handover.date, 'short'), handover.receiptNumber)}
+          </Caption>
           <HandoverBadge handover={handover} />
         </Column>
       }
+      trailing={<Amount value={handover.amount} />}
       onPress={() =>
         router.push({ pathname: '/handover/[handoverId]', params: { handoverId: handover.id } })
       }

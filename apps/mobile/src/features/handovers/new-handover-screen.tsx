@@ -1,24 +1,23 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { type Control, FormProvider, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
-import { DateField } from '@/components/form/date-field';
 import { FieldError } from '@/components/form/field-frame';
 import { Form } from '@/components/form/form';
 import { type FormStatus, useAppForm } from '@/components/form/use-app-form';
 import { Screen } from '@/components/screen';
-import { Section } from '@/components/section';
+import { Caption } from '@/components/text';
 import { useCurrentClass } from '@/features/classes/current-class';
-import { ChildPaymentFields } from '@/features/payments/child-payment-fields';
-import { useBuildChildPayment } from '@/features/payments/child-payment-values';
+import { sumTypedAmounts, useBuildChildPayment } from '@/features/payments/child-payment-values';
 import type { ClassDebts } from '@/features/payments/debts';
 import { DebtsGate } from '@/features/payments/debts-gate';
+import { OwedPaymentFields } from '@/features/payments/owed-payment-fields';
 import { useFormat } from '@/i18n/use-format';
 import { getToday } from '@/lib/dates';
 import { deriveId } from '@/lib/ids';
-import { parseAmountOrZero, sumAmounts } from '@/lib/money';
+import { sumAmounts } from '@/lib/money';
 import { goBack } from '@/lib/navigation';
 import { joinDetails } from '@/lib/text';
 import type { SaveStatus } from '@/offline/records';
@@ -31,7 +30,7 @@ import {
   listGuardians,
   TYPED_GIVER,
 } from './handover-form-values';
-import { PartyFields } from './party-fields';
+import { ReceiptFields } from './receipt-fields';
 
 const isFuture = (day: string) => day > getToday();
 
@@ -44,8 +43,7 @@ interface FormWithTotalProps {
 /** Appends the total to `submitLabel` without re-rendering `children` on each keystroke. */
 function FormWithTotal({ form, submitLabel, children }: FormWithTotalProps) {
   const { formatAmount } = useFormat();
-  const payments = useWatch({ control: form.control, name: 'payments' });
-  const total = sumAmounts(payments.map(({ amount }) => parseAmountOrZero(amount)));
+  const total = useWatch({ control: form.control, name: 'payments', compute: sumTypedAmounts });
   return (
     <Form form={form} submitLabel={joinDetails(submitLabel, total > 0 && formatAmount(total))}>
       {children}
@@ -67,6 +65,7 @@ function HandoverForm({ classDebts }: { classDebts: ClassDebts }) {
     listGuardians(children, childId)[0]?.membershipId ?? TYPED_GIVER;
 
   const form = useAppForm({
+    worksOffline: true,
     schema: createHandoverSchema(t),
     defaultValues: {
       payments: [buildPayment(params.childId)],
@@ -118,6 +117,11 @@ function HandoverForm({ classDebts }: { classDebts: ClassDebts }) {
   const resetGiver = (childId: string) =>
     form.setValue('giverMembershipId', getDefaultGiver(childId));
 
+  function removePayment(index: number) {
+    remove(index);
+    if (index === 0) resetGiver(childIds[1] ?? '');
+  }
+
   return (
     <FormProvider {...form}>
       <FormWithTotal
@@ -125,39 +129,27 @@ function HandoverForm({ classDebts }: { classDebts: ClassDebts }) {
         submitLabel={isScheduled ? t('handovers.schedule') : t('handovers.accept')}
       >
         {fields.map((field, index) => (
-          <Fragment key={field.id}>
-            {index > 0 && (
-              <Section
-                title={t('handovers.sibling')}
-                action={{ label: t('common.delete'), onPress: () => remove(index) }}
-              />
-            )}
-            <ChildPaymentFields
-              index={index}
-              classDebts={classDebts}
-              childIds={childIds}
-              onChildChange={index === 0 ? resetGiver : undefined}
-            />
-          </Fragment>
+          <OwedPaymentFields
+            key={field.id}
+            index={index}
+            classDebts={classDebts}
+            onChildChange={index === 0 ? resetGiver : undefined}
+            onRemove={fields.length > 1 ? () => removePayment(index) : undefined}
+          />
         ))}
         <FieldError message={form.formState.errors.payments?.message} />
         {canAddSibling && (
           <Button
             label={t('handovers.addSibling')}
             icon="person-add-outline"
-            variant="tonal"
+            variant="plain"
             onPress={() =>
               append(buildPayment(findSibling(children, childIds)?.id), { shouldFocus: false })
             }
           />
         )}
-        <PartyFields control={control} guardians={listGuardians(children, childIds[0] ?? '')} />
-        <DateField
-          control={control}
-          name="date"
-          label={t('handovers.date')}
-          hint={isScheduled ? t('handovers.notCounted') : t('handovers.countedAtOnce')}
-        />
+        <ReceiptFields control={control} guardians={listGuardians(children, childIds[0] ?? '')} />
+        <Caption>{isScheduled ? t('handovers.notCounted') : t('handovers.countedAtOnce')}</Caption>
       </FormWithTotal>
     </FormProvider>
   );

@@ -5,11 +5,12 @@ import { StyleSheet } from 'react-native';
 import { ActionSheet, type SheetAction } from '@/components/action-sheet';
 import { Badge } from '@/components/badge';
 import { RowGroup } from '@/components/card';
+import { DetailRow } from '@/components/detail-row';
 import { ReasonSheet } from '@/components/form/reason-sheet';
 import type { IconName } from '@/components/icon';
 import { Row } from '@/components/row';
 import { Column } from '@/components/stack';
-import { Amount } from '@/components/text';
+import { Amount, Caption } from '@/components/text';
 import { IconTile } from '@/components/tile';
 import { useToast } from '@/components/toast';
 import type { Tone } from '@/theme/tokens';
@@ -54,17 +55,19 @@ export function EntryRow({ title, note, reason, actions = [], voiding, ...props 
   const [activeVoiding, setActiveVoiding] = useState<Voiding | null>(null);
   const content = {
     title,
-    subtitle: props.subtitle,
-    leading: <IconTile icon={props.icon} tone={props.isCancelled ? 'neutral' : props.tone} />,
-    trailing: (
-      <Column gap="xs" align="flex-end">
-        <Amount
-          value={props.amount}
-          color={props.isCancelled ? 'secondaryText' : 'text'}
-          style={props.isCancelled && styles.cancelled}
-        />
+    subtitle: (
+      <Column gap="xs" align="flex-start">
+        <Caption>{props.subtitle}</Caption>
         {props.badge}
       </Column>
+    ),
+    leading: <IconTile icon={props.icon} tone={props.isCancelled ? 'neutral' : props.tone} />,
+    trailing: (
+      <Amount
+        value={props.amount}
+        color={props.isCancelled ? 'secondaryText' : 'text'}
+        style={props.isCancelled && styles.cancelled}
+      />
     ),
   };
 
@@ -87,8 +90,8 @@ export function EntryRow({ title, note, reason, actions = [], voiding, ...props 
       >
         <RowGroup>
           <Row {...content} />
-          {!!note && <Row title={t('payments.note')} subtitle={note} />}
-          {!!reason && <Row title={t('common.reason')} subtitle={reason} />}
+          {!!note && <DetailRow label={t('payments.note')} value={note} />}
+          {!!reason && <DetailRow label={t('common.reason')} value={reason} />}
         </RowGroup>
         {props.children}
       </ActionSheet>

@@ -3,14 +3,17 @@ import type { TFunction } from 'i18next';
 import type { Schemas } from '@/api/types';
 import type { Format } from '@/i18n/use-format';
 import { formatBankAccount } from '@/lib/bank-account';
+import { formatInWarsaw, getWarsawDay } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
 
 type Entry = Schemas['HistoryEntry'];
 type Values = Schemas['HistoryValues'];
 type Field = keyof Values;
 type ValueFormat = Pick<Format, 'formatAmount' | 'formatDay'>;
 
-/** The sentence gives these, so they are listed only when they change. */
-const SENTENCE_FIELDS: Field[] = ['title', 'amount'];
+const MAX_NAMED_CHILD_COUNT = 2;
+/** These name the record, so an edit lists them even when they did not change. */
+const IDENTIFYING_FIELDS: Field[] = ['title'];
 
 /** Return the text of each value that says something; the others are undefined or empty. */
 function formatValues(values: Values, t: TFunction, format: ValueFormat) {
@@ -45,34 +48,74 @@ function formatValues(values: Values, t: TFunction, format: ValueFormat) {
 }
 
 /** A deleted account has an empty name. */
-export function getPersonName(name: string | null, t: TFunction): string {
+function getPersonName(name: string, t: TFunction): string {
   return name || t('common.deletedUser');
 }
 
-/** Polish uses impersonal verbs and names in the nominative, so no sentence has a gender. */
-export function describeEntry(entry: Entry, t: TFunction, format: ValueFormat): string {
-  const { title, amount } = formatValues({ ...entry.oldValues, ...entry.newValues }, t, format);
-  return t(`ledger.history.actions.${entry.action}`, {
-    title,
-    amount,
-    childName: entry.childNames.join(', '),
-    memberName: getPersonName(entry.memberName, t),
-  });
+export interface EntrySummary {
+  /** Polish uses impersonal verbs, so that no action has a gender. */
+  action: string;
+  /** The member, children or record that the entry is about. It is empty for the class itself. */
+  subject: string;
+  amount: number | undefined;
 }
 
-/** Return a line for each value that the entry changed, and each that it recorded once. */
-export function listEntryDetails(entry: Entry, t: TFunction, format: ValueFormat): string[] {
+export function summarizeEntry(entry: Entry, t: TFunction): EntrySummary {
+  const { title = '', amount } = { ...entry.oldValues, ...entry.newValues };
+  const memberName = entry.memberName !== null && getPersonName(entry.memberName, t);
+  const count = entry.childNames.length;
+  const childText =
+    count > MAX_NAMED_CHILD_COUNT ? t('children.count', { count }) : entry.childNames.join(', ');
+  return {
+    action: t(`ledger.history.actions.${entry.action}`),
+    subject: memberName || childText || title,
+    amount,
+  };
+}
+
+export interface EntryDetail {
+  label: string;
+  value: string;
+}
+
+/** Return the changed values first, as `old → new`, and then those that the entry only records. */
+function listValueDetails(entry: Entry, t: TFunction, format: ValueFormat): EntryDetail[] {
   const oldTexts = formatValues(entry.oldValues, t, format);
   const newTexts = formatValues(entry.newValues, t, format);
   const emptyText = t('ledger.history.emptyValue');
-  return (Object.keys(newTexts) as Field[]).flatMap((field) => {
+  const changedDetails: EntryDetail[] = [];
+  const recordedDetails: EntryDetail[] = [];
+  for (const field of Object.keys(newTexts) as Field[]) {
     const [oldText, newText] = [oldTexts[field], newTexts[field]];
-    if (oldText === newText) return [];
     const label = t(`ledger.history.fields.${field}`);
-    if (oldText !== undefined && newText !== undefined) {
-      return `${label}: ${oldText || emptyText} → ${newText || emptyText}`;
+    const value = newText ?? oldText;
+    if (oldText !== undefined && newText !== undefined && oldText !== newText) {
+      changedDetails.push({ label, value: `${oldText || emptyText} → ${newText || emptyText}` });
+    } else if (value && (oldText !== newText || IDENTIFYING_FIELDS.includes(field))) {
+      recordedDetails.push({ label, value });
     }
-    const text = newText ?? oldText;
-    return text && !SENTENCE_FIELDS.includes(field) ? `${label}: ${text}` : [];
-  });
+  }
+  return [...changedDetails, ...recordedDetails];
+}
+
+export function listEntryDetails(entry: Entry, t: TFunction, format: ValueFormat): EntryDetail[] {
+  const { childNames, memberName, actorName, createdAt } = entry;
+  const day = format.formatDay(getWarsawDay(createdAt), 'full');
+  const time = formatInWarsaw(createdAt, 'HH:mm');
+  const details = [
+    memberName !== null && {
+      label: t('ledger.history.member'),
+      value: getPersonName(memberName, t),
+    },
+    childNames.length > 0 && {
+      label: childNames.length > 1 ? t('children.title') : t('payments.child'),
+      value: childNames.join(', '),
+    },
+    ...listValueDetails(entry, t, format),
+    {
+      label: t('ledger.history.actor'),
+      value: joinDetails(getPersonName(actorName, t), `${day}, ${time}`),
+    },
+  ];
+  return details.filter((detail) => detail !== false);
 }

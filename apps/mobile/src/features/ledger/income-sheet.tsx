@@ -11,7 +11,7 @@ import { getToday } from '@/lib/dates';
 import { useNewId } from '@/lib/ids';
 import { createAmountSchema, createTextSchema } from '@/lib/schemas';
 
-const TITLE_MAX_LENGTH = 60;
+export const INCOME_TITLE_MAX_LENGTH = 60;
 
 export function IncomeSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function IncomeSheet({ onClose }: { onClose: () => void }) {
   const id = useNewId();
   const form = useAppForm({
     schema: z.object({
-      title: createTextSchema(t, TITLE_MAX_LENGTH),
+      title: createTextSchema(t, INCOME_TITLE_MAX_LENGTH),
       amount: createAmountSchema(t),
       date: z.string(),
     }),

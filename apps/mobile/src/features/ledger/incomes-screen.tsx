@@ -19,6 +19,7 @@ import { getBalanceQuery, getIncomesQuery } from './queries';
 function IncomeRow({ income }: { income: Schemas['Income'] }) {
   const { t } = useTranslation();
   const { formatAmount, formatDay } = useFormat();
+  const isTreasurer = useIsTreasurer();
   const write = useWrite();
   const voiding = {
     label: t('ledger.incomes.void'),
@@ -39,7 +40,7 @@ function IncomeRow({ income }: { income: Schemas['Income'] }) {
       isCancelled={income.voided}
       badge={income.voided && <VoidedBadge />}
       reason={income.voidReason}
-      voiding={!income.voided && voiding}
+      voiding={isTreasurer && !income.voided && voiding}
     />
   );
 }

@@ -9,10 +9,9 @@ import { Row } from '@/components/row';
 import { GroupLabel } from '@/components/section';
 import { Amount } from '@/components/text';
 import { useIsTreasurer } from '@/features/classes/current-class';
-import { describeInstallment } from '@/features/dues/labels';
+import { describeInstallment, joinDueTitles } from '@/features/dues/labels';
 import { EntryRow } from '@/features/ledger/entry-row';
 import { useFormat } from '@/i18n/use-format';
-import { listUnique } from '@/lib/collections';
 import { sumAmounts } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 
@@ -50,7 +49,7 @@ export function AccountPaymentRow({ payment }: { payment: Payment }) {
   const [isEditingNote, setIsEditingNote] = useState(false);
   const { state, claimId } = payment;
   const isConfirmed = state === 'confirmed';
-  const dueTitles = listUnique(payment.allocations.map(({ installment }) => installment.dueTitle));
+  const dueTitles = joinDueTitles(payment.allocations.map(({ installment }) => installment));
   const voiding = {
     label: t('payments.void'),
     message: t('payments.voidMessage', { amount: formatAmount(payment.amount) }),
@@ -66,7 +65,7 @@ export function AccountPaymentRow({ payment }: { payment: Payment }) {
       <EntryRow
         icon={payment.method === 'cash' ? 'cash-outline' : 'card-outline'}
         tone={isConfirmed ? 'success' : 'info'}
-        title={dueTitles.join(', ') || t('payments.payment')}
+        title={dueTitles || t('payments.payment')}
         subtitle={joinDetails(
           formatDay(payment.date, 'short'),
           t(`payments.methods.${payment.method}`).toLowerCase(),

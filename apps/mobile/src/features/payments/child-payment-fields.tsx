@@ -1,93 +1,138 @@
+import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { ChecklistField, SelectField } from '@/components/form/choice-field';
+import { IconButton } from '@/components/button';
+import { Card } from '@/components/card';
+import type { Option } from '@/components/chips';
+import { SelectField } from '@/components/form/choice-field';
+import { FieldRow } from '@/components/form/field-row';
 import { AmountField } from '@/components/form/text-field';
-import { listChildOptions } from '@/features/children/queries';
-import { toInstallmentOption } from '@/features/children/unpaid-installments';
+import { Column } from '@/components/stack';
+import { Caption } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
 import { parseAmountOrZero } from '@/lib/money';
+import { spacing } from '@/theme/tokens';
 
-import { type ChildPaymentValues, useBuildChildPayment } from './child-payment-values';
-import { type ClassDebts, type Debt, filterUnclaimed, getOwedAmount } from './debts';
-import { OpenClaimsNotice } from './payment-fields';
+import type { PaymentsFormValues } from './child-payment-values';
+import { type Debt, filterUnclaimed, getOwedAmount } from './debts';
+import { InstallmentsField } from './installments-field';
 
-const usePaymentsForm = useFormContext<{ payments: ChildPaymentValues[] }, unknown, unknown>;
+const CHILD_MIN_WIDTH = 170;
+const AMOUNT_MIN_WIDTH = 128;
 
-/** A separate component, so that typing re-renders only this field. */
-function PaymentAmountField({ index, debts }: { index: number; debts: Debt[] }) {
+export const usePaymentsForm = useFormContext<PaymentsFormValues, unknown, unknown>;
+
+/** Return the `childId` of each payment. Typing an amount does not re-render the caller. */
+export function useChildIds(): string[] {
+  return useWatch({
+    control: usePaymentsForm().control,
+    name: 'payments',
+    compute: (payments) => payments.map((payment) => payment.childId),
+  });
+}
+
+/** A separate component, so that typing an amount re-renders only this text. */
+function SurplusHint({ index, debts }: { index: number; debts: Debt[] }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
-  const { control } = usePaymentsForm();
-  const payment = useWatch({ control, name: 'payments' })[index];
-  const surplus = payment
-    ? parseAmountOrZero(payment.amount) -
-      getOwedAmount(debts, payment.childId, payment.installmentIds)
-    : 0;
-  const hasSurplus = surplus > 0 && !!payment?.childId;
+  const payment = useWatch({ control: usePaymentsForm().control, name: 'payments' })[index];
+  if (!payment?.childId) return null;
+  const owedAmount = getOwedAmount(debts, payment.childId, payment.installmentIds);
+  const surplus = parseAmountOrZero(payment.amount) - owedAmount;
+  if (surplus <= 0) return null;
+  return <Caption>{t('payments.surplus', { amount: formatAmount(surplus) })}</Caption>;
+}
+
+function RemovableCard(props: { removeLabel: string; onRemove: () => void; children: ReactNode }) {
   return (
-    <AmountField
-      control={control}
-      name={`payments.${index}.amount`}
-      label={t('common.amount')}
-      hint={hasSurplus ? t('payments.surplus', { amount: formatAmount(surplus) }) : undefined}
-    />
+    <Card>
+      <Column style={styles.cardContent}>{props.children}</Column>
+      <View style={styles.removeButton}>
+        <IconButton
+          label={props.removeLabel}
+          icon="close"
+          color="secondaryText"
+          onPress={props.onRemove}
+        />
+      </View>
+    </Card>
   );
 }
 
 interface ChildPaymentFieldsProps {
   index: number;
-  classDebts: ClassDebts;
-  /** The `childId` of each of the form's payments. */
-  childIds: string[];
-  onChildChange?: (childId: string) => void;
+  /** The children of the form's other payments are left out of the list. */
+  childOptions: Option<string>[];
+  debts: Debt[];
+  /** Hides the amount field, where the amount is not the user's to choose. */
+  isAmountFixed?: boolean;
+  renderClaimNotice: (claimedDebts: Debt[]) => ReactNode;
+  onChildChange: (childId: string) => void;
+  onInstallmentsChange?: (childId: string, installmentIds: string[]) => void;
+  onAmountChange?: () => void;
+  /** Given when the form has several payments. Each is then a numbered card. */
+  onRemove?: () => void;
 }
 
 /** The fields of `payments[index]` in the enclosing `FormProvider`. */
-export function ChildPaymentFields(props: ChildPaymentFieldsProps) {
-  const { index, classDebts, childIds, onChildChange } = props;
-  const { children, debts } = classDebts;
+export function ChildPaymentFields({ index, debts, onRemove, ...props }: ChildPaymentFieldsProps) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const buildPayment = useBuildChildPayment(debts);
-  const { control, setValue, getFieldState } = usePaymentsForm();
+  const { control } = usePaymentsForm();
+  const childIds = useChildIds();
   const childId = childIds[index] ?? '';
+  const childDebts = filterUnclaimed(debts, childId);
+  const claimedDebts = debts.filter((debt) => debt.childId === childId && debt.claimId);
+  const number = index + 1;
+  const childLabel = onRemove ? t('payments.nthChild', { number }) : t('payments.child');
 
-  function setPayment({ installmentIds, amount }: ChildPaymentValues) {
-    const amountName = `payments.${index}.amount` as const;
-    setValue(`payments.${index}.installmentIds`, installmentIds);
-    setValue(amountName, amount, { shouldValidate: getFieldState(amountName).invalid });
-  }
-
-  const selectableChildren = children.filter(({ id }) => id === childId || !childIds.includes(id));
-  const installmentOptions = filterUnclaimed(debts, childId).map(
-    ({ installment, remainingAmount }) =>
-      toInstallmentOption({ ...installment, remainingAmount }, t, format),
-  );
-
-  return (
+  const fields = (
     <>
-      <SelectField
-        control={control}
-        name={`payments.${index}.childId`}
-        label={t('payments.child')}
-        options={listChildOptions(selectableChildren, childId)}
-        onChange={(selectedId) => {
-          setPayment(buildPayment(selectedId));
-          onChildChange?.(selectedId);
-        }}
-      />
-      <OpenClaimsNotice debts={debts.filter((debt) => debt.childId === childId)} />
-      {installmentOptions.length > 0 && (
-        <ChecklistField
+      <FieldRow minWidths={[CHILD_MIN_WIDTH, AMOUNT_MIN_WIDTH]}>
+        <SelectField
+          control={control}
+          name={`payments.${index}.childId`}
+          label={childLabel}
+          options={props.childOptions.filter(
+            ({ value }) => value === childId || !childIds.includes(value),
+          )}
+          onChange={props.onChildChange}
+        />
+        {!props.isAmountFixed && (
+          <AmountField
+            control={control}
+            name={`payments.${index}.amount`}
+            label={t('common.amount')}
+            aria-label={onRemove ? t('payments.nthAmount', { number }) : t('common.amount')}
+            selectTextOnFocus
+            onChangeText={props.onAmountChange}
+          />
+        )}
+      </FieldRow>
+      {claimedDebts.length > 0 && props.renderClaimNotice(claimedDebts)}
+      {childDebts.length > 0 && (
+        <InstallmentsField
           control={control}
           name={`payments.${index}.installmentIds`}
           label={t('payments.forWhat')}
-          options={installmentOptions}
-          onChange={(selectedIds) => setPayment(buildPayment(childId, selectedIds))}
+          childDebts={childDebts}
+          onChange={(installmentIds) => props.onInstallmentsChange?.(childId, installmentIds)}
         />
       )}
-      <PaymentAmountField index={index} debts={debts} />
+      <SurplusHint index={index} debts={debts} />
     </>
   );
+  if (!onRemove) return fields;
+  return (
+    <RemovableCard removeLabel={`${t('common.delete')}: ${childLabel}`} onRemove={onRemove}>
+      {fields}
+    </RemovableCard>
+  );
 }
+
+const styles = StyleSheet.create({
+  // Moves the first field's box below the remove button's touch target.
+  cardContent: { paddingTop: spacing.sm },
+  removeButton: { position: 'absolute', top: 0, right: 0 },
+});

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { useFormat } from '@/i18n/use-format';
+import { parseAmountOrZero, sumAmounts } from '@/lib/money';
 import { createAmountSchema } from '@/lib/schemas';
 
 import { type Debt, getOwedAmount, listDefaultInstallmentIds } from './debts';
@@ -16,6 +17,14 @@ export function createChildPaymentSchema(t: TFunction) {
 }
 
 export type ChildPaymentValues = z.input<ReturnType<typeof createChildPaymentSchema>>;
+
+export interface PaymentsFormValues {
+  payments: ChildPaymentValues[];
+}
+
+export function sumTypedAmounts(payments: { amount: string }[]): number {
+  return sumAmounts(payments.map(({ amount }) => parseAmountOrZero(amount)));
+}
 
 /** The returned function pays `installmentIds` in full. They default to the route's `dueId`. */
 export function useBuildChildPayment(debts: Debt[]) {

@@ -1,16 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Button, TextButton } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { RowContent } from '@/components/row';
-import { Column, Inline } from '@/components/stack';
+import { Column, EqualColumns, Inline } from '@/components/stack';
 import { Amount, Caption, Text } from '@/components/text';
 import { Avatar } from '@/components/tile';
 import { nameInstallment } from '@/features/dues/labels';
 import { useFormat } from '@/i18n/use-format';
 import { sumAmounts } from '@/lib/money';
 import { useAction } from '@/lib/use-action';
+
+export function sumClaim({ payments }: Schemas['Claim']): number {
+  return sumAmounts(payments.map(({ amount }) => amount));
+}
 
 interface ClaimCardProps {
   claim: Schemas['Claim'];
@@ -30,9 +35,7 @@ export function ClaimCard({ claim, onConfirm, onCorrect, onReject }: ClaimCardPr
         leading={<Avatar name={claimantName} />}
         title={claimantName || t('common.deletedUser')}
         subtitle={payments[0] && formatDay(payments[0].date)}
-        trailing={
-          <Amount variant="heading" value={sumAmounts(payments.map(({ amount }) => amount))} />
-        }
+        trailing={<Amount variant="heading" value={sumClaim(claim)} />}
       />
       <Divider />
       {payments.map(({ id, childName, installments }) => (
@@ -43,22 +46,23 @@ export function ClaimCard({ claim, onConfirm, onCorrect, onReject }: ClaimCardPr
           ))}
         </Column>
       ))}
-      <Inline justify="space-between">
-        <Column grow gap="none">
+      <Inline justify="space-between" gap="xs" wrap>
+        <Column gap="none" style={styles.transferTitle}>
           <Caption>{t('payments.claims.transferTitle')}</Caption>
           <Text variant="captionStrong">{transferTitle || '–'}</Text>
         </Column>
         <TextButton label={t('payments.claims.correct')} onPress={onCorrect} />
       </Inline>
-      <Inline gap="sm">
-        <Button grow variant="outline" label={t('payments.claims.reject')} onPress={onReject} />
+      <EqualColumns>
+        <Button variant="outline" label={t('payments.claims.reject')} onPress={onReject} />
         <Button
-          grow
           label={t('payments.claims.confirm')}
           isBusy={isBusy}
           onPress={() => runAction(onConfirm)}
         />
-      </Inline>
+      </EqualColumns>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ transferTitle: { flexShrink: 1 } });

@@ -11,8 +11,9 @@ import { Screen } from '@/components/screen';
 import { Caption } from '@/components/text';
 import { useToast } from '@/components/toast';
 import { useClassScope } from '@/features/classes/current-class';
+import { useFormat } from '@/i18n/use-format';
 
-import { ClaimCard } from './claim-card';
+import { ClaimCard, sumClaim } from './claim-card';
 import { CorrectClaimSheet } from './correct-claim-sheet';
 import { getClaimsQuery } from './queries';
 
@@ -20,6 +21,7 @@ type Claim = Schemas['Claim'];
 
 export function ClaimsScreen() {
   const { t } = useTranslation();
+  const { formatAmount } = useFormat();
   const write = useWrite();
   const showToast = useToast();
   const query = useQuery(getClaimsQuery(useClassScope()));
@@ -80,7 +82,10 @@ export function ClaimsScreen() {
       {claimToReject && (
         <ReasonSheet
           title={t('payments.claims.rejectTitle')}
-          message={t('payments.claims.rejectMessage')}
+          message={t('payments.claims.rejectMessage', {
+            name: claimToReject.claimantName || t('common.deletedUser'),
+            amount: formatAmount(sumClaim(claimToReject)),
+          })}
           placeholder={t('payments.claims.rejectPlaceholder')}
           submitLabel={t('payments.claims.rejectSubmit')}
           save={(reason) => rejectClaim(claimToReject, reason)}

@@ -39,6 +39,20 @@ export function sumDebts(debts: Debt[]): number {
   return sumAmounts(debts.map((debt) => debt.remainingAmount));
 }
 
+/** Return what stays owed after `payment`, which covers its installments oldest first, as on the server. */
+export function subtractPayment(debts: Debt[], payment: Schemas['PaymentInputRequest']): Debt[] {
+  let unallocatedAmount = payment.amount;
+  return debts.flatMap((debt) => {
+    const isCovered =
+      debt.childId === payment.childId && payment.installmentIds.includes(debt.installment.id);
+    if (!isCovered) return debt;
+    const paidAmount = Math.min(unallocatedAmount, debt.remainingAmount);
+    unallocatedAmount -= paidAmount;
+    const remainingAmount = debt.remainingAmount - paidAmount;
+    return remainingAmount > 0 ? { ...debt, remainingAmount } : [];
+  });
+}
+
 export function filterUnclaimed(debts: Debt[], childId: string): Debt[] {
   return debts.filter((debt) => debt.childId === childId && !debt.claimId);
 }

@@ -22,12 +22,12 @@ import type { SaveStatus } from '@/offline/records';
 import { useCreateRecord, useRecordDraft, useShowSaveStatus } from '@/offline/use-create-record';
 
 import { type ClassDebts, type Debt, filterUnclaimed, sumDebts } from './debts';
+import { OpenClaimsNotice } from './open-claims-notice';
 import {
   createPaymentDetailsSchema,
   getDefaultPaymentDetails,
   MethodAndDateFields,
   NoteField,
-  OpenClaimsNotice,
 } from './payment-fields';
 
 const WHOLE_DUE = '';
@@ -79,6 +79,7 @@ function RecordBatchForm({ dueDebts }: { dueDebts: ClassDebts }) {
     });
   const { id, draft } = useRecordDraft<z.input<typeof schema>>('payment');
   const form = useAppForm({
+    worksOffline: true,
     schema,
     draft,
     defaultValues: { ...getDefaultPaymentDetails(), installmentId: WHOLE_DUE, childIds: [] },

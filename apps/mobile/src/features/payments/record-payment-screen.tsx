@@ -12,10 +12,10 @@ import type { SaveStatus } from '@/offline/records';
 import { useCreateRecord, useRecordDraft, useShowSaveStatus } from '@/offline/use-create-record';
 
 import { BatchLink } from './batch-link';
-import { ChildPaymentFields } from './child-payment-fields';
 import { createChildPaymentSchema, useBuildChildPayment } from './child-payment-values';
 import type { ClassDebts } from './debts';
 import { DebtsGate } from './debts-gate';
+import { OwedPaymentFields } from './owed-payment-fields';
 import {
   createPaymentDetailsSchema,
   getDefaultPaymentDetails,
@@ -36,6 +36,7 @@ function RecordPaymentForm({ classDebts }: { classDebts: ClassDebts }) {
   const { id, draft } = useRecordDraft<z.input<typeof schema>>('payment');
 
   const form = useAppForm({
+    worksOffline: true,
     schema,
     defaultValues: { ...getDefaultPaymentDetails(), payments: [buildPayment(params.childId)] },
     draft,
@@ -67,7 +68,7 @@ function RecordPaymentForm({ classDebts }: { classDebts: ClassDebts }) {
     <FormProvider {...form}>
       <Form form={form} submitLabel={t('payments.save')}>
         {!childId && <BatchLink debts={batchDebts} />}
-        <ChildPaymentFields index={0} classDebts={classDebts} childIds={[childId]} />
+        <OwedPaymentFields index={0} classDebts={classDebts} />
         <MethodAndDateFields control={control} />
         <NoteField control={control} />
       </Form>

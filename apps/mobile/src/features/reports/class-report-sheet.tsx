@@ -44,7 +44,12 @@ export function ClassReportSheet({ year, onClose }: ClassReportSheetProps) {
   });
 
   return (
-    <Sheet title={t('reports.classReport.title')} isOpen onClose={onClose}>
+    <Sheet
+      title={t('reports.classReport.title')}
+      isOpen
+      onClose={onClose}
+      footer={<SubmitButton form={form} submitLabel={t('reports.classReport.submit')} />}
+    >
       <Text color="secondaryText">{t('reports.classReport.message')}</Text>
       {(['startDate', 'endDate'] as const).map((name) => (
         <DateField
@@ -56,7 +61,6 @@ export function ClassReportSheet({ year, onClose }: ClassReportSheetProps) {
           onChange={() => void form.trigger()}
         />
       ))}
-      <SubmitButton form={form} submitLabel={t('reports.classReport.submit')} />
     </Sheet>
   );
 }

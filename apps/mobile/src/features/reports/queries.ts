@@ -3,6 +3,8 @@ import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { unwrapResponse } from '@/api/client';
 import { type ClassScope, CURSOR_PAGING, getClassKey } from '@/api/query-client';
 
+import { appendOverviewPage } from './overview-pages';
+
 export function getSchoolYearsQuery({ api, classId }: ClassScope) {
   return queryOptions({
     queryKey: getClassKey(classId, 'school-years'),
@@ -23,15 +25,23 @@ export function getSummaryQuery({ api, classId }: ClassScope, schoolYear: string
   });
 }
 
+/** Loads every page, because the table sorts all of the year's dues. */
 export function getOverviewQuery({ api, classId }: ClassScope, schoolYear: string) {
+  const fetchPage = (cursor?: string) =>
+    unwrapResponse(
+      api.GET('/classes/{classId}/reports/overview', {
+        params: { path: { classId }, query: { schoolYear, cursor } },
+      }),
+    );
   return queryOptions({
     queryKey: getClassKey(classId, 'report-overview', schoolYear),
-    queryFn: () =>
-      unwrapResponse(
-        api.GET('/classes/{classId}/reports/overview', {
-          params: { path: { classId }, query: { schoolYear } },
-        }),
-      ),
+    async queryFn() {
+      let overview = await fetchPage();
+      while (overview.nextCursor) {
+        overview = appendOverviewPage(overview, await fetchPage(overview.nextCursor));
+      }
+      return overview;
+    },
   });
 }
 

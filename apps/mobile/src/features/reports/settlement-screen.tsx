@@ -21,13 +21,12 @@ import { Avatar } from '@/components/tile';
 import { useToast } from '@/components/toast';
 import { useClassScope } from '@/features/classes/current-class';
 import { sumDebts, useClassDebts } from '@/features/payments/debts';
+import { listMethodOptions, type PaymentMethod } from '@/features/payments/payment-fields';
 import { useFormat } from '@/i18n/use-format';
 import { joinDetails } from '@/lib/text';
 import { useAction, useConfirm } from '@/lib/use-action';
 
 import { getSettlementQuery } from './queries';
-
-const METHODS = ['transfer', 'cash'] as const;
 
 function SettlementLine({ line }: { line: Schemas['SettlementLine'] }) {
   const { t } = useTranslation();
@@ -70,7 +69,7 @@ export function SettlementScreen() {
   const showToast = useToast();
   const { isBusy, runAction } = useAction();
   const query = useQuery(getSettlementQuery(useClassScope()));
-  const [method, setMethod] = useState<(typeof METHODS)[number]>('transfer');
+  const [method, setMethod] = useState<PaymentMethod>('transfer');
   const bookableSettlement = query.data?.refusalMessage === null ? query.data : undefined;
 
   async function bookSettlement({ fingerprint, balance, lines }: Schemas['Settlement']) {
@@ -132,11 +131,7 @@ export function SettlementScreen() {
           <>
             <ArrearsNotice />
             <FieldFrame label={t('reports.settlement.method')}>
-              <Segments
-                options={METHODS.map((value) => ({ value, label: t(`payments.methods.${value}`) }))}
-                value={method}
-                onChange={setMethod}
-              />
+              <Segments options={listMethodOptions(t)} value={method} onChange={setMethod} />
             </FieldFrame>
             <Section title={t('reports.settlement.lines')}>
               <RowGroup>

@@ -1,22 +1,11 @@
 /** Fits a share of a transfer to what a child owes. */
-import { type Debt, sumDebts } from '@/features/payments/debts';
+import { type Debt, subtractPayment, sumDebts } from '@/features/payments/debts';
 
-import type { Share } from './review';
+import { type Share, toPaymentInput } from './review';
 
 /** Return what stays owed once `shares` have paid their installments, oldest first. */
 export function subtractShares(debts: Debt[], shares: Share[]): Debt[] {
-  const remainingDebts = debts.map((debt) => ({ ...debt }));
-  for (const share of shares) {
-    let amount = share.amount;
-    for (const debt of remainingDebts) {
-      if (debt.childId !== share.childId) continue;
-      if (!share.installments.some(({ id }) => id === debt.installment.id)) continue;
-      const paidAmount = Math.min(amount, debt.remainingAmount);
-      debt.remainingAmount -= paidAmount;
-      amount -= paidAmount;
-    }
-  }
-  return remainingDebts.filter((debt) => debt.remainingAmount > 0);
+  return shares.map(toPaymentInput).reduce(subtractPayment, debts);
 }
 
 /** Prefer one installment of exactly `amount`, and otherwise the oldest that it reaches. */

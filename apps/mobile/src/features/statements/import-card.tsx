@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Badge } from '@/components/badge';
@@ -28,16 +29,20 @@ export function ImportCard({ statementImport, onUndo }: ImportCardProps) {
       <RowContent
         leading={<IconTile icon="document-text-outline" tone={undone ? 'neutral' : 'success'} />}
         title={t('statements.transferCount', { count: bookedCount + linkedCount })}
-        subtitle={joinDetails(
-          period.join(' – '),
-          linkedCount > 0 && t('statements.linkedCount', { count: linkedCount }),
-        )}
+        subtitle={
+          <>
+            <Caption>{period.join(' – ')}</Caption>
+            {linkedCount > 0 && (
+              <Caption>{t('statements.linkedCount', { count: linkedCount })}</Caption>
+            )}
+          </>
+        }
         trailing={
           <Amount value={statementImport.bookedAmount} color={undone ? 'secondaryText' : 'text'} />
         }
       />
-      <Inline>
-        <Column grow gap="none">
+      <Inline justify="space-between" gap="xs" wrap>
+        <Column gap="none" style={styles.author}>
           <Caption>
             {joinDetails(
               statementImport.createdByName || t('common.deletedUser'),
@@ -55,3 +60,5 @@ export function ImportCard({ statementImport, onUndo }: ImportCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ author: { flexShrink: 1 } });

@@ -22,7 +22,7 @@ import {
   CONFIDENCE_ORDER,
   filterByConfidence,
   type ReviewItem,
-  sumNewMoney,
+  sumBalanceIncrease,
 } from './review';
 import { TransferCard } from './transfer-card';
 import { TransferMenu } from './transfer-menu';
@@ -30,7 +30,7 @@ import { useReview } from './use-review';
 
 type Preview = Schemas['StatementPreview'];
 
-function SkippedRows({ preview }: { preview: Preview }) {
+function SkippedRowsNotice({ preview }: { preview: Preview }) {
   const { t } = useTranslation();
   const counts = [
     ['alreadyImported', preview.alreadyImportedCount],
@@ -108,10 +108,8 @@ export function ReviewScreen({ preview, onClose }: { preview: Preview; onClose: 
           </View>
         )}
         ListHeaderComponent={
-          <Column style={styles.spaced}>
-            {items.length > 0 && <Caption>{t('statements.review.intro')}</Caption>}
-            <SkippedRows preview={preview} />
-            {filterOptions.length > 1 && (
+          filterOptions.length > 1 ? (
+            <View style={styles.spaced}>
               <Chips
                 options={[
                   { value: 'all', label: `${t('statements.filters.all')} ${items.length}` },
@@ -120,7 +118,13 @@ export function ReviewScreen({ preview, onClose }: { preview: Preview; onClose: 
                 value={filter}
                 onChange={setFilter}
               />
-            )}
+            </View>
+          ) : null
+        }
+        ListFooterComponent={
+          <Column style={styles.spaced}>
+            <SkippedRowsNotice preview={preview} />
+            {items.length > 0 && <Caption align="center">{t('statements.review.intro')}</Caption>}
           </Column>
         }
         ListEmptyComponent={
@@ -141,7 +145,7 @@ export function ReviewScreen({ preview, onClose }: { preview: Preview; onClose: 
                 ? t('statements.review.noSelection')
                 : joinDetails(
                     t('statements.review.submit', { count }),
-                    formatAmount(sumNewMoney(selectedItems)),
+                    formatAmount(sumBalanceIncrease(selectedItems)),
                   )
             }
             isDisabled={count === 0}
@@ -165,5 +169,5 @@ export function ReviewScreen({ preview, onClose }: { preview: Preview; onClose: 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  spaced: { paddingBottom: spacing.md },
+  spaced: { paddingBottom: spacing.sm },
 });

@@ -5,7 +5,7 @@ import {
   createReviewItems,
   filterSelected,
   getErrorsByFingerprint,
-  sumNewMoney,
+  sumBalanceIncrease,
 } from './review';
 
 const SHARE = { childId: 'jan', installments: [{ id: 'first' }], amount: 60_00, paymentId: 'p1' };
@@ -58,7 +58,7 @@ test('a claim is booked with the amounts of the transfer', () => {
 test('a linked transfer adds no money', () => {
   const items = createReviewItems([buildTransfer('a'), buildTransfer('b', { kind: 'link' })]);
 
-  expect(sumNewMoney(items)).toBe(60_00);
+  expect(sumBalanceIncrease(items)).toBe(60_00);
 });
 
 test('an error belongs to the transfer at its index in the request', () => {

@@ -61,10 +61,14 @@ export function listShares(decision: Decision | null): Share[] {
   return decision && decision.kind !== 'income' ? decision.shares : [];
 }
 
-/** Return what the balance gains. A linked transfer is already counted in it. */
-export function sumNewMoney(items: SelectedItem[]): number {
+/** A linked transfer is left out, because the balance already includes it. */
+export function sumBalanceIncrease(items: SelectedItem[]): number {
   const newItems = items.filter((item) => item.decision.kind !== 'link');
   return sumAmounts(newItems.map((item) => item.transfer.amount));
+}
+
+export function toPaymentInput({ childId, installments, amount }: Share) {
+  return { childId, installmentIds: installments.map(({ id }) => id), amount };
 }
 
 export function buildBooking({
@@ -83,14 +87,7 @@ export function buildBooking({
     case 'link':
       return { ...booking, paymentIds: recordedPayments.map(({ paymentId }) => paymentId) };
     case 'payment':
-      return {
-        ...booking,
-        payments: decision.shares.map(({ childId, installments, amount }) => ({
-          childId,
-          installmentIds: installments.map(({ id }) => id),
-          amount,
-        })),
-      };
+      return { ...booking, payments: decision.shares.map(toPaymentInput) };
   }
 }
 

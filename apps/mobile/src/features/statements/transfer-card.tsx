@@ -1,84 +1,67 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Badge, type BadgeProps } from '@/components/badge';
 import { RowGroup } from '@/components/card';
-import { Icon } from '@/components/icon';
+import { Icon, type IconName } from '@/components/icon';
 import { Notice } from '@/components/notice';
 import { CheckRow } from '@/components/row';
 import { Column, Inline } from '@/components/stack';
 import { Amount, Caption, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { describeInstallment } from '@/features/dues/labels';
-import { type Format, useFormat } from '@/i18n/use-format';
+import { useFormat } from '@/i18n/use-format';
 import { joinDetails } from '@/lib/text';
-import { size, spacing } from '@/theme/tokens';
+import { radius, size, spacing, type Tone, tones } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
 
-import { listShares, type ReviewItem, type Share, type Transfer } from './review';
+import type { ReviewItem } from './review';
+import {
+  describeEffect,
+  describePurpose,
+  explainProposal,
+  nameDecision,
+  nameSender,
+} from './transfer-text';
 
-const BADGES = {
+const APPEARANCES = {
   exact: { tone: 'success', icon: 'checkmark-circle' },
   suggested: { tone: 'warning', icon: 'help-circle' },
   unmatched: { tone: 'neutral', icon: 'remove-circle-outline' },
   edited: { tone: 'info', icon: 'pencil' },
-} satisfies Record<string, Omit<BadgeProps, 'label'>>;
+} satisfies Record<string, { tone: Tone; icon: IconName }>;
 
-export function nameSender(transfer: Transfer, t: TFunction): string {
-  return transfer.senderName || t('statements.unknownSender');
-}
-
-/** Return why the server proposes what it does, and what to check. */
-function explainProposal({ proposal }: Transfer, t: TFunction, format: Format): string {
-  const { confidence, reason, caveat, record } = proposal;
-  if (confidence === 'exact') return '';
-  const reasonText = t(`statements.reasons.${reason}`);
-  if (!caveat) return reasonText;
-  const recordValues = record && {
-    day: format.formatDay(record.date),
-    amount: format.formatAmount(record.amount),
-  };
-  return `${reasonText} ${t(`statements.caveats.${caveat}`, { ...recordValues })}`;
-}
-
-function ShareLines({ share, hasAmount }: { share: Share; hasAmount: boolean }) {
+function DecisionButton({ item, onPress }: { item: ReviewItem; onPress: () => void }) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormat();
-  return (
-    <Column gap="none">
-      <Text variant="captionStrong">
-        {joinDetails(share.childName, hasAmount && formatAmount(share.amount))}
-      </Text>
-      {share.installments.map((installment) => (
-        <Caption key={installment.id}>
-          {joinDetails(installment.dueTitle, describeInstallment(installment, t))}
-        </Caption>
-      ))}
-      {share.creditAmount > 0 && (
-        <Caption>{t('statements.credit', { amount: formatAmount(share.creditAmount) })}</Caption>
-      )}
-    </Column>
-  );
-}
+  const format = useFormat();
+  const { colors } = useTheme();
+  const { transfer, decision, isEdited, errorMessage } = item;
+  const status = isEdited ? 'edited' : transfer.proposal.confidence;
+  const { tone, icon } = APPEARANCES[status];
+  const { foreground, background } = tones[tone];
+  const effect = describeEffect(decision, t, format);
+  const explanation = status === 'suggested' && explainProposal(transfer, t, format);
 
-function DecisionLines({ decision }: Pick<ReviewItem, 'decision'>) {
-  const { t } = useTranslation();
-  const shares = listShares(decision);
   return (
-    <Column gap="xs" style={styles.decision}>
-      {!decision && (
-        <Text variant="captionStrong" color="primary">
-          {t('statements.assign')}
-        </Text>
-      )}
-      {decision?.kind === 'income' && <Text variant="captionStrong">{decision.title}</Text>}
-      {shares.map((share) => (
-        <ShareLines key={share.childId} share={share} hasAmount={shares.length > 1} />
-      ))}
-      {decision && decision.kind !== 'payment' && (
-        <Caption color="info">{t(`statements.kinds.${decision.kind}`)}</Caption>
-      )}
-    </Column>
+    <Touchable
+      accessibilityHint={t('statements.editHint')}
+      onPress={onPress}
+      style={[styles.decision, { backgroundColor: colors[background] }]}
+    >
+      <Inline gap="sm">
+        <Icon name={icon} color={foreground} />
+        <Column grow gap="none">
+          <Text variant="captionStrong" numberOfLines={1}>
+            {nameDecision(decision, t)}
+          </Text>
+          <Text variant="label" color={foreground} numberOfLines={1}>
+            {joinDetails(t(`statements.status.${status}`), describePurpose(decision, t))}
+          </Text>
+          {!!effect && <Caption color="text">{effect}</Caption>}
+          {!!explanation && <Caption color="text">{explanation}</Caption>}
+        </Column>
+        <Icon name="chevron-forward" color={foreground} size={16} />
+      </Inline>
+      {!!errorMessage && <Notice tone="danger" message={errorMessage} />}
+    </Touchable>
   );
 }
 
@@ -88,45 +71,42 @@ interface TransferCardProps {
   onEdit: () => void;
 }
 
-/** What the bank shows, above what will be booked for it. */
+/** What the bank shows, above what will be booked for it. `TransferMenu` has both in full. */
 export function TransferCard({ item, onToggle, onEdit }: TransferCardProps) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { transfer, decision, isEdited, errorMessage } = item;
-  const status = isEdited ? 'edited' : transfer.proposal.confidence;
-  const explanation = isEdited ? '' : explainProposal(transfer, t, format);
+  const { formatDay } = useFormat();
+  const { transfer, decision } = item;
   return (
     <RowGroup>
-      <CheckRow
-        title={nameSender(transfer, t)}
-        subtitle={joinDetails(format.formatDay(transfer.date, 'short'), transfer.title)}
-        trailing={<Amount value={transfer.amount} />}
-        isChecked={item.isSelected}
-        onToggle={decision ? onToggle : onEdit}
-      />
-      <Touchable accessibilityHint={t('statements.editHint')} onPress={onEdit} style={styles.body}>
-        <Inline gap="xs">
-          <Inline grow wrap gap="xs">
-            <DecisionLines decision={decision} />
-            <Badge {...BADGES[status]} label={t(`statements.status.${status}`)} />
-          </Inline>
-          <Icon name="chevron-forward" color="secondaryText" size={18} />
-        </Inline>
-        {!!explanation && (
-          <Caption color={decision ? 'warning' : 'secondaryText'}>{explanation}</Caption>
-        )}
-        {!!errorMessage && <Notice tone="danger" message={errorMessage} />}
-      </Touchable>
+      <View>
+        <CheckRow
+          title={nameSender(transfer, t)}
+          subtitle={
+            <Caption numberOfLines={1}>
+              {joinDetails(formatDay(transfer.date, 'short'), transfer.title)}
+            </Caption>
+          }
+          trailing={<Amount value={transfer.amount} />}
+          isChecked={item.isSelected}
+          onToggle={decision ? onToggle : onEdit}
+        />
+        <DecisionButton item={item} onPress={onEdit} />
+      </View>
     </RowGroup>
   );
 }
 
+const MARGIN = 6;
+
 const styles = StyleSheet.create({
-  body: {
+  decision: {
     minHeight: size.touchTarget,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
+    justifyContent: 'center',
     gap: spacing.xs,
+    margin: MARGIN,
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 5,
+    borderRadius: radius.card - MARGIN,
   },
-  decision: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/action-sheet';
 import { QueryPlaceholder } from '@/components/query-states';
-import { Text } from '@/components/text';
 import { useClassDebts } from '@/features/payments/debts';
 import { useFormat } from '@/i18n/use-format';
 import { joinDetails } from '@/lib/text';
 
 import { subtractShares } from './allocation';
-import { IncomeSheet } from './income-sheet';
+import { IncomeTitleSheet } from './income-title-sheet';
 import { LinkSheet } from './link-sheet';
 import { PaymentSheet } from './payment-sheet';
 import { createReviewItem, type Decision, listShares, type ReviewItem } from './review';
-import { nameSender } from './transfer-card';
+import { TransferBreakdown } from './transfer-breakdown';
+import { nameSender } from './transfer-text';
 
 interface TransferMenuProps {
   item: ReviewItem;
@@ -84,7 +84,7 @@ export function TransferMenu({ item, otherItems, onChange, ...sheet }: TransferM
           },
         ]}
       >
-        {!!transfer.title && <Text color="secondaryText">{transfer.title}</Text>}
+        <TransferBreakdown item={item} />
         {!classDebts && <QueryPlaceholder query={debtsQuery} />}
       </ActionSheet>
       {editor === 'payment' && classDebts && (
@@ -100,10 +100,10 @@ export function TransferMenu({ item, otherItems, onChange, ...sheet }: TransferM
         <LinkSheet
           {...editorProps}
           classChildren={classDebts.children}
-          takenShares={listOtherShares('link', 'claim')}
+          reservedShares={listOtherShares('link', 'claim')}
         />
       )}
-      {editor === 'income' && <IncomeSheet {...editorProps} />}
+      {editor === 'income' && <IncomeTitleSheet {...editorProps} />}
     </>
   );
 }

@@ -15,7 +15,7 @@ import {
   getErrorsByFingerprint,
   MAX_BOOKING_COUNT,
   type ReviewItem,
-  sumNewMoney,
+  sumBalanceIncrease,
   type Transfer,
 } from './review';
 
@@ -58,7 +58,7 @@ export function useReview(transfers: Transfer[], onBooked: () => void) {
     const linkedCount = selectedItems.filter((item) => item.decision.kind === 'link').length;
     const skippedCount = items.length - count;
     const sentences = [
-      t('statements.confirm.total', { amount: formatAmount(sumNewMoney(selectedItems)) }),
+      t('statements.confirm.total', { amount: formatAmount(sumBalanceIncrease(selectedItems)) }),
       linkedCount > 0 && t('statements.confirm.linked', { count: linkedCount }),
       skippedCount > 0 && t('statements.confirm.skipped', { count: skippedCount }),
     ];

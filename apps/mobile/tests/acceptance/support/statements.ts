@@ -1,7 +1,6 @@
 import { getToday } from '@/lib/dates';
 
 import { openApp, press } from './app';
-import { callApi } from './server';
 
 /** Each row is `[sender, title, amount as the bank writes it]`. */
 export function createStatement(rows) {
@@ -25,8 +24,4 @@ export async function openReview(school, rows) {
 export async function bookSelection() {
   await press(/^Book \d+ transfer/);
   await press(/^Book$/);
-}
-
-export function getAccount(school, child) {
-  return callApi(school.treasurer, 'GET', `${school.path}/children/${child.id}/account`);
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { SelectField } from '@/components/form/choice-field';
+import { DateField } from '@/components/form/date-field';
+import { FieldRow } from '@/components/form/field-row';
 import { TextField } from '@/components/form/text-field';
 import type { Child } from '@/features/children/queries';
 import { useClassScope, useCurrentClass } from '@/features/classes/current-class';
@@ -12,14 +14,14 @@ import { useServices } from '@/services/provider';
 
 import { type HandoverFormValues, TYPED_GIVER } from './handover-form-values';
 
-interface PartyFieldsProps {
+interface ReceiptFieldsProps {
   control: Control<HandoverFormValues, unknown, unknown>;
   /** Offered first as the giver. */
   guardians: Child['links'];
 }
 
-/** Who gives the cash and who receives it. It works offline, without the list of members. */
-export function PartyFields({ control, guardians }: PartyFieldsProps) {
+/** Who gives the cash, who receives it and when. It works offline, without the list of members. */
+export function ReceiptFields({ control, guardians }: ReceiptFieldsProps) {
   const { t } = useTranslation();
   const { membershipId } = useCurrentClass();
   const ownName = useStore(useServices().session, (state) => state.session?.user.displayName);
@@ -56,12 +58,15 @@ export function PartyFields({ control, guardians }: PartyFieldsProps) {
           autoCapitalize="words"
         />
       )}
-      <SelectField
-        control={control}
-        name="receiverMembershipId"
-        label={t('handovers.receiver')}
-        options={receiverOptions}
-      />
+      <FieldRow minWidths={[150, 124]}>
+        <SelectField
+          control={control}
+          name="receiverMembershipId"
+          label={t('handovers.receiver')}
+          options={receiverOptions}
+        />
+        <DateField control={control} name="date" label={t('handovers.date')} isCompact />
+      </FieldRow>
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { Schemas } from '@/api/types';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { RowContent } from '@/components/row';
-import { Inline } from '@/components/stack';
+import { EqualColumns } from '@/components/stack';
 import { Amount } from '@/components/text';
 import { IconTile } from '@/components/tile';
 import { useIsTreasurer } from '@/features/classes/current-class';
@@ -15,7 +15,7 @@ import { ApplyCreditSheet } from './apply-credit-sheet';
 import { listUnpaidInstallments } from './unpaid-installments';
 
 /** The child's credit, if there is any, and what a treasurer can do with it. */
-export function CreditCard({ account }: { account: Schemas['ChildAccount'] }) {
+export function ChildCreditCard({ account }: { account: Schemas['ChildAccount'] }) {
   const { t } = useTranslation();
   const isTreasurer = useIsTreasurer();
   const [openSheet, setOpenSheet] = useState<'apply' | 'refund' | null>(null);
@@ -32,22 +32,20 @@ export function CreditCard({ account }: { account: Schemas['ChildAccount'] }) {
             trailing={<Amount value={credit} />}
           />
           {isTreasurer && (
-            <Inline gap="sm" align="stretch">
+            <EqualColumns>
               <Button
-                grow
                 variant="outline"
                 label={t('ledger.refund.action')}
                 onPress={() => setOpenSheet('refund')}
               />
               {listUnpaidInstallments(account).length > 0 && (
                 <Button
-                  grow
                   variant="tonal"
                   label={t('ledger.apply.action')}
                   onPress={() => setOpenSheet('apply')}
                 />
               )}
-            </Inline>
+            </EqualColumns>
           )}
         </Card>
       )}

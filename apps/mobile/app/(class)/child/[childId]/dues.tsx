@@ -1,0 +1,1 @@
+export { ChildDuesScreen as default } from '@/features/children/child-list-screens';

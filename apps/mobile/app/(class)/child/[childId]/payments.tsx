@@ -1,0 +1,1 @@
+export { ChildPaymentsScreen as default } from '@/features/children/child-list-screens';
