@@ -93,8 +93,11 @@ def filter_child_dues(child: Child) -> QuerySet[Due]:
 
 def build_allocations_prefetch() -> "Prefetch[Any]":
     """Gives each payment its `sorted_allocations`, with their installments and dues."""
-    allocations = Allocation.objects.select_related("installment__due").order_by(
-        "installment__due_date", "installment__index"
+    allocations = (
+        Allocation.objects.select_related("installment__due")
+        # Django parses timestamps in Python, and a ledger export has thousands of rows.
+        .defer("created_at", "installment__created_at", "installment__due__created_at")
+        .order_by("installment__due_date", "installment__index")
     )
     return Prefetch("allocations", allocations, to_attr="sorted_allocations")
 
