@@ -24,6 +24,7 @@ def test_deleting_a_fully_used_class_leaves_only_account_rows_and_orphaned_files
         "accounts.DeviceToken",
         "accounts.User",
         "api.IdempotencyRecord",
+        "api.ThrottleCounter",
         "files.StoredFile",
         "notifications.NotificationPreference",
         "notifications.PushToken",
