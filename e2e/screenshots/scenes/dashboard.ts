@@ -11,6 +11,13 @@ async function removeInstallments(page: Page): Promise<void> {
   await patchResponse<object>(page, /dashboard$/, (body) => ({ ...body, familyInstallments: [] }));
 }
 
+async function showPendingChildLink(page: Page): Promise<void> {
+  await patchResponse<object[]>(page, /classes$/, (classes) =>
+    classes.map((schoolClass) => ({ ...schoolClass, ownChildren: [], pendingChildCount: 1 })),
+  );
+  await page.getByText('zatwierdzi Twój dostęp').waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'dashboard-treasurer', login: 'treasurer' },
   { name: 'dashboard-parent', login: 'parent' },
@@ -24,4 +31,5 @@ export const scenes: Scene[] = [
     arrange: (page) =>
       page.getByText('Składki, wpłaty i zwroty').evaluate((row) => row.scrollIntoView()),
   },
+  { name: 'dashboard-parent-unlinked', login: 'parent', arrange: showPendingChildLink },
 ];

@@ -1,10 +1,27 @@
+import type { Page } from 'playwright-core';
+
 import { enterText, press } from '../../preview';
+import { patchResponse } from '../patch-response';
 import { pressRow } from '../press-buttons';
 import type { Scene } from '../scene';
 
 const treasurerList = { login: 'treasurer', path: '/expenses' } as const;
 
 const openExpense = (...names: (string | RegExp)[]) => pressRow('Papier ksero i markery', ...names);
+
+/** The seed hides expenses from parents, so a treasurer's list is shown with a parent's role. */
+async function showAsParent(page: Page): Promise<void> {
+  await patchResponse<object[]>(page, /classes$/, (classes) =>
+    classes.map((schoolClass) => ({ ...schoolClass, role: 'parent' })),
+  );
+}
+
+async function openVoidedExpense(page: Page): Promise<void> {
+  const change = { voided: true, voidReason: 'Wpisany dwa razy' };
+  await openExpense()(page);
+  await patchResponse<object>(page, /expenses\/[\w-]+$/, (expense) => ({ ...expense, ...change }));
+  await page.getByText(change.voidReason).waitFor();
+}
 
 export const scenes: Scene[] = [
   { name: 'expenses', ...treasurerList },
@@ -60,4 +77,6 @@ export const scenes: Scene[] = [
       await page.getByText('Nic nie znaleziono').waitFor();
     },
   },
+  { name: 'expenses-parent', ...treasurerList, arrange: showAsParent },
+  { name: 'expense-voided', ...treasurerList, arrange: openVoidedExpense },
 ];

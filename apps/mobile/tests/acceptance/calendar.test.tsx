@@ -27,6 +27,15 @@ test('a new meeting keeps its picked Warsaw time and appears in the agenda', asy
   ]);
 });
 
+test('a new meeting is proposed for the evening', async () => {
+  await openApp((await createClass()).treasurer, { location: '/event/new' });
+
+  await press('Meeting', 'radio');
+
+  await expectText('17:00');
+  await expectText('19:00');
+});
+
 test('the grid marks a day with an event, and lists only the shown month', async () => {
   const school = await createClass();
   await createEvent(school, { dayOffset: 0 });

@@ -44,6 +44,7 @@ test('AC10 an expired invite code shows "Invite no longer valid"', async () => {
   await press('Continue');
 
   await expectText('Invite no longer valid');
+  await expectText(/ask the treasurer for a new one/);
 });
 
 test('names beyond the twentieth carry over, and are added in one tap', async () => {

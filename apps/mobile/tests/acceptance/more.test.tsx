@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { enterText, expectText, openApp, press } from './support/app';
+import { enterText, expectText, openApp, press, setOnline } from './support/app';
 import { arrangeFamily, expectResponse, getLatestNotification, setSwitch } from './support/more';
 import { addMember, callApi, createClass, createInvitationCode } from './support/server';
 
@@ -145,6 +145,15 @@ describe('the class', () => {
     await press('Save');
 
     await expectResponse(school.treasurer, '/classes', [{ label: '4B', startingBudget: 620_50 }]);
+  });
+
+  test("a parent's class details give their age while offline", async () => {
+    await openApp((await arrangeFamily()).parent, { location: '/class-details' });
+    await expectText('Your role: Parent');
+
+    await setOnline(false);
+
+    await expectText(/^No connection. Data from today/);
   });
 
   test('a parent leaves the class', async () => {

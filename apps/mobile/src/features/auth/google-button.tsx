@@ -34,7 +34,7 @@ export function GoogleButton({ onPress }: { onPress: () => void }) {
           <Path key={fill} fill={fill} d={path} />
         ))}
       </Svg>
-      <Text variant="button" style={{ color }}>
+      <Text variant="button" maxFontSizeMultiplier={1.3} style={{ color }}>
         {t('auth.signInWithGoogle')}
       </Text>
     </Touchable>

@@ -6,6 +6,7 @@ import { TextField } from '@/components/form/text-field';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Footer, Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
+import { Text } from '@/components/text';
 
 import { createDisplayNameSchema, getDisplayNameFieldProps } from './display-name';
 import { useUpdateProfile } from './use-session';
@@ -21,7 +22,9 @@ export function NameScreen() {
   return (
     <Screen title={t('auth.name.title')} hasBackButton={false}>
       <ScrollBody>
+        <Text color="secondaryText">{t('auth.name.intro')}</Text>
         <TextField
+          autoFocus
           control={form.control}
           {...getDisplayNameFieldProps(t)}
           onSubmitEditing={form.submit}

@@ -22,6 +22,7 @@ import { useNewId } from '@/lib/ids';
 import { sumAmounts } from '@/lib/money';
 import { goBack } from '@/lib/navigation';
 
+import { EventSummaryCard } from './event-summary-card';
 import type { EventDetail } from './events';
 import { FinancesCard } from './finances-card';
 import { getCancellationQuery, getEventQuery } from './queries';
@@ -79,11 +80,13 @@ function CancellationForm(props: { event: EventDetail; preview: Schemas['Cancell
         icon="warning-outline"
         message={t(`calendar.cancellation.${effect}`, { title: event.title })}
       />
-      {event.linkedDue && (
+      {event.linkedDue ? (
         <FinancesCard finances={preview.finances}>
           <Divider />
           <RefundTotal refunds={field.value} leftAmount={preview.finances.leftAmount} />
         </FinancesCard>
+      ) : (
+        <EventSummaryCard event={event} />
       )}
       {field.value.length > 0 && <RefundList refunds={field.value} onChange={field.onChange} />}
     </Form>

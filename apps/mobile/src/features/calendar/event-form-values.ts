@@ -9,7 +9,7 @@ import { parseAmountOrZero, splitEqually } from '@/lib/money';
 import { createAmountSchema, createOptionalTextSchema, createTextSchema } from '@/lib/schemas';
 import { parseWallTime, splitWallTime, toWallTime } from '@/lib/wall-time';
 
-import { EVENT_TYPES, type EventDetail } from './events';
+import { EVENT_TYPES, type EventDetail, type EventType } from './events';
 
 export const DUE_CHOICES = ['none', 'new', 'existing'] as const;
 
@@ -74,12 +74,17 @@ export function createEventSchema(t: TFunction) {
   });
 }
 
+/** A meeting is proposed after working hours, and any other event during lessons. */
+export function getDefaultTimes(type: EventType, day: string): { start: string; end: string } {
+  const [start, end] = type === 'meeting' ? ['17:00', '19:00'] : ['09:00', '11:00'];
+  return { start: `${day}T${start}`, end: `${day}T${end}` };
+}
+
 export function getNewEventValues(day: string): EventFormValues {
   return {
     type: 'trip',
     title: '',
-    start: `${day}T09:00`,
-    end: `${day}T11:00`,
+    ...getDefaultTimes('trip', day),
     place: '',
     description: '',
     capacity: '',

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { SegmentsField } from '@/components/form/choice-field';
 import { Form } from '@/components/form/form';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Screen } from '@/components/screen';
@@ -22,7 +21,8 @@ import {
   getNewEventValues,
   upgradeEventDraft,
 } from './event-form-values';
-import { EVENT_TYPE_STYLES, EVENT_TYPES } from './events';
+import { EventTypeField } from './event-type-field';
+import { EVENT_TYPE_STYLES } from './events';
 import { formatDayAndTime } from './labels';
 
 const DEFAULT_DAYS_AHEAD = 7;
@@ -66,12 +66,7 @@ export function NewEventScreen() {
   return (
     <Screen title={t('calendar.new')}>
       <Form form={form} submitLabel={t('calendar.editor.create')}>
-        <SegmentsField
-          control={form.control}
-          name="type"
-          label={t('calendar.editor.type')}
-          options={EVENT_TYPES.map((value) => ({ value, label: t(`calendar.types.${value}`) }))}
-        />
+        <EventTypeField form={form} />
         <EventFields form={form} />
       </Form>
     </Screen>

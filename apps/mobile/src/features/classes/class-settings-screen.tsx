@@ -1,15 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SchoolClass } from '@/api/types';
 import { RowGroup } from '@/components/card';
 import { Notice } from '@/components/notice';
+import { QueryView } from '@/components/query-states';
 import { SwitchRow } from '@/components/row';
 import { Screen } from '@/components/screen';
-import { ScrollBody } from '@/components/scroll-body';
 import { useAction } from '@/lib/use-action';
+import { useServices } from '@/services/provider';
 
 import { useCurrentClass } from './current-class';
+import { getClassesQuery } from './queries';
 import { useUpdateClass } from './use-update-class';
 
 type Settings = SchoolClass['settings'];
@@ -45,17 +48,22 @@ function SettingSwitch({ name, save }: SettingSwitchProps) {
 
 export function ClassSettingsScreen() {
   const { t } = useTranslation();
+  const classesQuery = useQuery(getClassesQuery(useServices().api));
   const updateClass = useUpdateClass();
   return (
     <Screen title={t('classes.settings.title')}>
-      <ScrollBody>
-        <RowGroup>
-          {SETTING_NAMES.map((name) => (
-            <SettingSwitch key={name} name={name} save={updateClass} />
-          ))}
-        </RowGroup>
-        <Notice icon="lock-closed-outline" message={t('classes.settings.privacy')} />
-      </ScrollBody>
+      <QueryView query={classesQuery}>
+        {() => (
+          <>
+            <RowGroup>
+              {SETTING_NAMES.map((name) => (
+                <SettingSwitch key={name} name={name} save={updateClass} />
+              ))}
+            </RowGroup>
+            <Notice icon="lock-closed-outline" message={t('classes.settings.privacy')} />
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

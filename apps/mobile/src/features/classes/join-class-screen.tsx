@@ -54,9 +54,17 @@ function CodeForm({ linkedCode, onFound }: CodeFormProps) {
   useEffect(() => {
     if (linkedCode) void submit();
   }, [linkedCode]);
+  const codeError = form.formState.errors.code;
 
   return (
-    <Form form={{ ...form, hasUnsavedInput: false }} submitLabel={t('common.continue')}>
+    <Form
+      form={{
+        ...form,
+        hasUnsavedInput: false,
+        errorMessage: codeError ? undefined : form.errorMessage,
+      }}
+      submitLabel={t('common.continue')}
+    >
       <Text color="secondaryText">{t('classes.join.intro')}</Text>
       <TextField
         control={form.control}
@@ -67,9 +75,11 @@ function CodeForm({ linkedCode, onFound }: CodeFormProps) {
         autoFocus={!linkedCode}
         autoCapitalize="characters"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.4}
         style={styles.code}
         onSubmitEditing={form.submit}
       />
+      {codeError?.type === 'server' && <Notice message={t('classes.join.invalidHint')} />}
     </Form>
   );
 }

@@ -11,6 +11,9 @@ import { useCurrentClass } from '@/features/classes/current-class';
 import { joinDetails } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
 
+/** The header does not scroll, so it must leave room for the content. */
+const MAX_HEADER_FONT_SCALE = 1.3;
+
 export function ClassSwitcher() {
   const { t } = useTranslation();
   const { label, school, schoolYear } = useCurrentClass();
@@ -23,12 +26,19 @@ export function ClassSwitcher() {
       <ClassAvatar label={label} />
       <Column grow gap="none">
         <Inline gap="xs">
-          <Text variant="heading" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="heading"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            numberOfLines={1}
+            style={styles.name}
+          >
             {t('classes.name', { label })}
           </Text>
           <Icon name="chevron-down" size={16} />
         </Inline>
-        <Caption numberOfLines={1}>{joinDetails(school, schoolYear)}</Caption>
+        <Caption maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} numberOfLines={1}>
+          {joinDetails(school, schoolYear)}
+        </Caption>
       </Column>
     </Touchable>
   );

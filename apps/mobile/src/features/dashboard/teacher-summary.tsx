@@ -19,7 +19,7 @@ function NoEventCard() {
         <Text variant="heading" color="onSummary" role="heading">
           {t('calendar.empty.agenda')}
         </Text>
-        <Text color="onSummarySecondary">{t('dashboard.noNews.message')}</Text>
+        <Text color="onSummarySecondary">{t('calendar.empty.memberHint')}</Text>
       </Column>
       {canPost && (
         <Button

@@ -7,13 +7,12 @@ import { Badge } from '@/components/badge';
 import { RowGroup } from '@/components/card';
 import { TextSheet } from '@/components/form/text-sheet';
 import { Row } from '@/components/row';
-import { Text } from '@/components/text';
+import { Caption, Text } from '@/components/text';
 import { Avatar, IconTile } from '@/components/tile';
 import { createDisplayNameSchema, getDisplayNameFieldProps } from '@/features/auth/display-name';
 import { useUpdateProfile, useUser } from '@/features/auth/use-session';
 import { useCurrentClass } from '@/features/classes/current-class';
 import { getUnreadCountQuery } from '@/features/notifications/queries';
-import { joinDetails } from '@/lib/text';
 import { useServices } from '@/services/provider';
 
 export function ProfileCard() {
@@ -32,7 +31,12 @@ export function ProfileCard() {
         <Row
           leading={<Avatar name={user.displayName} tone="success" />}
           title={user.displayName}
-          subtitle={joinDetails(t(`classes.roles.${role}`), user.email)}
+          subtitle={
+            <>
+              <Caption>{t(`classes.roles.${role}`)}</Caption>
+              {!!user.email && <Caption numberOfLines={1}>{user.email}</Caption>}
+            </>
+          }
           trailing={
             <Text variant="captionStrong" color="primary">
               {t('common.edit')}
