@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking, RefreshControl } from 'react-native';
 
 import { enterText, expectText, openApp, press, setOnline } from './support/app';
 import { postAnnouncement } from './support/events';
@@ -116,6 +116,17 @@ test('a web address in a comment opens in the browser', async () => {
   await press('https://example.com/masks', 'link');
 
   expect(openUrl).toHaveBeenCalledWith('https://example.com/masks');
+});
+
+test('pulling to refresh the comments ends at once while offline', async () => {
+  const { parent, announcement } = await createCommentedAnnouncement();
+  await openApp(parent, announcement);
+  await expectText('We have a dragon.');
+  await setOnline(false);
+
+  await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+
+  expect(screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.refreshing).toBe(false);
 });
 
 test('the author edits a comment', async () => {

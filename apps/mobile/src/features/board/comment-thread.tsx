@@ -16,6 +16,7 @@ import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useClassScope } from '@/features/classes/current-class';
 import { UnsentRows } from '@/features/offline/unsent-rows';
+import { useIsOnline } from '@/offline/device-state';
 import { useUnsentRecords } from '@/offline/use-unsent-records';
 import { spacing } from '@/theme/tokens';
 
@@ -43,8 +44,11 @@ export function CommentThread({ announcement, refetchAnnouncement, children }: C
   const unsentComments = useUnsentRecords('comment').filter(
     ({ ids }) => ids.announcementId === announcement.id,
   );
-  const refetch = () => Promise.all([refetchAnnouncement(), query.refetch()]);
-  const refreshProps = useRefreshProps(refetch);
+  const isOnline = useIsOnline();
+  // A refetch without a connection stays paused, and would keep the spinner turning.
+  const refreshProps = useRefreshProps(async () => {
+    if (isOnline) await Promise.all([refetchAnnouncement(), query.refetch()]);
+  });
   const listRef = useRef<FlashListRef<Schemas['Comment']>>(null);
   const isScrollPending = useRef(false);
 

@@ -24,7 +24,7 @@ export function useSaveAnswer(event: EventSummary) {
       id: generateId(),
       ids: { eventId: event.id },
       body: { answer },
-      summary: { title: event.title, details: t(`calendar.meeting.ownAnswer.${answer}`) },
+      summary: { title: t(`calendar.meeting.ownAnswer.${answer}`), details: event.title },
     });
     showSaveStatus(status, t('calendar.meeting.saved'));
   };

@@ -1,6 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useWrite } from '@/api/use-write';
@@ -8,7 +9,7 @@ import { ActionMenu } from '@/components/action-sheet';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { RowContent } from '@/components/row';
-import { Column, EqualColumns } from '@/components/stack';
+import { Column, Inline } from '@/components/stack';
 import { Caption, Text } from '@/components/text';
 import { IconTile } from '@/components/tile';
 import { useCurrentClass } from '@/features/classes/current-class';
@@ -87,24 +88,29 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
         </Text>
         <Caption align="center">{t('invitations.usesLeft', { count: usesLeft })}</Caption>
       </Column>
-      <EqualColumns>
-        <Button
-          variant="outline"
-          icon="copy-outline"
-          label={t('common.copy')}
-          onPress={() => runAction(() => Clipboard.setStringAsync(code), t('common.copied'))}
-        />
-        <Button
-          icon="share-outline"
-          label={t('common.share')}
-          onPress={() => runAction(shareInvitation)}
-        />
-      </EqualColumns>
+      <Inline gap="sm" wrap>
+        <View style={styles.action}>
+          <Button
+            variant="outline"
+            icon="copy-outline"
+            label={t('common.copy')}
+            onPress={() => runAction(() => Clipboard.setStringAsync(code), t('common.copied'))}
+          />
+        </View>
+        <View style={styles.action}>
+          <Button
+            icon="share-outline"
+            label={t('common.share')}
+            onPress={() => runAction(shareInvitation)}
+          />
+        </View>
+      </Inline>
       {isMailing && <MailInvitationSheet invitationId={id} onClose={() => setIsMailing(false)} />}
     </Card>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  action: { flexGrow: 1 },
   code: { padding: spacing.md, borderRadius: radius.control, backgroundColor: colors.fill },
 }));
