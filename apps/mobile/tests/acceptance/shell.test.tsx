@@ -20,6 +20,7 @@ test('an edit form says that it needs a connection before it is submitted', asyn
   await editSchoolOffline();
 
   await expectText(OFFLINE_NOTICE);
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
 test('text typed offline is saved after reconnecting', async () => {

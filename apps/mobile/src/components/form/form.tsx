@@ -57,6 +57,7 @@ export function SubmitButton({ form, submitLabel, submitVariant }: Omit<FormProp
         label={submitLabel}
         variant={submitVariant}
         isBusy={form.isSaving}
+        isDisabled={form.needsConnection}
         onPress={form.submit}
       />
     </>
