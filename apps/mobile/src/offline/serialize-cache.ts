@@ -1,4 +1,4 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { validate as isUuid } from 'uuid';
 
@@ -8,8 +8,10 @@ const MAX_PAGE_COUNT = 4;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
-interface Serialized {
+interface SerializedQuery {
+  source: StoredQuery['state'];
   json: string;
+  /** Includes the comma that follows it in the list. */
   byteCount: number;
 }
 
@@ -25,36 +27,24 @@ function trimPages(data: unknown): unknown {
   };
 }
 
-function serialize(value: unknown): Serialized {
-  const json = JSON.stringify(value);
-  return { json, byteCount: new TextEncoder().encode(json).length };
-}
-
-/** The whole cache is stored after any change, and data that did not change keeps its identity. */
-const serializedData = new WeakMap<object, Serialized>();
-
-function serializeData(data: unknown): Serialized {
-  if (typeof data !== 'object' || data === null) return serialize(data);
-  const serialized = serializedData.get(data) ?? serialize(trimPages(data));
-  serializedData.set(data, serialized);
-  return serialized;
-}
-
 /** A query whose refetch failed is stored with its last data and without the error. */
-function serializeQuery({ state, ...query }: StoredQuery): Serialized {
-  const data = serializeData(state.data);
-  const storedState = { ...state, status: 'success', error: null, fetchFailureReason: null };
-  const frame = serialize({
-    ...query,
-    promise: undefined,
-    state: { ...storedState, data: undefined },
-  });
-  // `state` is the frame's last field, so the data goes before the two closing braces.
-  const dataKey = ',"data":';
-  return {
-    json: `${frame.json.slice(0, -2)}${dataKey}${data.json}}}`,
-    byteCount: frame.byteCount + dataKey.length + data.byteCount,
-  };
+function serializeQuery(query: StoredQuery): SerializedQuery {
+  const data = trimPages(query.state.data);
+  const state = { ...query.state, data, status: 'success', error: null, fetchFailureReason: null };
+  const json = JSON.stringify({ ...query, state, promise: undefined });
+  return { source: query.state, json, byteCount: new TextEncoder().encode(json).length + 1 };
+}
+
+/** The whole cache is stored after any change, so most queries are as they were the last time. */
+const lastSerializedByKey = new WeakMap<QueryKey, SerializedQuery>();
+
+function getSerializedQuery(query: StoredQuery): SerializedQuery {
+  const { data, dataUpdatedAt } = query.state;
+  const last = lastSerializedByKey.get(query.queryKey);
+  if (last && last.source.data === data && last.source.dataUpdatedAt === dataUpdatedAt) return last;
+  const serialized = serializeQuery(query);
+  lastSerializedByKey.set(query.queryKey, serialized);
+  return serialized;
 }
 
 /** A class's lists have one id in their key, and one record's details have two. */
@@ -74,10 +64,10 @@ export function serializeCache({ buster, timestamp, clientState }: PersistedClie
   const keptQueries: string[] = [];
   let freeBytes = MAX_QUERY_BYTES;
   for (const query of [...clientState.queries].sort(compareImportance)) {
-    const { json, byteCount } = serializeQuery(query);
-    if (byteCount >= freeBytes) continue;
+    const { json, byteCount } = getSerializedQuery(query);
+    if (byteCount > freeBytes) continue;
     keptQueries.push(json);
-    freeBytes -= byteCount + ','.length;
+    freeBytes -= byteCount;
   }
   const state = `{"mutations":[],"queries":[${keptQueries.join(',')}]}`;
   return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":${state}}`;

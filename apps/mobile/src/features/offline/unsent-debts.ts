@@ -1,6 +1,11 @@
 import type { Schemas } from '@/api/types';
 import type { QueryState } from '@/components/query-states';
-import { type ClassDebts, type Debt, useClassDebts } from '@/features/payments/debts';
+import {
+  type ClassDebts,
+  type Debt,
+  subtractPayment,
+  useClassDebts,
+} from '@/features/payments/debts';
 import { listUnique } from '@/lib/collections';
 import { useEditedRecordId } from '@/offline/use-create-record';
 import { useUnsentRecords } from '@/offline/use-unsent-records';
@@ -30,20 +35,6 @@ function listFutureDebts(due: UnsentDue, { children }: ClassDebts): Debt[] {
       remainingAmount: amount,
       claimId: null,
     }));
-  });
-}
-
-/** A payment covers its installments oldest first, as on the server. */
-function subtractPayment(debts: Debt[], payment: Schemas['PaymentInputRequest']): Debt[] {
-  let unallocatedAmount = payment.amount;
-  return debts.flatMap((debt) => {
-    const isCovered =
-      debt.childId === payment.childId && payment.installmentIds.includes(debt.installment.id);
-    if (!isCovered) return debt;
-    const paidAmount = Math.min(unallocatedAmount, debt.remainingAmount);
-    unallocatedAmount -= paidAmount;
-    const remainingAmount = debt.remainingAmount - paidAmount;
-    return remainingAmount > 0 ? { ...debt, remainingAmount } : [];
   });
 }
 
