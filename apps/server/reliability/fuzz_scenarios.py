@@ -36,6 +36,8 @@ class Scenarios:
         self.preview_statement()
         self.create_and_end_claims()
         self.withdraw_registration()
+        self.delete_due()
+        self.read_notification()
         self.apply_credit()
         self.confirm_handover()
         self.settle_and_delete_class()
@@ -86,6 +88,19 @@ class Scenarios:
             eventId=trip_id,
             registrationId=registration_id,
         )
+
+    def delete_due(self) -> None:
+        due_id = str(uuid4())
+        installments = [{"amount": AMOUNT, "dueDate": self.today}]
+        due = {"id": due_id, "title": "Kino", "amountPerChild": AMOUNT, "deadline": self.today}
+        self.post_checked(self.treasurer, "dues", due | {"installments": installments})
+        ids = {"classId": self.class_id, "dueId": due_id}
+        self.send_request(self.treasurer, "DELETE /classes/{classId}/dues/{dueId}", None, ids)
+
+    def read_notification(self) -> None:
+        notification = self.treasurer.fetch_json("GET", "/notifications")["results"][0]
+        ids = {"notificationId": notification["id"]}
+        self.send_request(self.treasurer, "POST /notifications/{notificationId}/read", None, ids)
 
     def apply_credit(self) -> None:
         payment = self.build_parent_payment(sign_in(self.url, "parent"))
