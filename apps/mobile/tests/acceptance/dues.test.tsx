@@ -103,3 +103,18 @@ test('an opt-in due bills only the ticked children', async () => {
 
   await expectText('0/1 paid');
 });
+
+test("an edit's effect on four children is listed on demand", async () => {
+  const school = await createClass({ names: ['Jan Bąk', 'Ola Lis', 'Ewa Król', 'Adam Sowa'] });
+  const due = await createDue(school);
+  for (const child of school.children) await recordPayment(school, child, due);
+  await openApp(school.treasurer, { location: `/due/${due.id}/edit` });
+  await enterText('Amount per child', '50');
+  await press('Save');
+  await expectText(/^4 children/);
+  expect(screen.queryByText('Ola Lis')).toBeNull();
+
+  await press(/^4 children/);
+
+  await expectText('Ola Lis');
+});

@@ -61,17 +61,16 @@ export function ParticipantFields({ form: { control } }: { form: DueForm }) {
   const { t } = useTranslation();
   const childOptions = listChildOptions(useQuery(getChildrenQuery(useClassScope())).data ?? []);
   const mode = useWatch({ control, name: 'mode' });
+  // The count is 0 while the children are loading, too.
+  const count = childOptions.length;
+  const wholeClassHint = count > 0 ? t('children.count', { count }) : undefined;
   return (
     <>
       <SegmentsField
         control={control}
         name="mode"
         label={t('dues.editor.participants')}
-        hint={
-          mode === 'all'
-            ? t('children.count', { count: childOptions.length })
-            : t('dues.editor.optInHint')
-        }
+        hint={mode === 'all' ? wholeClassHint : t('dues.editor.optInHint')}
         options={[
           { value: 'all', label: t('dues.editor.wholeClass') },
           { value: 'optIn', label: t('dues.optIn') },

@@ -1,16 +1,20 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/button';
 import { RowGroup } from '@/components/card';
+import { Icon } from '@/components/icon';
 import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
-import { GroupLabel } from '@/components/section';
 import { Sheet } from '@/components/sheet';
 import { Amount } from '@/components/text';
 import { Avatar } from '@/components/tile';
 import { useFormat } from '@/i18n/use-format';
 import { joinDetails } from '@/lib/text';
+
+/** A longer list of children starts collapsed. */
+const MAX_EXPANDED_CHILD_COUNT = 3;
 
 interface EditEffectSheetProps {
   effect: Schemas['DueEditEffect'];
@@ -22,6 +26,7 @@ interface EditEffectSheetProps {
 export function EditEffectSheet({ effect, onConfirm, onClose }: EditEffectSheetProps) {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
+  const [isExpanded, setIsExpanded] = useState(effect.children.length <= MAX_EXPANDED_CHILD_COUNT);
 
   function describeChildEffect(child: Schemas['ChildEffect']): string {
     return joinDetails(
@@ -62,18 +67,29 @@ export function EditEffectSheet({ effect, onConfirm, onClose }: EditEffectSheetP
           message={t('dues.effect.pending', { count: effect.pendingPaymentCount })}
         />
       )}
-      {effect.children.length > 0 && (
-        <GroupLabel>{t('dues.effect.children', { count: effect.children.length })}</GroupLabel>
-      )}
       <RowGroup>
-        {effect.children.map((child) => (
+        {effect.children.length > 0 && (
           <Row
-            key={child.childId}
-            leading={<Avatar name={child.childName} />}
-            title={child.childName}
-            subtitle={describeChildEffect(child)}
+            title={t('dues.effect.children', { count: effect.children.length })}
+            accessory={
+              <Icon
+                name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                color="secondaryText"
+                size={18}
+              />
+            }
+            onPress={() => setIsExpanded(!isExpanded)}
           />
-        ))}
+        )}
+        {isExpanded &&
+          effect.children.map((child) => (
+            <Row
+              key={child.childId}
+              leading={<Avatar name={child.childName} />}
+              title={child.childName}
+              subtitle={describeChildEffect(child)}
+            />
+          ))}
       </RowGroup>
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SelectField } from '@/components/form/choice-field';
@@ -56,6 +57,7 @@ export function ReceiptFields({ control, guardians }: ReceiptFieldsProps) {
           name="giverName"
           label={t('handovers.giverName')}
           autoCapitalize="words"
+          onSubmitEditing={Keyboard.dismiss}
         />
       )}
       <FieldRow minWidths={[150, 124]}>

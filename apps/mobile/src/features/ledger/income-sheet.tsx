@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { useWrite } from '@/api/use-write';
@@ -49,7 +50,13 @@ export function IncomeSheet({ onClose }: { onClose: () => void }) {
         label={t('ledger.incomes.source')}
         placeholder={t('ledger.incomes.sourcePlaceholder')}
       />
-      <AmountField control={control} name="amount" label={t('common.amount')} />
+      <AmountField
+        control={control}
+        name="amount"
+        label={t('common.amount')}
+        returnKeyType="done"
+        onSubmitEditing={Keyboard.dismiss}
+      />
       <DateField control={control} name="date" label={t('ledger.date')} maximumDay={getToday()} />
     </SheetForm>
   );

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useWrite } from '@/api/use-write';
@@ -111,7 +112,12 @@ function NextYearForm({ preview, debts, notice }: NextYearFormProps) {
           onPress={() => router.push('/school-year/settlement')}
         />
       </RowGroup>
-      <TextField control={control} name="label" label={t('reports.nextYear.label')} />
+      <TextField
+        control={control}
+        name="label"
+        label={t('reports.nextYear.label')}
+        onSubmitEditing={Keyboard.dismiss}
+      />
       <ClosedDuesField control={control} openDues={openDues} />
       <LeavingChildrenFields control={control} classChildren={children} debts={debts} />
     </Form>

@@ -164,7 +164,9 @@ export function OverviewTable({ dues, rows, onRefresh }: OverviewTableProps) {
         <View style={{ width }}>
           <View style={styles.row}>
             <FixedCell scrollX={scrollX}>
-              <Caption>{t('reports.overview.child')}</Caption>
+              <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                {t('reports.overview.child')}
+              </Caption>
             </FixedCell>
             {columns.map(({ due }) => (
               <DueHeader key={due.id} due={due} />
