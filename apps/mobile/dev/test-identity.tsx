@@ -44,7 +44,7 @@ function AppleButton({ onPress }: { onPress: () => void }) {
   return (
     <Touchable onPress={onPress} style={[styles.button, { backgroundColor }]}>
       <Icon name="logo-apple" color="card" />
-      <Text variant="button" color="card">
+      <Text variant="button" color="card" maxFontSizeMultiplier={1.3}>
         {i18n.language === 'pl' ? 'Zaloguj się przez Apple' : 'Sign in with Apple'}
       </Text>
     </Touchable>
