@@ -13,7 +13,7 @@ import { useTabBarOffset } from './tab-bar';
 import { Text } from './text';
 
 /** The header does not scroll, so it must leave room for the content. */
-const HEADER_MAX_FONT_SCALE = 1.3;
+export const HEADER_MAX_FONT_SCALE = 1.3;
 
 const BottomSpaceContext = createContext(0);
 

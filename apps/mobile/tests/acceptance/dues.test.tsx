@@ -118,3 +118,11 @@ test("an edit's effect on four children is listed on demand", async () => {
 
   await expectText('Ola Lis');
 });
+
+test('the return key goes on from the title, and closes the keyboard before a date', async () => {
+  await openApp((await createClass()).treasurer, { location: '/due/new' });
+
+  const fields = [await screen.findByLabelText('Title'), screen.getByLabelText('Amount per child')];
+
+  expect(fields.map((field) => field.props.returnKeyType)).toEqual(['next', 'done']);
+});

@@ -73,6 +73,15 @@ test('the overview narrows to the children who owe', async () => {
   expect(screen.queryByText('Jan Dąbrowski')).toBeNull();
 });
 
+test('the overview shows the dues of its second page', async () => {
+  const school = await createClass();
+  for (let number = 1; number <= 41; number++) await createDue(school, { title: `Trip ${number}` });
+
+  await openApp(school.treasurer, { location: '/reports/overview' });
+
+  await expectText('Trip 41');
+});
+
 test("the next year raises the label and waives a leaving child's debt", async () => {
   const school = await createClassWithPayment();
   await openApp(school.treasurer, { location: '/school-year' });

@@ -160,6 +160,23 @@ test('a transfer linked to a recorded payment adds no money', async () => {
   expect(await getBalance(school)).toBe(560_00);
 });
 
+test('a payment beyond the first page is found among the older ones', async () => {
+  const school = await createClassWithDue();
+  await recordPayment(school, school.children[1], school.due);
+  for (let index = 0; index < 40; index++) {
+    await recordPayment(school, school.children[1], school.due, 1_00);
+  }
+  await openReview(school, [UNKNOWN_ROW]);
+  await press(/Assign transfer/);
+  await press(/Link to an existing payment/);
+  await press(/^Child:/);
+  await press('Ola Lis');
+
+  await press('Search older payments');
+
+  await expectText('Recorded payment');
+});
+
 test('a transfer confirms the claim that it settles', async () => {
   const school = await createClassWithDue();
   const [child] = school.children;

@@ -34,7 +34,9 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
   const [isFocused, setIsFocused] = useState(false);
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
-  const isLastField = !!(inputProps.multiline || inputProps.onSubmitEditing);
+  // A field that a picker follows passes `returnKeyType="done"`, which closes the keyboard.
+  const hasOwnReturnKey =
+    inputProps.multiline || inputProps.onSubmitEditing || inputProps.returnKeyType;
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
@@ -58,7 +60,7 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
             setIsFocused(false);
             onBlur();
           }}
-          {...(!isLastField && NEXT_FIELD_PROPS)}
+          {...(!hasOwnReturnKey && NEXT_FIELD_PROPS)}
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -114,6 +114,7 @@ function DueFields({ control, linkedDue }: TripFieldsProps) {
             control={control}
             name="newDue.amountPerChild"
             label={t('dues.editor.amountPerChild')}
+            returnKeyType="done"
           />
           <DateField control={control} name="newDue.deadline" label={t('calendar.editor.payBy')} />
           <InstallmentCountField control={control} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/icon';
+import { HEADER_MAX_FONT_SCALE } from '@/components/screen';
 import { Column, Inline } from '@/components/stack';
 import { Caption, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -10,9 +11,6 @@ import { ClassAvatar } from '@/features/classes/class-avatar';
 import { useCurrentClass } from '@/features/classes/current-class';
 import { joinDetails } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
-
-/** The header does not scroll, so it must leave room for the content. */
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 export function ClassSwitcher() {
   const { t } = useTranslation();
@@ -28,7 +26,7 @@ export function ClassSwitcher() {
         <Inline gap="xs">
           <Text
             variant="heading"
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
             numberOfLines={1}
             style={styles.name}
           >
@@ -36,7 +34,7 @@ export function ClassSwitcher() {
           </Text>
           <Icon name="chevron-down" size={16} />
         </Inline>
-        <Caption maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} numberOfLines={1}>
+        <Caption maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE} numberOfLines={1}>
           {joinDetails(school, schoolYear)}
         </Caption>
       </Column>

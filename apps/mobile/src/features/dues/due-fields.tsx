@@ -40,6 +40,7 @@ export function TermsFields({ form, linkedEvent }: TermsFieldsProps) {
           control={control}
           name="amountPerChild"
           label={t('dues.editor.amountPerChild')}
+          returnKeyType="done"
           onChangeText={splitAmount}
         />
         <DateField

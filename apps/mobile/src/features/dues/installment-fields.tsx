@@ -29,6 +29,7 @@ function InstallmentRow({ form, index }: { form: DueForm; index: number }) {
         control={control}
         name={`installments.${index}.amount`}
         label={t('dues.installment', { index: index + 1 })}
+        returnKeyType="done"
         onChangeText={() => form.formState.isSubmitted && void form.trigger('installments')}
       />
       <DateField

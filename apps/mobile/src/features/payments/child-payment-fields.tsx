@@ -106,6 +106,7 @@ export function ChildPaymentFields({ index, debts, onRemove, ...props }: ChildPa
             label={t('common.amount')}
             aria-label={onRemove ? t('payments.nthAmount', { number }) : t('common.amount')}
             selectTextOnFocus
+            returnKeyType="done"
             onChangeText={props.onAmountChange}
           />
         )}

@@ -50,6 +50,7 @@ export function CorrectClaimSheet({ claim, save, onClose }: CorrectClaimSheetPro
           control={form.control}
           name={`corrections.${index}.amount`}
           label={childName}
+          returnKeyType="done"
         />
       ))}
       <DateField
