@@ -23,7 +23,7 @@ function getSentryPlugins(): string[] {
 const config: ExpoConfig = {
   name: 'Skarbik',
   slug: 'skarbik',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'skarbik',
   platforms: ['ios', 'android'],
   orientation: 'portrait',

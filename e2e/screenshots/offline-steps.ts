@@ -9,9 +9,6 @@ export async function goOffline(page: Page): Promise<void> {
 }
 
 export async function waitForToastToEnd(page: Page): Promise<void> {
-  await page
-    .getByText('Do wysłania')
-    .last()
-    .waitFor();
+  await page.getByText('Do wysłania').last().waitFor();
   await page.getByText('Zapisano w telefonie').waitFor({ state: 'detached' });
 }

@@ -34,7 +34,7 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
   const [isFocused, setIsFocused] = useState(false);
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
-  // A field that a picker follows passes `returnKeyType="done"`, which closes the keyboard.
+  // A last field, or one that a picker follows, passes `returnKeyType="done"`, which closes the keyboard.
   const hasOwnReturnKey =
     inputProps.multiline || inputProps.onSubmitEditing || inputProps.returnKeyType;
 

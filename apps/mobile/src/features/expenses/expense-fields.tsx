@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
@@ -48,7 +47,7 @@ export function ExpenseDetailsFields<Values extends FieldValues>(props: {
         {...getField('note')}
         label={t('expenses.note')}
         hint={t('expenses.noteHint')}
-        onSubmitEditing={Keyboard.dismiss}
+        returnKeyType="done"
       />
     </>
   );

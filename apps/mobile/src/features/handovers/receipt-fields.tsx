@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SelectField } from '@/components/form/choice-field';
@@ -57,7 +56,7 @@ export function ReceiptFields({ control, guardians }: ReceiptFieldsProps) {
           name="giverName"
           label={t('handovers.giverName')}
           autoCapitalize="words"
-          onSubmitEditing={Keyboard.dismiss}
+          returnKeyType="done"
         />
       )}
       <FieldRow minWidths={[150, 124]}>

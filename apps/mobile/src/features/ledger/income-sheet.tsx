@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { useWrite } from '@/api/use-write';
@@ -55,7 +54,6 @@ export function IncomeSheet({ onClose }: { onClose: () => void }) {
         name="amount"
         label={t('common.amount')}
         returnKeyType="done"
-        onSubmitEditing={Keyboard.dismiss}
       />
       <DateField control={control} name="date" label={t('ledger.date')} maximumDay={getToday()} />
     </SheetForm>

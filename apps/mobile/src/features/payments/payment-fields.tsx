@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { SegmentsField } from '@/components/form/choice-field';
@@ -67,7 +66,7 @@ export function NoteField<Values extends FieldValues>(props: {
       name={'note' as FieldPath<Values>}
       label={t('payments.note')}
       hint={t('payments.noteHint')}
-      onSubmitEditing={Keyboard.dismiss}
+      returnKeyType="done"
     />
   );
 }

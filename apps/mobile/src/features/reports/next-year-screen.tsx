@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useWrite } from '@/api/use-write';
@@ -116,7 +115,7 @@ function NextYearForm({ preview, debts, notice }: NextYearFormProps) {
         control={control}
         name="label"
         label={t('reports.nextYear.label')}
-        onSubmitEditing={Keyboard.dismiss}
+        returnKeyType="done"
       />
       <ClosedDuesField control={control} openDues={openDues} />
       <LeavingChildrenFields control={control} classChildren={children} debts={debts} />
