@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { type ColorName, floatingShadow, radius, size, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
@@ -9,6 +9,8 @@ import { Touchable } from './touchable';
 
 /** A long Polish word cannot wrap, and above this scale it overflows half a row. */
 const SHARED_ROW_MAX_FONT_SCALE = 1.3;
+/** In a narrower window, measured at the default text size, the label needs the icon's room. */
+const ICON_MIN_WINDOW_WIDTHS = { fullRow: 240, sharedRow: 350 };
 
 interface Variant {
   foreground: ColorName;
@@ -42,6 +44,9 @@ export interface ButtonProps {
 export function Button({ label, icon, variant = 'primary', isBusy, ...props }: ButtonProps) {
   const { colors } = useTheme();
   const { foreground, background, border }: Variant = VARIANTS[variant];
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon =
+    width / fontScale >= ICON_MIN_WINDOW_WIDTHS[props.grow ? 'sharedRow' : 'fullRow'];
   return (
     <Touchable
       aria-label={props.accessibilityLabel ?? label}
@@ -58,7 +63,7 @@ export function Button({ label, icon, variant = 'primary', isBusy, ...props }: B
       ]}
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
-      {icon && !isBusy && <Icon name={icon} color={foreground} />}
+      {icon && hasRoomForIcon && !isBusy && <Icon name={icon} color={foreground} />}
       <Text
         variant="button"
         color={foreground}

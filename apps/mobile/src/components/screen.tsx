@@ -110,7 +110,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: size.header,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
   },
   tabHeader: { paddingHorizontal: spacing.lg },
   title: { flex: 1 },

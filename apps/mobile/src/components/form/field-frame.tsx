@@ -48,6 +48,7 @@ export const useFieldStyles = createStyles((colors) => ({
   },
   focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalidBox: { borderColor: colors.danger },
+  focusedInvalidBox: { boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {
     flex: 1,
     minWidth: 0,
@@ -60,5 +61,5 @@ export const useFieldStyles = createStyles((colors) => ({
     outlineWidth: 0,
   },
   multilineInput: { minHeight: 120, paddingVertical: spacing.md, textAlignVertical: 'top' },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
 }));

@@ -44,7 +44,7 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
         style={[
           styles.box,
           fieldState.invalid && styles.invalidBox,
-          isFocused && styles.focusedBox,
+          isFocused && (fieldState.invalid ? styles.focusedInvalidBox : styles.focusedBox),
         ]}
       >
         <TextInput
@@ -106,7 +106,7 @@ export function BankAccountField<Values extends FieldValues>(props: FieldProps<V
     <TextField
       inputMode="numeric"
       multiline={useIsLargeText()}
-      placeholder={formatAccountText('0'.repeat(ACCOUNT_MASK.length))}
+      placeholder="00 0000 0000 0000 …"
       formatText={formatAccountText}
       {...props}
     />

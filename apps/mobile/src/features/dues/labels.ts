@@ -27,17 +27,14 @@ export function joinDueTitles(installments: NamedInstallment[]): string {
   return listUnique(installments.map(({ dueTitle }) => dueTitle)).join(', ');
 }
 
-/** Return "Trip · Installment 2 of 3" for one installment, and "Trip (2 installments), Theatre" for several. */
+/** Return "Trip (2 installments), Camp · Installment 2 of 3, Theatre". */
 export function summarizeInstallments(installments: NamedInstallment[], t: TFunction): string {
-  if (installments.length === 1 && installments[0]) return nameInstallment(installments[0], t);
   return groupBy(installments, ({ dueTitle }) => dueTitle)
-    .map(([dueTitle, dueInstallments]) => {
-      const count = dueInstallments.length;
-      const isOnlyInstallment = dueInstallments[0]?.installmentCount === 1;
-      return isOnlyInstallment
-        ? dueTitle
-        : `${dueTitle} (${t('dues.installmentCount', { count })})`;
-    })
+    .map(([dueTitle, [firstInstallment, ...otherInstallments]]) =>
+      firstInstallment && otherInstallments.length === 0
+        ? nameInstallment(firstInstallment, t)
+        : `${dueTitle} (${t('dues.installmentCount', { count: otherInstallments.length + 1 })})`,
+    )
     .join(', ');
 }
 
