@@ -66,6 +66,8 @@ const useStyles = createStyles((colors) => ({
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    // In the dark theme, the sheet is nearly as dark as the dimmed screen behind it.
+    boxShadow: `0 0 0 1px ${colors.border}`,
     backgroundColor: colors.page,
   },
   header: {

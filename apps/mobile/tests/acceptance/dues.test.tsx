@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, expectText, openApp, press } from './support/app';
+import { enterText, expectText, openApp, press, stopFetching } from './support/app';
 import { callApi, createClass, createDue, recordPayment } from './support/server';
 
 async function fillDueForm(amount, installmentAmounts) {
@@ -47,8 +47,9 @@ test('AC03 installments of 60 and 50 block saving a due of 120.00', async () => 
 });
 
 test('typing one installment does not re-render the others', async () => {
-  await openApp((await createClass()).treasurer);
+  const { services } = await openApp((await createClass()).treasurer);
   await fillDueForm('120.00', ['60', '60']);
+  await stopFetching(services);
   const { props } = screen.getByLabelText('Installment 2');
 
   await enterText('Installment 1', '65');

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, expectText, openApp, pickDate, press } from './support/app';
+import { enterText, expectText, openApp, pickDate, press, stopFetching } from './support/app';
 import {
   addMember,
   callApi,
@@ -121,9 +121,11 @@ test('typing one child’s amount does not re-render the sibling’s fields', as
   const school = await createClass();
   await createDue(school);
   await addMember(school, { children: school.children.slice(0, 2) });
-  await openApp(school.treasurer, { location: `/handover/new?childId=${school.children[0].id}` });
+  const location = `/handover/new?childId=${school.children[0].id}`;
+  const { services } = await openApp(school.treasurer, { location });
   await press('Add a sibling');
   await enterText('Amount for child 1', '5');
+  await stopFetching(services);
   const { props } = screen.getByLabelText('Amount for child 2');
 
   await enterText('Amount for child 1', '50');

@@ -1,6 +1,6 @@
 """Rate limits. They count in the database, so they hold across processes and without Redis."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 
 from django.db import connection
@@ -15,9 +15,11 @@ INCREMENT_QUERY = """
     INSERT INTO api_throttlecounter AS counter (key, request_count, expires_at)
     VALUES (%(key)s, 1, %(expires_at)s)
     ON CONFLICT (key) DO UPDATE SET
-        request_count = CASE WHEN counter.expires_at > %(now)s
+        request_count = CASE
+            WHEN counter.expires_at > %(now)s AND counter.expires_at < %(max_expires_at)s
             THEN counter.request_count + 1 ELSE 1 END,
-        expires_at = CASE WHEN counter.expires_at > %(now)s
+        expires_at = CASE
+            WHEN counter.expires_at > %(now)s AND counter.expires_at < %(max_expires_at)s
             THEN counter.expires_at ELSE excluded.expires_at END
     RETURNING request_count
 """
@@ -26,8 +28,15 @@ INCREMENT_QUERY = """
 def increment_counter(key: str, *, window: timedelta) -> int:
     """Return the number of requests in the window of `key`, which its first request opens."""
     now = timezone.now()
+    parameters: dict[str, str | datetime] = {
+        "key": key,
+        "now": now,
+        "expires_at": now + window,
+        # A later expiry means that the clock was set back. The margin covers concurrent requests.
+        "max_expires_at": now + 2 * window,
+    }
     with connection.cursor() as cursor:
-        cursor.execute(INCREMENT_QUERY, {"key": key, "now": now, "expires_at": now + window})
+        cursor.execute(INCREMENT_QUERY, parameters)
         return int(cursor.fetchone()[0])
 
 

@@ -54,6 +54,13 @@ def test_refused_requests_do_not_extend_the_window(send_sign_in, time_machine):
     assert statuses == [400, 429, 400, 429]
 
 
+def test_setting_the_clock_back_does_not_prolong_a_refusal(send_sign_in, time_machine):
+    send_sign_in()
+    time_machine.shift(timedelta(days=-1))
+
+    assert send_sign_in().status_code == 400
+
+
 def test_concurrent_requests_get_distinct_counts(transactional_db):
     def count_request(_index):
         try:

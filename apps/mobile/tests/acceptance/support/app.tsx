@@ -27,6 +27,14 @@ export async function setOnline(isOnline) {
   await act(async () => setConnected(isOnline));
 }
 
+/** Go offline and let running requests end, so that no response re-renders the screen later. */
+export async function stopFetching({ queryClient }) {
+  await setOnline(false);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  // The query cache notifies its observers in a later task.
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+}
+
 export function launchApp({ adapters = createTestAdapters(), location = '/' } = {}) {
   // The router's queue is global, and has no public reset. A real restart would empty it.
   routingQueue.queue = [];
