@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+
+import { getClassKey } from '@/api/query-client';
 
 import { enterText, expectText, openApp, press } from './support/app';
 import { decodeRenderedQr } from './support/qr';
@@ -149,6 +151,21 @@ test('a treasurer records a partial payment for one child', async () => {
   await expectText('Payment recorded');
 
   expect(await getBalance(school)).toBe(520_00);
+});
+
+test('the payment form starts from current debts when the cached ones are outdated', async () => {
+  const school = await createClass();
+  const due = await createDue(school);
+  const { services } = await openApp(school.treasurer, { location: `/due/${due.id}` });
+  const queryKey = getClassKey(school.id, 'unpaid-installments');
+  await waitFor(() => expect(services.queryClient.getQueryData(queryKey)).toHaveLength(1));
+  await press('Ola Lis');
+  services.queryClient.setQueryData(queryKey, []);
+  await services.queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+
+  await press('Record payment');
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('60.00');
 });
 
 test('a treasurer records many payments at once, leaving out an open claim', async () => {
