@@ -1,4 +1,4 @@
-import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
@@ -7,7 +7,6 @@ import { NoChildrenState } from '@/features/children/no-children';
 import { listChildOptions } from '@/features/children/queries';
 import { useClassScope } from '@/features/classes/current-class';
 import { useRecordableDebts } from '@/features/offline/unsent-debts';
-import { waitAtMost } from '@/lib/timeout';
 
 import type { ClassDebts } from './debts';
 import { getUnpaidInstallmentsQuery } from './queries';
@@ -17,16 +16,16 @@ const REFETCH_TIMEOUT_MS = 3000;
 /** A form takes its defaults once, so it waits for debts that a write is known to have changed. */
 function useIsAwaitingDebts(): boolean {
   const queryClient = useQueryClient();
-  const scope = useClassScope();
-  const [options] = useState(() => getUnpaidInstallmentsQuery(scope));
+  const options = getUnpaidInstallmentsQuery(useClassScope());
+  const { isFetchedAfterMount, failureCount, isPaused } = useQuery(options);
   const [isAwaiting, setIsAwaiting] = useState(
-    () => onlineManager.isOnline() && !!queryClient.getQueryState(options.queryKey)?.isInvalidated,
+    () => !!queryClient.getQueryState(options.queryKey)?.isInvalidated,
   );
+  if (isAwaiting && (isFetchedAfterMount || failureCount > 0 || isPaused)) setIsAwaiting(false);
   useEffect(() => {
-    if (!isAwaiting) return;
-    const refetch = queryClient.prefetchQuery(options);
-    void waitAtMost(refetch, REFETCH_TIMEOUT_MS).then(() => setIsAwaiting(false));
-  }, [isAwaiting, options, queryClient]);
+    const timer = setTimeout(() => setIsAwaiting(false), REFETCH_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return isAwaiting;
 }
 
