@@ -77,10 +77,11 @@ def list_eligible_children(
     if not event.is_sign_up_open:
         return []
     signed_up_ids = {row.child_id for row in registrations if row.state in ACTIVE_STATES}
-    children = filter_active_children(event.school_class_id)
-    if not membership.is_treasurer:
-        children = children.filter(id__in=membership.child_ids)
-    return [child for child in children if child.id not in signed_up_ids]
+    return [
+        child
+        for child in filter_active_children(event.school_class_id)
+        if child.id not in signed_up_ids and can_act_for_child(membership, child.id)
+    ]
 
 
 @build_once
